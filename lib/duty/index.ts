@@ -1,0 +1,3 @@
+export * from './display';
+export * from './duty';
+export * from './periods';

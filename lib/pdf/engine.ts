@@ -1,0 +1,64 @@
+import type { PDFDocumentProxy } from 'pdfjs-dist';
+
+interface Message {
+  chunk?: { items?: unknown };
+}
+type Listener = (event: { data: Message }) => void;
+
+/** Node 20 lacks this, and pdf.js needs it. It can go once Node 22 is the minimum. */
+function withResolvers<T>() {
+  const deferred = {} as PromiseWithResolvers<T>;
+  deferred.promise = new Promise<T>((resolve, reject) => Object.assign(deferred, { resolve, reject }));
+  return deferred;
+}
+
+/** pdf.js's own in-thread port calls structuredClone(x, null), on which Expo's polyfill throws. */
+function port(mine: Set<Listener>, theirs: Set<Listener>) {
+  return {
+    postMessage(message: Message) {
+      // The worker empties its text chunk right after posting it; without this copy every page is blank.
+      const data = message.chunk?.items ? { ...message, chunk: { ...message.chunk } } : message;
+      void Promise.resolve().then(() => theirs.forEach((listener) => listener({ data })));
+    },
+    addEventListener(_type: string, listener: Listener, options?: { signal?: AbortSignal }) {
+      mine.add(listener);
+      options?.signal?.addEventListener('abort', () => mine.delete(listener));
+    },
+  };
+}
+
+/**
+ * Opens a PDF on the calling thread, since Hermes has no workers. pdf.js loads on first use, and from its modern
+ * builds: the legacy ones replace the whole app's JSON functions with slow ones.
+ */
+export async function withDocument<T>(
+  bytes: Uint8Array,
+  password: string | undefined,
+  work: (document: PDFDocumentProxy) => Promise<T>,
+): Promise<T> {
+  Promise.withResolvers ??= withResolvers;
+  const [pdfjs, { WorkerMessageHandler }] = await Promise.all([
+    import('pdfjs-dist/build/pdf.mjs'),
+    import('pdfjs-dist/build/pdf.worker.mjs'),
+  ]);
+  const [near, far] = [new Set<Listener>(), new Set<Listener>()];
+  WorkerMessageHandler.initializeFromPort(port(far, near));
+  const worker = pdfjs.PDFWorker.fromPort({ port: port(near, far) as unknown as Worker, verbosity: 0 });
+  const task = pdfjs.getDocument({
+    // pdf.js refuses a Node Buffer, so hand it a plain view of the same memory.
+    data: new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.byteLength),
+    password,
+    worker,
+    verbosity: 0,
+    isEvalSupported: false,
+    disableFontFace: true,
+    useSystemFonts: false,
+    useWorkerFetch: false,
+  });
+  try {
+    return await work(await task.promise);
+  } finally {
+    await task.destroy();
+    worker.destroy();
+  }
+}
