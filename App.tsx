@@ -1,0 +1,13 @@
+import { ExpoRoot } from 'expo-router';
+import { ServicesContext } from '@/hooks/useServices';
+import type { Services } from '@/services';
+
+const routes = require.context('./app', true, /\.tsx?$/);
+
+export function App({ services }: { services: Services }) {
+  return (
+    <ServicesContext value={services}>
+      <ExpoRoot context={routes} />
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,20 @@
+import type { Services } from '@/services';
+import { createDatabase } from '@/services/db';
+import { deviceServices } from '@/services/device';
+import { browserFiles, openDroppedFiles } from './files';
+import { browserReminders } from './reminders';
+import { openBrowserSqlite } from './sqlite';
+import { browserWallClockPicker } from './wallClockPicker';
+
+/** The phone's services, with a stand-in for each one that a browser lacks. */
+export function browserServices(): Services {
+  openDroppedFiles();
+  return {
+    ...deviceServices(),
+    database: createDatabase(openBrowserSqlite, () => crypto.randomUUID()),
+    files: browserFiles,
+    reminders: browserReminders,
+    wallClockPicker: browserWallClockPicker,
+    haptic() {},
+  };
+}

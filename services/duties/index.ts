@@ -1,0 +1,2 @@
+export * from './removal';
+export * from './store';

@@ -1,0 +1,39 @@
+import { IN_LIST, upsertRows, type Reader, type SqlRow, type Transaction } from '../db';
+
+/** Everything that deleting some duties took away, by table, so that it can be put back. */
+export type Removal = Record<string, SqlRow[]>;
+
+/** Read from the schema, so that a feature which hangs its own rows on a duty needs no code here. */
+function referencesToDuties(db: Reader) {
+  return db.query<{ name: string; from: string; on_delete: string }>(
+    `SELECT owner.name, link."from", link.on_delete FROM sqlite_schema owner, pragma_foreign_key_list(owner.name) link
+     WHERE owner.type = 'table' AND link."table" = 'duties'`,
+  );
+}
+
+/** Those of the duties that have rows in other tables, such as a briefing, which would be deleted with them. */
+export async function dutiesWithAttachments(db: Reader, dutyIds: string[]): Promise<string[]> {
+  const found: string[] = [];
+  for (const { name, from, on_delete } of await referencesToDuties(db)) {
+    if (on_delete !== 'CASCADE') continue;
+    const rows = await db.query<{ id: string }>(`SELECT "${from}" AS id FROM "${name}" WHERE "${from}" ${IN_LIST}`, [
+      JSON.stringify(dutyIds),
+    ]);
+    found.push(...rows.map(({ id }) => id));
+  }
+  return found;
+}
+
+export async function removeDuties(tx: Transaction, dutyIds: string[]): Promise<Removal> {
+  const ids = [JSON.stringify(dutyIds)];
+  const removal: Removal = {};
+  for (const { name, from } of await referencesToDuties(tx))
+    removal[name] = await tx.query(`SELECT * FROM "${name}" WHERE "${from}" ${IN_LIST}`, ids);
+  return { ...removal, duties: await tx.query(`DELETE FROM duties WHERE id ${IN_LIST} RETURNING *`, ids) };
+}
+
+export async function undoRemoval(tx: Transaction, removal: Removal): Promise<void> {
+  await upsertRows(tx, 'duties', removal.duties ?? []);
+  // A row that outlived its duty is only linked again, since it may have been edited meanwhile.
+  for (const { name, from } of await referencesToDuties(tx)) await upsertRows(tx, name, removal[name] ?? [], [from]);
+}

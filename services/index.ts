@@ -1,0 +1,38 @@
+import type { ComponentType } from 'react';
+import type { Database } from './db';
+import type { Files } from './files';
+import type { Reminders } from './reminders';
+
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export type Feel = 'select' | 'press' | 'success' | 'warning' | 'error';
+
+export interface WallClockPickerProps {
+  mode: 'date' | 'time';
+  /** YYYY-MM-DD or HH:MM, with no zone. */
+  value: string;
+  onChange(value: string): void;
+  onDismiss(): void;
+}
+
+export interface WallClockPicker {
+  /** It opens as a system dialog with its own buttons, and needs no sheet around it. */
+  isDialog: boolean;
+  Picker: ComponentType<WallClockPickerProps>;
+}
+
+/** Everything outside the app. An entry point builds these and hands them to `App`. */
+export interface Services {
+  database: Database;
+  storage: KeyValueStore;
+  files: Files;
+  reminders: Reminders;
+  wallClockPicker: WallClockPicker;
+  haptic(feel: Feel): void;
+  /** Asked afresh each time, since crew change zones while the app runs. */
+  phoneZone(): string | null;
+}
