@@ -1,0 +1,99 @@
+import { useEffect, useId } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { hideToast, useFeedback } from '@/stores/feedback';
+import { GUTTER, RADIUS, WIDEST } from '@/theme';
+import { Button } from './Button';
+import { HeroCard } from './Card';
+import { SheetFrame } from './SheetFrame';
+import { Text } from './Text';
+
+const TOAST_MS = 3000;
+const UNDO_MS = 8000;
+
+const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+function Toast() {
+  const toast = useFeedback((state) => state.toast);
+  const { bottom } = useSafeAreaInsets();
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const timer = setTimeout(hideToast, toast.undo ? UNDO_MS : TOAST_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+  if (!toast) return null;
+
+  const undo = () => {
+    hideToast();
+    return toast.undo?.();
+  };
+  return (
+    <View
+      style={{
+        position: 'absolute',
+        bottom: bottom + 96,
+        width: '100%',
+        maxWidth: WIDEST,
+        alignSelf: 'center',
+        paddingHorizontal: GUTTER,
+        pointerEvents: toast.undo ? 'auto' : 'none',
+      }}
+    >
+      <HeroCard
+        style={{
+          flexDirection: 'row',
+          alignItems: 'center',
+          minHeight: 52,
+          borderRadius: RADIUS.field,
+          paddingVertical: 4,
+          paddingLeft: 16,
+          paddingRight: 4,
+        }}
+      >
+        <Text variant="compact" role="status" grow>
+          {toast.text}
+        </Text>
+        {toast.undo && <Button small kind="quiet" icon="history" label="Undo" onPress={undo} />}
+      </HeroCard>
+    </View>
+  );
+}
+
+function Dialog() {
+  const dialog = useFeedback((state) => state.dialog);
+  if (!dialog) return null;
+  const { title, message, confirmLabel, cancelLabel = confirmLabel ? 'Cancel' : 'OK', destructive, answer } = dialog;
+  const footer = (
+    <>
+      {confirmLabel ? (
+        <Button kind={destructive ? 'destroy' : 'main'} label={confirmLabel} onPress={() => answer(true)} />
+      ) : null}
+      <Button kind="outline" label={cancelLabel} onPress={() => answer(false)} />
+    </>
+  );
+  return (
+    <SheetFrame title={title} onClose={() => answer(false)} footer={footer}>
+      <Text colour="soft">{message}</Text>
+    </SheetFrame>
+  );
+}
+
+/** Shows the toast and the dialog. Only the newest host does, because nothing behind a sheet can appear above it. */
+export function FeedbackHost() {
+  const id = useId();
+  const isNewest = useHosts(({ ids }) => ids.at(-1) === id);
+  useEffect(() => {
+    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+  return (
+    isNewest && (
+      <>
+        <Toast />
+        <Dialog />
+      </>
+    )
+  );
+}

@@ -1,0 +1,17 @@
+export * from '../icons/Icon';
+export * from './Button';
+export * from './Card';
+export * from './Choices';
+export * from './Empty';
+export * from './FeedbackHost';
+export * from './Field';
+export * from './Figures';
+export * from './Layout';
+export * from './MonthGrid';
+export * from './Notice';
+export * from './Rows';
+export * from './Screen';
+export * from './Sheet';
+export { Tag } from './Tag';
+export * from './Tap';
+export * from './Text';
