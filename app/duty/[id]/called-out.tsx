@@ -1,0 +1,1 @@
+export { CalledOutScreen as default } from '@/features/duties';

@@ -1,0 +1,1 @@
+export { EditDutyScreen as default } from '@/features/duties';

@@ -1,0 +1,1 @@
+export { DutyDetailScreen as default } from '@/features/schedule';

@@ -1,0 +1,1 @@
+export { NewDutyScreen as default } from '@/features/duties';

@@ -1,0 +1,1 @@
+export { RosterAnswersScreen as default } from '@/features/rosterImport';

@@ -1,0 +1,1 @@
+export { CrewSettingsScreen as default } from '@/features/setup';

@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import { Button, goBack, Notice, Screen, Section } from '@/components/ui';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { useServices } from '@/hooks/useServices';
+import { toPeriods } from '@/lib/duty';
+import { counted } from '@/lib/text';
+import { widenSpan } from '@/lib/time';
+import { ask, showToast } from '@/stores/feedback';
+import { useSettings } from '@/stores/settings';
+import { PeriodCard } from '../PeriodCard';
+import { periodsAround } from '@/services/duties';
+import { DutyFields } from './DutyFields';
+import { planForm, savePlan, type FormSubject } from './plan';
+import { dutyFormSchema, type DutyValues } from './values';
+
+const spanNear = ({ date, until }: DutyValues) => widenSpan({ from: date, to: until > date ? until : date }, 2);
+
+export function DutyForm({ title, start, subject = {} }: { title: string; start: DutyValues; subject?: FormSubject }) {
+  const { database, haptic } = useServices();
+  const settings = useSettings();
+  const form = useForm({ defaultValues: start, resolver: zodResolver(dutyFormSchema) });
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const { data: complete } = dutyFormSchema.safeParse(useWatch({ control: form.control }));
+  const nearby = useLiveQuery(periodsAround, spanNear(complete ?? start));
+  const preview = complete && nearby && planForm(complete, subject, nearby, settings);
+  const daysOff = complete?.type === 'off' ? preview?.typed.length : undefined;
+
+  async function save(values: DutyValues) {
+    const plan = planForm(values, subject, await periodsAround(database, spanNear(values)), settings);
+    const message = plan.warnings.join('\n\n');
+    if (plan.typed.length + plan.removedIds.length === 0)
+      throw new Error(message || 'Those days are already days off.');
+    if (
+      message &&
+      !(await ask({ title: 'Check the times', message, confirmLabel: 'Save anyway', cancelLabel: 'Keep editing' }))
+    )
+      return;
+    await savePlan(database, plan);
+    haptic('success');
+    showToast(values.type === 'off' ? `${counted(plan.typed.length, 'day')} off saved` : 'Duty saved');
+    allowLeaving();
+    goBack();
+  }
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <Button
+          label={daysOff ? `Save ${counted(daysOff, 'day')} off` : 'Save duty'}
+          onPress={form.handleSubmit(save, () => haptic('error'))}
+        />
+      }
+    >
+      <DutyFields form={form} basis={settings.tz === 'utc' ? 'utc' : 'station'} />
+      {preview && daysOff === undefined && (
+        <Section label="As it will be saved">
+          {toPeriods(preview.typed).map((period) => (
+            <PeriodCard key={period.reportAt} period={period} dated />
+          ))}
+          {preview.warnings.map((warning) => (
+            <Notice key={warning} tone="warning" text={warning} />
+          ))}
+        </Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { PdfImport, type ImportExits } from './PdfImport';
+export type { ReadFile } from './usePdfReading';

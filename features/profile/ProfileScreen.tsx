@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import { Card, Divider, Fact, ItemRow, Screen, Section, Segments } from '@/components/ui';
+import { useServices } from '@/hooks/useServices';
+import { findAirport } from '@/lib/airports';
+import { dotted } from '@/lib/text';
+import { HOUR, lengthText } from '@/lib/time';
+import { saveSettings, useSettings } from '@/stores/settings';
+
+const APPEARANCES = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+] as const;
+
+export function ProfileScreen() {
+  const { storage } = useServices();
+  const { baseIata, tz, reportOffsetMin, restMinHours, appearance } = useSettings();
+  return (
+    <Screen kind="tab" title="Profile">
+      <Card style={{ paddingTop: 4 }}>
+        <ItemRow
+          icon="map-marker"
+          title="Base and times"
+          detail={dotted(baseIata, findAirport(baseIata)?.name)}
+          onPress={() => router.push('/profile/base')}
+        />
+        <Divider />
+        <Fact label="Time zone" value={tz === 'utc' ? 'UTC' : 'Local at each airport'} />
+        <Fact label="Report offset" value={`${reportOffsetMin} min`} />
+        <Fact label="Minimum rest" value={lengthText(restMinHours * HOUR)} />
+      </Card>
+      <Section label="Appearance">
+        <Segments
+          label="Appearance"
+          options={APPEARANCES}
+          value={appearance}
+          onChange={(chosen) => saveSettings(storage, { appearance: chosen })}
+        />
+      </Section>
+      <Section label="App">
+        <Card gap={0} style={{ paddingVertical: 4 }}>
+          <ItemRow
+            icon="file-alt"
+            title="Roster answers"
+            detail="Duty codes and airports that you explained"
+            onPress={() => router.push('/profile/answers')}
+          />
+        </Card>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+export { reportAlerts, type AlertSource } from './plan';
+export { ReminderBanner } from './ReminderBanner';
+export { ReportReminders } from './ReportReminders';
+export { useReminderSync } from './useReminderSync';

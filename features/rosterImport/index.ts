@@ -1,0 +1,3 @@
+export { routeIncomingLink } from './incomingLink';
+export { RosterAnswersScreen } from './RosterAnswersScreen';
+export { RosterImportScreen } from './RosterImportScreen';

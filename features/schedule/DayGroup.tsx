@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import { Fragment } from 'react';
+import { Column, Row, Tag, Text } from '@/components/ui';
+import { LayoverStrip, PeriodCard } from '@/features/duties';
+import { layoverOver, type DutyPeriod, type Layover } from '@/lib/duty';
+import { dayText, type DateKey } from '@/lib/time';
+
+interface DayGroupProps {
+  date: DateKey;
+  isToday: boolean;
+  periods: DutyPeriod[];
+  layovers: Layover[];
+  /** Told how far down the list the day stands. */
+  onPlaced?(y: number): void;
+}
+
+/** One day's duties, each followed by the layover that it leads to. */
+export function DayGroup({ date, isToday, periods, layovers, onPlaced }: DayGroupProps) {
+  const allDay = layoverOver(date, layovers);
+  return (
+    <Column gap={8} onLayout={({ nativeEvent }) => onPlaced?.(nativeEvent.layout.y)}>
+      <Row>
+        <Text variant="label" colour={isToday ? 'ink' : 'soft'} role="heading" aria-level={3}>
+          {dayText(date)}
+        </Text>
+        {isToday && <Tag label="Today" tone="lime" />}
+      </Row>
+      {periods.map((period) => {
+        const layover = layovers.find(({ inbound }) => inbound === period);
+        return (
+          <Fragment key={period.first.id}>
+            <PeriodCard period={period} onPress={() => router.push(`/duty/${period.first.id}`)} />
+            {layover && <LayoverStrip layover={layover} />}
+          </Fragment>
+        );
+      })}
+      {periods.length === 0 &&
+        (allDay ? <LayoverStrip layover={allDay} /> : <Text colour="soft">Nothing on this day.</Text>)}
+    </Column>
+  );
+}

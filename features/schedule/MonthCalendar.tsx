@@ -1,0 +1,74 @@
+import { View } from 'react-native';
+import { MonthGrid, Tap, Text } from '@/components/ui';
+import { isSector, layoverOver, periodName, type DutyPeriod, type DutyType, type Layover } from '@/lib/duty';
+import { dayText, monthSpan, type DateKey, type MonthKey } from '@/lib/time';
+import { RADIUS, usePalette, type Colour } from '@/theme';
+
+const MARKS: Record<DutyType, { code?: string; fill?: Colour; text: Colour }> = {
+  flight: { fill: 'lime', text: 'onLime' },
+  deadhead: { fill: 'lime', text: 'onLime' },
+  standby: { code: 'SBY', fill: 'ink', text: 'onInk' },
+  reserve: { code: 'RSV', fill: 'ink', text: 'onInk' },
+  training: { code: 'TRG', fill: 'track', text: 'ink' },
+  off: { code: 'OFF', text: 'soft' },
+};
+
+interface MonthCalendarProps {
+  month: MonthKey;
+  days: Map<DateKey, DutyPeriod[]>;
+  layovers: Layover[];
+  today: DateKey;
+  picked: DateKey;
+  onPick(date: DateKey): void;
+}
+
+/** Where a day holds several duties, flying outranks other work, and work outranks a day off. */
+function markOf(periods: DutyPeriod[], layover: Layover | undefined) {
+  const main =
+    periods.find(({ first }) => isSector(first)) ?? periods.find(({ first }) => first.type !== 'off') ?? periods[0];
+  if (!main) return layover && ({ code: layover.iata, fill: 'wash', text: 'onWash' } as const);
+  const { first, last } = main;
+  return { code: last.arrIata === first.depIata ? first.arrIata : last.arrIata, ...MARKS[first.type] };
+}
+
+export function MonthCalendar({ month, days, layovers, today, picked, onPick }: MonthCalendarProps) {
+  const palette = usePalette();
+  function renderDay(date: DateKey) {
+    const periods = days.get(date) ?? [];
+    const layover = layoverOver(date, layovers);
+    const mark = markOf(periods, layover);
+    return (
+      <Tap
+        feel="select"
+        aria-label={`${dayText(date, 'long')}: ${periods.map(periodName).join(', ') || (layover ? 'layover' : 'nothing')}`}
+        onPress={() => onPick(date)}
+        style={{
+          minHeight: 54,
+          padding: 2,
+          gap: 2,
+          justifyContent: 'flex-start',
+          borderRadius: RADIUS.tag,
+          borderWidth: 2,
+          borderColor: palette[date === picked ? 'ink' : 'page'],
+        }}
+      >
+        <Text
+          variant="compact"
+          colour={date === today ? 'accent' : 'ink'}
+          centred
+          style={date === today && { textDecorationLine: 'underline' }}
+        >
+          {Number(date.slice(8))}
+        </Text>
+        {mark && (
+          <View style={{ borderRadius: 6, paddingVertical: 4, backgroundColor: mark.fill && palette[mark.fill] }}>
+            <Text variant="label" colour={mark.text} centred maxFontSizeMultiplier={1.2} style={{ letterSpacing: 0 }}>
+              {mark.code}
+            </Text>
+          </View>
+        )}
+      </Tap>
+    );
+  }
+  return <MonthGrid span={monthSpan(month)} renderDay={renderDay} />;
+}

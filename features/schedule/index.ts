@@ -1,0 +1,2 @@
+export { DutyDetailScreen } from './DutyDetailScreen';
+export { ScheduleScreen } from './ScheduleScreen';

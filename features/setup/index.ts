@@ -1,0 +1,2 @@
+export { CrewSettingsScreen } from './CrewSettingsScreen';
+export { WelcomeScreen } from './WelcomeScreen';

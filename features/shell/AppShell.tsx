@@ -1,0 +1,31 @@
+import { Stack } from 'expo-router';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { FeedbackHost } from '@/components/ui';
+import { reportAlerts, useReminderSync, type AlertSource } from '@/features/reminders';
+import { WelcomeScreen } from '@/features/setup';
+import { useSettings } from '@/stores/settings';
+import { usePalette } from '@/theme';
+import { Themed } from './Themed';
+import { useStartUp } from './useStartUp';
+
+const ALERT_SOURCES: AlertSource[] = [reportAlerts];
+
+function Routes() {
+  useReminderSync(ALERT_SOURCES);
+  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: usePalette().page } }} />;
+}
+
+/** Onboarding stands in front of the routes and is not one of them, so a link that opened the app continues after it. */
+export function AppShell() {
+  const started = useStartUp();
+  const onboarded = useSettings(({ baseIata }) => baseIata !== '');
+  if (!started) return null;
+  return (
+    <GestureHandlerRootView>
+      <Themed>
+        {onboarded ? <Routes /> : <WelcomeScreen />}
+        <FeedbackHost />
+      </Themed>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,3 @@
+export { AppShell } from './AppShell';
+export { CrashScreen, UnknownLinkScreen } from './FaultScreens';
+export { MainTabs } from './MainTabs';

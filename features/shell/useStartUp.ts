@@ -1,0 +1,31 @@
+import { loadAsync } from 'expo-font';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { useServices } from '@/hooks/useServices';
+import type { Services } from '@/services';
+import { migrate } from '@/services/db';
+import { loadSettings } from '@/stores/settings';
+import { FONT_FILES } from '@/theme';
+
+void preventAutoHideAsync();
+
+async function startUp({ database, storage }: Services): Promise<void> {
+  await Promise.all([migrate(database), loadSettings(storage), loadAsync(FONT_FILES)]);
+}
+
+/** True once the data and fonts are ready; the splash screen stays until then. A failure goes to the error screen. */
+export function useStartUp(): boolean {
+  const services = useServices();
+  const [outcome, setOutcome] = useState<{ error?: unknown }>();
+  useEffect(() => {
+    startUp(services).then(
+      () => setOutcome({}),
+      (error: unknown) => setOutcome({ error }),
+    );
+  }, [services]);
+  useEffect(() => {
+    if (outcome) hide();
+  }, [outcome]);
+  if (outcome?.error) throw outcome.error;
+  return outcome !== undefined;
+}
