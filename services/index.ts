@@ -2,12 +2,9 @@ import type { ComponentType } from 'react';
 import type { Database } from './db';
 import type { Files } from './files';
 import type { Reminders } from './reminders';
-
-export interface KeyValueStore {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
-}
+import type { Security } from './security';
+import type { Speech } from './speech';
+import type { KeyValueStore } from './storage';
 
 export type Feel = 'select' | 'press' | 'success' | 'warning' | 'error';
 
@@ -31,7 +28,11 @@ export interface Services {
   storage: KeyValueStore;
   files: Files;
   reminders: Reminders;
+  security: Security;
+  speech: Speech;
   wallClockPicker: WallClockPicker;
+  /** Offers text or a link through the share sheet. */
+  shareText(text: string): Promise<void>;
   haptic(feel: Feel): void;
   /** Asked afresh each time, since crew change zones while the app runs. */
   phoneZone(): string | null;

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { createQueue } from '@/lib/queue';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/lib/settings';
-import type { KeyValueStore } from '@/services';
+import type { KeyValueStore } from '@/services/storage';
 
 const STORAGE_KEY = 'settings';
 const enqueue = createQueue();

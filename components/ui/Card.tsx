@@ -38,3 +38,12 @@ export function HeroCard({ children, style, ...rest }: CardProps) {
     </Card>
   );
 }
+
+/** A card of ItemRows or OptionRows, which bring their own spacing. */
+export function ListCard({ children }: { children: ReactNode }) {
+  return (
+    <Card gap={0} style={{ paddingVertical: 4 }}>
+      {children}
+    </Card>
+  );
+}

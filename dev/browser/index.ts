@@ -3,6 +3,7 @@ import { createDatabase } from '@/services/db';
 import { deviceServices } from '@/services/device';
 import { browserFiles, openDroppedFiles } from './files';
 import { browserReminders } from './reminders';
+import { browserSecurity } from './security';
 import { openBrowserSqlite } from './sqlite';
 import { browserWallClockPicker } from './wallClockPicker';
 
@@ -13,6 +14,8 @@ export function browserServices(): Services {
     ...deviceServices(),
     database: createDatabase(openBrowserSqlite, () => crypto.randomUUID()),
     files: browserFiles,
+    security: browserSecurity,
+    shareText: (text) => browserFiles.share({ name: 'shared.txt', mimeType: 'text/plain', text }),
     reminders: browserReminders,
     wallClockPicker: browserWallClockPicker,
     haptic() {},

@@ -25,11 +25,7 @@ const DUTY_ICONS: Record<DutyType, IconName> = {
 };
 
 /** "LHR 21:10 → DEL 09:55 +1", with day marks counted from `date`. */
-export function sectorText(
-  { depIata, depAt, arrIata, arrAt }: DutyFacts,
-  date: DateKey,
-  settings: DisplaySettings,
-): string {
+function sectorText({ depIata, depAt, arrIata, arrAt }: DutyFacts, date: DateKey, settings: DisplaySettings): string {
   const end = (iata: string | null, at: Instant | null) =>
     at ? `${iata} ${markedClock(showTime(at, iata, settings), date)}` : iata;
   return `${end(depIata, depAt)} → ${end(arrIata, arrAt)}`;

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { Button, Empty, IconButton, Screen, Section } from '@/components/ui';
 import { PeriodCard } from '@/features/duties';
+import { CurrentLayover } from '@/features/layovers';
 import { ReminderBanner } from '@/features/reminders';
 import { useNow, useToday } from '@/hooks/useClock';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
@@ -47,6 +48,7 @@ export function HomeScreen() {
             </Empty>
           )}
           <ReminderBanner />
+          <CurrentLayover />
           {inProgress && <Section label="On duty now">{periodCard(inProgress)}</Section>}
           {todays.length > 0 && <Section label="Today">{todays.map(periodCard)}</Section>}
           <ModuleTiles />

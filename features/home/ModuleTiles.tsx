@@ -4,6 +4,16 @@ import { Card, Column, IconTile, Row, Section, Text, type IconName } from '@/com
 const MODULES: { title: string; detail: string; icon: IconName; href: string }[] = [
   { title: 'Schedule', detail: 'Your month', icon: 'calendar-alt', href: '/schedule' },
   { title: 'Roster import', detail: 'New or revised', icon: 'file-upload-alt', href: '/import' },
+  { title: 'Layovers', detail: 'Guides and notes', icon: 'globe', href: '/layovers' },
+  { title: 'Budget', detail: 'Per diem left', icon: 'wallet', href: '/budgets' },
+  { title: 'Readiness', detail: 'Checklist, papers', icon: 'clipboard-notes', href: '/readiness' },
+  { title: 'Limits', detail: 'Rest and hours', icon: 'chart-line', href: '/limits' },
+  { title: 'Wellness', detail: 'Fatigue check', icon: 'heartbeat', href: '/wellness' },
+  { title: 'Bid lines', detail: 'Plan your bid', icon: 'sort-amount-down', href: '/bids' },
+  { title: 'Manuals', detail: 'Procedures', icon: 'book-open', href: '/manuals' },
+  { title: 'Phrasebook', detail: '82 languages', icon: 'language', href: '/phrases' },
+  { title: 'Flashcards', detail: 'Study decks', icon: 'layer-group', href: '/decks' },
+  { title: 'Games', detail: 'For the crew bus', icon: 'puzzle-piece', href: '/games' },
 ];
 
 export function ModuleTiles() {

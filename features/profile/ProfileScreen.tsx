@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
-import { Card, Divider, Fact, ItemRow, Screen, Section, Segments } from '@/components/ui';
+import { Card, Divider, Fact, ItemRow, ListCard, Screen, Section, Segments } from '@/components/ui';
+import { BackupRow } from '@/features/backup';
+import { ProSection } from '@/features/pro';
 import { useServices } from '@/hooks/useServices';
 import { findAirport } from '@/lib/airports';
 import { dotted } from '@/lib/text';
@@ -17,7 +19,7 @@ export function ProfileScreen() {
   const { baseIata, tz, reportOffsetMin, restMinHours, appearance } = useSettings();
   return (
     <Screen kind="tab" title="Profile">
-      <Card style={{ paddingTop: 4 }}>
+      <Card style={{ paddingVertical: 4 }}>
         <ItemRow
           icon="map-marker"
           title="Base and times"
@@ -28,7 +30,32 @@ export function ProfileScreen() {
         <Fact label="Time zone" value={tz === 'utc' ? 'UTC' : 'Local at each airport'} />
         <Fact label="Report offset" value={`${reportOffsetMin} min`} />
         <Fact label="Minimum rest" value={lengthText(restMinHours * HOUR)} />
+        <Divider />
+        <ItemRow
+          icon="moon"
+          title="Rest rule"
+          detail="Set hours, EASA or FAA"
+          onPress={() => router.push('/profile/rest')}
+        />
       </Card>
+      <ProSection />
+      <Section label="Your data">
+        <ListCard>
+          <ItemRow
+            icon="lock"
+            title="Security"
+            detail="PIN and face recognition"
+            onPress={() => router.push('/profile/security')}
+          />
+          <BackupRow />
+          <ItemRow
+            icon="shield-check"
+            title="Privacy"
+            detail="What stays on this phone"
+            onPress={() => router.push('/profile/privacy')}
+          />
+        </ListCard>
+      </Section>
       <Section label="Appearance">
         <Segments
           label="Appearance"
@@ -38,14 +65,20 @@ export function ProfileScreen() {
         />
       </Section>
       <Section label="App">
-        <Card gap={0} style={{ paddingVertical: 4 }}>
+        <ListCard>
           <ItemRow
             icon="file-alt"
             title="Roster answers"
             detail="Duty codes and airports that you explained"
             onPress={() => router.push('/profile/answers')}
           />
-        </Card>
+          <ItemRow
+            icon="info-circle"
+            title="About"
+            detail="Version and credits"
+            onPress={() => router.push('/profile/about')}
+          />
+        </ListCard>
       </Section>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { Card, ItemRow, Section, Tag, Text } from '@/components/ui';
+import { ItemRow, ListCard, Section, Tag, Text } from '@/components/ui';
 import { useNow } from '@/hooks/useClock';
 import { fullTimeText, showTime, type DutyPeriod } from '@/lib/duty';
 import { lengthText } from '@/lib/time';
@@ -29,7 +29,7 @@ export function ReportReminders({ period: { reportAt, first } }: { period: DutyP
   return (
     <Section label="Reminders">
       <ReminderBanner />
-      <Card gap={0} style={{ paddingVertical: 6 }}>
+      <ListCard>
         {rows.map(({ lead, fireAt, state }) => (
           <ItemRow
             key={lead}
@@ -39,7 +39,7 @@ export function ReportReminders({ period: { reportAt, first } }: { period: DutyP
             <Tag label={state} tone={state === 'Scheduled' ? 'good' : state === 'Not set' ? 'warning' : 'plain'} />
           </ItemRow>
         ))}
-      </Card>
+      </ListCard>
       <Text variant="support" colour="soft">
         {rows.some(({ state }) => state === 'Waiting') &&
           'A phone holds only the nearest reminders. These are set when you open Crosscheck closer to the day. '}

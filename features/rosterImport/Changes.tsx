@@ -1,4 +1,4 @@
-import { Card, Column, Notice, OptionRow, Section, Text } from '@/components/ui';
+import { Card, Column, ListCard, Notice, OptionRow, Section, Text } from '@/components/ui';
 import { dutyName, fullTimeText, showTime, toPeriods, type Duty, type DutyFacts } from '@/lib/duty';
 import { dotted } from '@/lib/text';
 import { dayText, spanText, type DateSpan } from '@/lib/time';
@@ -66,7 +66,7 @@ export function Changes({ plan, writtenOn, span, mode, onMode }: ChangesProps) {
   return (
     <>
       <Section label="What’s already in your schedule">
-        <Card gap={0} style={{ paddingVertical: 6 }}>
+        <ListCard>
           <OptionRow
             role="radio"
             title="Replace"
@@ -81,7 +81,7 @@ export function Changes({ plan, writtenOn, span, mode, onMode }: ChangesProps) {
             checked={mode === 'merge'}
             onPress={() => onMode('merge')}
           />
-        </Card>
+        </ListCard>
         {isRevision && changeCount(plan) === 0 && <Notice text="Your schedule already has everything in this file." />}
       </Section>
       <ChangeList

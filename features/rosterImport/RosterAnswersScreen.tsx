@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ZoneSheet } from '@/components/forms';
-import { Card, Empty, ItemRow, Screen, Section, Text } from '@/components/ui';
+import { Empty, ItemRow, ListCard, Screen, Section, Text } from '@/components/ui';
 import { useSettings } from '@/stores/settings';
 import { CodeQuestion } from './UnknownCodes';
 
@@ -30,11 +30,11 @@ export function RosterAnswersScreen() {
       )}
       {zones.length > 0 && (
         <Section label="Airport time zones">
-          <Card gap={0} style={{ paddingVertical: 4 }}>
+          <ListCard>
             {zones.map(([iata, zone]) => (
               <ItemRow key={iata} title={iata} detail={zone} onPress={() => setChanging(iata)} />
             ))}
-          </Card>
+          </ListCard>
         </Section>
       )}
       {changing ? <ZoneSheet iata={changing} onSaved={close} onClose={close} /> : null}

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { Fragment } from 'react';
 import { Column, Row, Tag, Text } from '@/components/ui';
-import { LayoverStrip, PeriodCard } from '@/features/duties';
+import { PeriodCard } from '@/features/duties';
+import { LayoverLink } from '@/features/layovers';
 import { layoverOver, type DutyPeriod, type Layover } from '@/lib/duty';
 import { dayText, type DateKey } from '@/lib/time';
 
@@ -30,12 +31,12 @@ export function DayGroup({ date, isToday, periods, layovers, onPlaced }: DayGrou
         return (
           <Fragment key={period.first.id}>
             <PeriodCard period={period} onPress={() => router.push(`/duty/${period.first.id}`)} />
-            {layover && <LayoverStrip layover={layover} />}
+            {layover && <LayoverLink layover={layover} />}
           </Fragment>
         );
       })}
       {periods.length === 0 &&
-        (allDay ? <LayoverStrip layover={allDay} /> : <Text colour="soft">Nothing on this day.</Text>)}
+        (allDay ? <LayoverLink layover={allDay} /> : <Text colour="soft">Nothing on this day.</Text>)}
     </Column>
   );
 }

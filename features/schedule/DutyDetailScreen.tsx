@@ -15,7 +15,8 @@ import {
   Tag,
   Text,
 } from '@/components/ui';
-import { LayoverStrip, WithPeriod } from '@/features/duties';
+import { WithPeriod } from '@/features/duties';
+import { LayoverLink } from '@/features/layovers';
 import { ReportReminders } from '@/features/reminders';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useServices } from '@/hooks/useServices';
@@ -128,7 +129,7 @@ function DutyDetail({ period }: { period: DutyPeriod }) {
           ))}
         </Section>
       )}
-      {layover && <LayoverStrip layover={layover} />}
+      {layover && <LayoverLink layover={layover} />}
       <ReportReminders period={period} />
       <Column>
         <Notes period={period} />

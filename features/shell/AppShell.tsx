@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FeedbackHost } from '@/components/ui';
+import { pickupAlerts } from '@/features/layovers';
+import { useEntitlementSync } from '@/features/pro';
 import { reportAlerts, useReminderSync, type AlertSource } from '@/features/reminders';
 import { WelcomeScreen } from '@/features/setup';
 import { useSettings } from '@/stores/settings';
@@ -8,10 +10,11 @@ import { usePalette } from '@/theme';
 import { Themed } from './Themed';
 import { useStartUp } from './useStartUp';
 
-const ALERT_SOURCES: AlertSource[] = [reportAlerts];
+const ALERT_SOURCES: AlertSource[] = [reportAlerts, pickupAlerts];
 
 function Routes() {
   useReminderSync(ALERT_SOURCES);
+  useEntitlementSync();
   return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: usePalette().page } }} />;
 }
 

@@ -4,6 +4,8 @@ import { TabBar, type TabSpec } from '@/components/navigation/TabBar';
 const TABS: TabSpec[] = [
   { name: 'index', title: 'Home', icon: 'estate' },
   { name: 'schedule', title: 'Schedule', icon: 'calendar-alt' },
+  { name: 'manuals', title: 'Manuals', icon: 'book-open' },
+  { name: 'phrases', title: 'Phrases', icon: 'language' },
   { name: 'profile', title: 'Profile', icon: 'user' },
 ];
 

@@ -1,6 +1,7 @@
 import { loadAsync } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { loadEntitlement } from '@/features/pro';
 import { useServices } from '@/hooks/useServices';
 import type { Services } from '@/services';
 import { migrate } from '@/services/db';
@@ -9,8 +10,13 @@ import { FONT_FILES } from '@/theme';
 
 void preventAutoHideAsync();
 
-async function startUp({ database, storage }: Services): Promise<void> {
-  await Promise.all([migrate(database), loadSettings(storage), loadAsync(FONT_FILES)]);
+async function startUp(services: Services): Promise<void> {
+  await Promise.all([
+    migrate(services.database),
+    loadSettings(services.storage),
+    loadEntitlement(services),
+    loadAsync(FONT_FILES),
+  ]);
 }
 
 /** True once the data and fonts are ready; the splash screen stays until then. A failure goes to the error screen. */

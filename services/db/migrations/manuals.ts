@@ -1,0 +1,1 @@
+export const manuals = 'SELECT 1;';
