@@ -1,8 +1,8 @@
 import { factsOf, sameFacts } from '@/services/duties';
-import { isSector, type Duty, type DutyFacts } from '@/lib/duty';
+import { isSector, toPeriods, type Duty, type DutyFacts, type DutyPeriod } from '@/lib/duty';
 import { groupBy } from '@/lib/lists';
 import type { Roster } from '@/lib/roster';
-import { inSpan } from '@/lib/time';
+import { inSpan, type DateSpan } from '@/lib/time';
 
 export type ImportMode = 'replace' | 'merge';
 
@@ -61,15 +61,19 @@ function matchDuties(stored: Duty[], incoming: DutyFacts[]) {
   return { matches, absent: [...freeStored], added: [...freeIncoming] };
 }
 
-/** A trip cut by the edge of a file loses its report or release there. The other month's file printed them. */
-function keepPrintedEnds({ stored, incoming }: Match, { span }: Pick<Roster, 'span'>): Match {
-  if (!stored.depAt || stored.depAt !== incoming.depAt) return { stored, incoming };
-  const { date, reportAt, reportEstimated, arrAt, releaseAt } = stored;
-  const start = incoming.date <= span.from &&
-    incoming.reportEstimated &&
-    !reportEstimated && { date, reportAt, reportEstimated };
-  const end = incoming.date >= span.to && !incoming.releaseAt && { arrAt: incoming.arrAt ?? arrAt, releaseAt };
-  return { stored, incoming: { ...incoming, ...start, ...end } };
+/** A duty period cut by the edge of a file loses its report or release there. The other month's file printed them. */
+function restorePrintedEnds(period: DutyPeriod<DutyFacts>, matches: Match[], span: DateSpan): void {
+  const storedTwin = (duty: DutyFacts) =>
+    matches.find(({ stored, incoming }) => incoming === duty && duty.depAt && stored.depAt === duty.depAt)?.stored;
+  const { first, last, duties } = period;
+  const opening = period.date <= span.from && first.reportEstimated ? storedTwin(first) : undefined;
+  const closing = period.date >= span.to && !last.releaseAt ? storedTwin(last) : undefined;
+  for (const duty of duties) {
+    if (opening?.reportEstimated === false)
+      Object.assign(duty, { date: opening.date, reportAt: opening.reportAt, reportEstimated: false });
+    if (closing) duty.releaseAt = closing.releaseAt;
+  }
+  if (closing) last.arrAt ??= closing.arrAt;
 }
 
 export function planImport(
@@ -77,10 +81,10 @@ export function planImport(
   roster: Pick<Roster, 'duties' | 'flagged' | 'span'>,
   mode: ImportMode,
 ): ImportPlan {
-  const { matches, absent, added } = matchDuties(stored, roster.duties.map(factsOf));
-  const imported = matches
-    .filter((match) => match.stored.source === 'pdf')
-    .map((match) => keepPrintedEnds(match, roster));
+  const incoming = roster.duties.map(factsOf);
+  const { matches, absent, added } = matchDuties(stored, incoming);
+  const imported = matches.filter((match) => match.stored.source === 'pdf');
+  for (const period of toPeriods(incoming)) restorePrintedEnds(period, imported, roster.span);
   const flaggedDates = roster.flagged.map(({ entry }) => entry.date);
   const dropped = absent.filter(({ source, date }) => source === 'pdf' && inSpan(date, roster.span));
   const replaces = mode === 'replace' && roster.duties.length > 0;

@@ -93,3 +93,13 @@ test.each([
     { date: '2027-03-02' },
   ]);
 });
+
+test('a sector that only the new month prints joins the duty that the old month began', async () => {
+  await apply(
+    readRows([HEADINGS, '28 Feb|ZQ101|LHR-MAN|23:30|00:30|01:30'], { titles: ['February 2027, local times'] }),
+  );
+  await apply(readRows([HEADINGS, '1 Mar|ZQ101|LHR-MAN||00:30|01:30', '1 Mar|ZQ102|MAN-LHR||02:30|03:30|04:00']));
+  expect(await allPeriods(database)).toMatchObject([
+    { reportAt: Date.parse('2027-02-28T23:30Z'), duties: { length: 2 } },
+  ]);
+});
