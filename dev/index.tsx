@@ -2,8 +2,12 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { App } from '@/App';
+import type { Services } from '@/services';
+import { createApi } from '@/services/api';
 import { deviceServices } from '@/services/device';
 import { browserServices } from './browser';
+import { localBilling } from './localBilling';
+import { devServerAddress } from './serverAddress';
 
 function phoneServices() {
   // Loaded only on a phone: in a browser, expo-notifications logs a warning as it loads.
@@ -11,6 +15,11 @@ function phoneServices() {
   return { ...deviceServices(), reminders: notificationReminders() };
 }
 
-const services = Platform.OS === 'web' ? browserServices() : phoneServices();
+const platformServices = Platform.OS === 'web' ? browserServices() : phoneServices();
+const services: Services = {
+  ...platformServices,
+  api: createApi(devServerAddress()),
+  billing: localBilling(platformServices.storage),
+};
 
 registerRootComponent(() => <App services={services} />);

@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react';
+import type { Api } from './api';
+import type { Billing } from './billing';
 import type { Database } from './db';
 import type { Files } from './files';
 import type { Reminders } from './reminders';
@@ -24,6 +26,9 @@ export interface WallClockPicker {
 
 /** Everything outside the app. An entry point builds these and hands them to `App`. */
 export interface Services {
+  api: Api;
+  /** Without it, the Paywall says that purchases are unavailable. */
+  billing?: Billing;
   database: Database;
   storage: KeyValueStore;
   files: Files;

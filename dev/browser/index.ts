@@ -8,7 +8,7 @@ import { openBrowserSqlite } from './sqlite';
 import { browserWallClockPicker } from './wallClockPicker';
 
 /** The phone's services, with a stand-in for each one that a browser lacks. */
-export function browserServices(): Services {
+export function browserServices(): Omit<Services, 'api'> {
   openDroppedFiles();
   return {
     ...deviceServices(),

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { Card, Column, IconTile, Row, Section, Text, type IconName } from '@/components/ui';
+import { ProLock } from '@/features/pro';
 
-const MODULES: { title: string; detail: string; icon: IconName; href: string }[] = [
+const MODULES: { title: string; detail: string; icon: IconName; href: string; pro?: boolean }[] = [
   { title: 'Schedule', detail: 'Your month', icon: 'calendar-alt', href: '/schedule' },
   { title: 'Roster import', detail: 'New or revised', icon: 'file-upload-alt', href: '/import' },
   { title: 'Layovers', detail: 'Guides and notes', icon: 'globe', href: '/layovers' },
@@ -9,7 +10,7 @@ const MODULES: { title: string; detail: string; icon: IconName; href: string }[]
   { title: 'Readiness', detail: 'Checklist, papers', icon: 'clipboard-notes', href: '/readiness' },
   { title: 'Limits', detail: 'Rest and hours', icon: 'chart-line', href: '/limits' },
   { title: 'Wellness', detail: 'Fatigue check', icon: 'heartbeat', href: '/wellness' },
-  { title: 'Bid lines', detail: 'Plan your bid', icon: 'sort-amount-down', href: '/bids' },
+  { title: 'Bid lines', detail: 'Plan your bid', icon: 'sort-amount-down', href: '/bids', pro: true },
   { title: 'Manuals', detail: 'Procedures', icon: 'book-open', href: '/manuals' },
   { title: 'Phrasebook', detail: '82 languages', icon: 'language', href: '/phrases' },
   { title: 'Flashcards', detail: 'Study decks', icon: 'layer-group', href: '/decks' },
@@ -20,7 +21,7 @@ export function ModuleTiles() {
   return (
     <Section label="Crew kit">
       <Row wrap align="stretch">
-        {MODULES.map(({ title, detail, icon, href }) => (
+        {MODULES.map(({ title, detail, icon, href, pro }) => (
           <Card
             key={href}
             onPress={() => router.navigate(href)}
@@ -33,6 +34,11 @@ export function ModuleTiles() {
                 {detail}
               </Text>
             </Column>
+            {pro && (
+              <Column style={{ position: 'absolute', top: 16, right: 16 }}>
+                <ProLock />
+              </Column>
+            )}
           </Card>
         ))}
       </Row>

@@ -1,5 +1,6 @@
-import type { Services } from '@/services';
+export { useIsPro } from './entitlementStore';
+export { PaywallScreen, ProLock, ProOnly, useProAction } from './gate';
+export { forgetEntitlement, loadEntitlement } from './sync';
+export { useEntitlementSync } from './useEntitlementSync';
 
 export const ProSection = () => null;
-export const loadEntitlement = async (_services: Services) => {};
-export const useEntitlementSync = () => {};

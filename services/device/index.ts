@@ -15,7 +15,7 @@ import { deviceWallClockPicker } from './wallClockPicker';
 globalThis.crypto ??= { randomUUID, getRandomValues } as Crypto;
 
 /** The phone's own services. Nothing is opened until it is used. */
-export function deviceServices(): Omit<Services, 'reminders'> {
+export function deviceServices(): Omit<Services, 'api' | 'reminders'> {
   return {
     database: createDatabase(openDeviceSqlite, randomUUID),
     storage: AsyncStorage,
