@@ -6,6 +6,9 @@ export interface Voice {
 
 /** The phone's speech engine. */
 export interface Speech {
+  /** The voices that speak without a connection, best first. Empty if the engine does not answer. */
   voices(): Promise<Voice[]>;
-  speak(text: string, voice: Voice): Promise<void>;
+  /** Interrupts whatever is being said. Resolves when the text has been said or stopped. */
+  speak(text: string, languageTag: string, voice: Voice): Promise<void>;
+  stop(): Promise<void>;
 }

@@ -1,1 +1,1 @@
-export { UnknownLinkScreen as default } from '@/features/shell';
+export { PhrasebookScreen as default } from '@/features/phrases';

@@ -1,0 +1,1 @@
+export { PhraseListScreen as default } from '@/features/phrases';

@@ -1,0 +1,1 @@
+export { PhraseCategoriesScreen as default } from '@/features/phrases';

@@ -1,0 +1,1 @@
+export { ShowPhraseScreen as default } from '@/features/phrases';
