@@ -20,7 +20,7 @@ const done = z.object({});
 /** Moves an expiry from the server's clock to the phone's, so that a phone set wrong gets the same length of time. */
 function expiryOnPhone({ reply, serverTime }: { reply: { expiresAt: string | null }; serverTime: Instant }) {
   // The Date header is rounded down to the second. Unless that is allowed for, seven days would show as eight.
-  return reply.expiresAt === null ? null : Date.parse(reply.expiresAt) - (serverTime + 5 * SECOND) + Date.now();
+  return reply.expiresAt === null ? null : Date.parse(reply.expiresAt) - (serverTime + SECOND) + Date.now();
 }
 
 /** The app's own server. With no address, every call fails as it would offline. */
