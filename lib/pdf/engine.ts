@@ -27,6 +27,22 @@ function port(mine: Set<Listener>, theirs: Set<Listener>) {
   };
 }
 
+/** Serves pdf.js the predefined CJK encodings from the bundle. They load only when a font asks for one. */
+class BundledCharacterMaps {
+  async fetch({ name }: { name: string }) {
+    const { maps }: { maps: Record<string, string> } = require('../../assets/character-maps.json');
+    const packed = maps[name];
+    if (!packed) throw new Error(`No character map is named ${name}.`);
+    return { cMapData: Uint8Array.from(atob(packed), (byte) => byte.charCodeAt(0)), isCompressed: true };
+  }
+}
+
+function loadLibrary() {
+  Promise.withResolvers ??= withResolvers;
+  return Promise.all([import('pdfjs-dist/build/pdf.mjs'), import('pdfjs-dist/build/pdf.worker.mjs')]);
+}
+let library: ReturnType<typeof loadLibrary> | undefined;
+
 /**
  * Opens a PDF on the calling thread, since Hermes has no workers. pdf.js loads on first use, and from its modern
  * builds: the legacy ones replace the whole app's JSON functions with slow ones.
@@ -36,11 +52,7 @@ export async function withDocument<T>(
   password: string | undefined,
   work: (document: PDFDocumentProxy) => Promise<T>,
 ): Promise<T> {
-  Promise.withResolvers ??= withResolvers;
-  const [pdfjs, { WorkerMessageHandler }] = await Promise.all([
-    import('pdfjs-dist/build/pdf.mjs'),
-    import('pdfjs-dist/build/pdf.worker.mjs'),
-  ]);
+  const [pdfjs, { WorkerMessageHandler }] = await (library ??= loadLibrary());
   const [near, far] = [new Set<Listener>(), new Set<Listener>()];
   WorkerMessageHandler.initializeFromPort(port(far, near));
   const worker = pdfjs.PDFWorker.fromPort({ port: port(near, far) as unknown as Worker, verbosity: 0 });
@@ -54,6 +66,7 @@ export async function withDocument<T>(
     disableFontFace: true,
     useSystemFonts: false,
     useWorkerFetch: false,
+    CMapReaderFactory: BundledCharacterMaps,
   });
   try {
     return await work(await task.promise);

@@ -1,3 +1,4 @@
+import { sumOf } from '../lists';
 import { withDocument } from './engine';
 import type { Page } from './geometry';
 import { toWords } from './words';
@@ -34,10 +35,10 @@ export function refuseOversize(byteCount: number, limits: PdfLimits): void {
 }
 
 /** A font with no character map gives control or private-use characters in place of text. */
-function hasReadableText(pages: Page[]): boolean {
-  const words = pages.flatMap((page) => page.words);
-  return words.filter(({ text }) => !/[\0-\x1f\x7f-\x9f\ue000-\uf8ff\ufffd]/.test(text)).length > words.length / 2;
-}
+const UNREADABLE = /[\0-\x1f\x7f-\x9f\ue000-\uf8ff\ufffd]/;
+
+const hasReadableText = (pages: Page[]) =>
+  sumOf(pages, ({ words }) => sumOf(words, ({ text }) => (UNREADABLE.test(text) ? -1 : 1))) > 0;
 
 /** The positioned words of every page. Rejects with a PdfRefusal when the file cannot be read. */
 export async function extractPages(bytes: Uint8Array, { limits, password, onPage }: ExtractOptions): Promise<Page[]> {
@@ -49,8 +50,13 @@ export async function extractPages(bytes: Uint8Array, { limits, password, onPage
       for (let number = 1; number <= document.numPages; number++) {
         const page = await document.getPage(number);
         // Normalising would turn the day mark "¹" into a digit.
-        const { items } = await page.getTextContent({ disableNormalization: true });
-        pages.push({ words: toWords(items.filter((item) => 'str' in item)) });
+        const { items, styles } = await page.getTextContent({ disableNormalization: true });
+        pages.push({
+          words: toWords(
+            items.filter((item) => 'str' in item),
+            styles,
+          ),
+        });
         page.cleanup();
         await onPage?.(number, document.numPages);
       }
