@@ -1,0 +1,1 @@
+export { CardImportScreen as default } from '@/features/flashcards';
