@@ -1,1 +1,1 @@
-export { UnknownLinkScreen as default } from '@/features/shell';
+export { ManualsScreen as default } from '@/features/manuals';

@@ -1,0 +1,1 @@
+export { EditManualScreen as default } from '@/features/manuals';

@@ -1,0 +1,1 @@
+export { ManualCategoryScreen as default } from '@/features/manuals';

@@ -1,0 +1,1 @@
+export { ImportManualsScreen as default } from '@/features/manuals';

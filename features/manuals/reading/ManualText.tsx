@@ -1,0 +1,86 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { Column, HeroCard, Notice, Text, useListPadding } from '@/components/ui';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { usePalette } from '@/theme';
+import { LibraryNotice } from '../LibraryNotice';
+import { passageIdsOf, type ManualDoc } from '../manual';
+import type { HitFinder } from '../search/terms';
+import { passagesBetween } from '../store';
+import { BlockView } from './BlockView';
+import { openingIndex, pieceMaker, type Piece } from './pieces';
+
+/** How many passages are loaded on either side at first, and added at either end as the reader nears it. */
+const STEP = 10;
+
+function PieceView({ piece, findHits }: { piece: Piece; findHits: HitFinder }) {
+  const { outline } = usePalette();
+  const blocks = piece.blocks.map((block, index) => <BlockView key={index} block={block} findHits={findHits} />);
+  if (piece.panelTitle)
+    return (
+      <HeroCard gap={0} style={{ paddingHorizontal: 16 }}>
+        <Text variant="label" colour="accent" role="heading" aria-level={2} style={{ paddingBottom: 8 }}>
+          {piece.panelTitle}
+        </Text>
+        {blocks}
+      </HeroCard>
+    );
+  return (
+    <>
+      {piece.startsPage ? (
+        <Column style={{ marginTop: 14, paddingTop: 6, borderTopWidth: 1, borderColor: outline }} align="flex-end">
+          <Text variant="label" colour="soft">
+            Page {piece.startsPage}
+          </Text>
+        </Column>
+      ) : null}
+      {blocks}
+    </>
+  );
+}
+
+interface ManualTextProps {
+  manual: ManualDoc;
+  /** The passage to open at. Give the component a new key to move it. */
+  openAt: number;
+  /** Opens at that passage's best hit, and not at its top. */
+  atHit: boolean;
+  findHits: HitFinder;
+}
+
+/** A manual as one scrolling text, of which only the part around the reader is ever loaded. */
+export function ManualText({ manual: { docNo, format, source }, openAt, atHit, findHits }: ManualTextProps) {
+  const padding = useListPadding();
+  const [firstId, lastId] = passageIdsOf(docNo);
+  const [from, setFrom] = useState(openAt - STEP);
+  const [to, setTo] = useState(openAt + STEP);
+  const passages = useLiveQuery(passagesBetween, Math.max(from, firstId), Math.min(to, lastId));
+  const toPieces = useMemo(() => pieceMaker({ format, source }), [format, source]);
+  const pieces = useMemo(() => passages && toPieces(passages), [passages, toPieces]);
+  const [opening, setOpening] = useState<number>();
+  if (pieces && opening === undefined) setOpening(openingIndex(pieces, openAt, atHit ? findHits : () => []));
+  if (!passages || opening === undefined) return null;
+
+  const [loadedFrom = openAt, loadedTo = openAt] = [passages[0]?.id, passages.at(-1)?.id];
+  return (
+    <FlashList
+      tabIndex={0}
+      data={pieces}
+      keyExtractor={({ key }) => key}
+      getItemType={({ blocks }) => blocks[0]?.kind}
+      renderItem={({ item }) => <PieceView piece={item} findHits={findHits} />}
+      initialScrollIndex={opening || undefined}
+      onStartReached={() => setFrom(loadedFrom - STEP)}
+      onEndReached={() => setTo(loadedTo + STEP)}
+      onStartReachedThreshold={0.5}
+      onEndReachedThreshold={1}
+      contentContainerStyle={padding}
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={
+        format === 'pdf' ? <Notice text="This is the PDF’s text only. For pictures and diagrams, use the PDF." /> : null
+      }
+      ListFooterComponent={source === 'library' ? <LibraryNotice /> : null}
+      ListFooterComponentStyle={{ paddingTop: 20 }}
+    />
+  );
+}

@@ -1,0 +1,150 @@
+import { sumOf } from '@/lib/lists';
+import type { Instant } from '@/lib/time';
+import { upsertRows, type Database, type Reader, type Transaction } from '@/services/db';
+import {
+  importedAs,
+  MANUAL_LIMITS,
+  MEGABYTE,
+  passageIdsOf,
+  sameName,
+  type ManualDoc,
+  type ManualFormat,
+  type ManualLabel,
+  type Passage,
+  type StoredPassage,
+} from './manual';
+import { fromStored, toStored } from './storedText';
+
+/** Few enough that the screen stays alive while a large manual is indexed. */
+const PASSAGES_PER_WRITE = 500;
+
+/** A passage as it is written, with its size. */
+export type PackedPassage = Passage & { bytes: number };
+
+export interface ManualContent {
+  format: ManualFormat;
+  passages: PackedPassage[];
+}
+
+export type ContentsEntry = Omit<StoredPassage, 'body'>;
+
+export function packPassage(passage: Passage): PackedPassage {
+  const [heading, body] = [toStored(passage.heading), toStored(passage.body)];
+  return { ...passage, heading, body, bytes: new TextEncoder().encode(heading + body).length };
+}
+
+const sizeOf = (items: readonly { bytes: number }[]) => sumOf(items, ({ bytes }) => bytes);
+
+/** The user's own come first, since the airline's manual takes precedence. */
+export async function allManuals(db: Reader): Promise<ManualDoc[]> {
+  const rows = await db.query<ManualDoc>('SELECT * FROM manualDocs ORDER BY source, title COLLATE NOCASE');
+  return rows.map((row) => ({ ...row, title: fromStored(row.title) }));
+}
+
+export async function passagesBetween(db: Reader, firstId: number, lastId: number): Promise<StoredPassage[]> {
+  const rows = await db.query<StoredPassage>('SELECT * FROM manualPassages WHERE id BETWEEN ? AND ? ORDER BY id', [
+    firstId,
+    lastId,
+  ]);
+  return rows.map((row) => ({ ...row, heading: fromStored(row.heading), body: fromStored(row.body) }));
+}
+
+/** The headings, or for a PDF without any, the pages. */
+export async function contentsOf(db: Reader, docNo: number): Promise<ContentsEntry[]> {
+  const headings = await db.query<ContentsEntry>(
+    'SELECT id, heading, level, page FROM manualPassages WHERE docNo = ? AND level > 0 ORDER BY id',
+    [docNo],
+  );
+  if (headings.length > 0) return headings.map((row) => ({ ...row, heading: fromStored(row.heading) }));
+  return db.query<ContentsEntry>(
+    `SELECT min(id) AS id, 'Page ' || page AS heading, 1 AS level, NULL AS page FROM manualPassages AS passage
+     WHERE docNo = ? AND passage.page IS NOT NULL GROUP BY passage.page`,
+    [docNo],
+  );
+}
+
+/** Writes a manual, in place of any with the same id. */
+export async function writeManual(
+  tx: Transaction,
+  { id, title, category, version, source, updatedAt }: Omit<ManualDoc, 'docNo' | 'bytes' | 'format'>,
+  { format, passages }: ManualContent,
+  onWritten?: (bytes: number) => void,
+): Promise<void> {
+  const [next] = await tx.query<{ docNo: number | null }>('SELECT max(docNo) + 1 AS docNo FROM manualDocs');
+  const docNo = next?.docNo ?? 1;
+  await tx.query('DELETE FROM manualDocs WHERE id = ?', [id]);
+  await upsertRows(tx, 'manualDocs', [
+    { docNo, id, title: toStored(title), category, version, format, source, bytes: sizeOf(passages), updatedAt },
+  ]);
+  const [firstId] = passageIdsOf(docNo);
+  for (let start = 0; start < passages.length; start += PASSAGES_PER_WRITE) {
+    const batch = passages.slice(start, start + PASSAGES_PER_WRITE);
+    const rows = batch.map(({ bytes, ...passage }, index) => ({ id: firstId + start + index, docNo, ...passage }));
+    await upsertRows(tx, 'manualPassages', rows);
+    onWritten?.(sizeOf(batch));
+  }
+}
+
+/** "first aid" joins "First aid" and starts no category of its own. */
+const knownSpelling = (labels: readonly ManualLabel[], category: string) =>
+  labels.find((label) => sameName(label.category, category))?.category ?? category;
+
+function refuseTakenTitle(manuals: readonly ManualDoc[], title: string, ownId: string): void {
+  if ((importedAs(manuals, title)?.id ?? ownId) !== ownId)
+    throw new Error(`Another manual is called “${title}”. Choose another title.`);
+}
+
+export interface IncomingManual extends ManualLabel {
+  content: ManualContent;
+  /** The manual that it is a new version of. Otherwise that is the one with the same title, if any. */
+  replacesId?: string;
+}
+
+/** Saves all of the manuals or none. */
+export function importManuals(
+  database: Database,
+  incoming: readonly IncomingManual[],
+  updatedAt: Instant,
+  onProgress?: (share: number) => void,
+): Promise<void> {
+  return database.transaction(async (tx) => {
+    const existing = await allManuals(tx);
+    const placed = incoming.map((manual) => ({
+      ...manual,
+      id: manual.replacesId ?? importedAs(existing, manual.title)?.id ?? tx.newId(),
+      category: knownSpelling([...existing, ...incoming], manual.category),
+    }));
+    const kept = existing.filter(({ id, source }) => source === 'import' && placed.every((manual) => manual.id !== id));
+    const added = sumOf(incoming, ({ content }) => sizeOf(content.passages));
+    const megabytes = Math.ceil((sizeOf(kept) + added) / MEGABYTE);
+    if (megabytes > MANUAL_LIMITS.libraryMegabytes)
+      throw new Error(
+        `Your manuals would hold ${megabytes} MB of text, and the limit is ${MANUAL_LIMITS.libraryMegabytes} MB. Delete one that you no longer need, or import fewer.`,
+      );
+
+    let written = 0;
+    for (const manual of placed) {
+      refuseTakenTitle(existing, manual.title, manual.id);
+      await writeManual(tx, { ...manual, source: 'import', updatedAt }, manual.content, (bytes) =>
+        onProgress?.((written += bytes) / added),
+      );
+    }
+  });
+}
+
+export function relabelManual(database: Database, id: string, { title, category, version }: ManualLabel) {
+  return database.transaction(async (tx) => {
+    const others = (await allManuals(tx)).filter((manual) => manual.id !== id);
+    refuseTakenTitle(others, title, id);
+    await tx.query("UPDATE manualDocs SET title = ?, category = ?, version = ? WHERE id = ? AND source = 'import'", [
+      toStored(title),
+      knownSpelling(others, category),
+      version,
+      id,
+    ]);
+  });
+}
+
+export async function deleteManual(database: Database, id: string): Promise<void> {
+  await database.transaction((tx) => tx.query('DELETE FROM manualDocs WHERE id = ?', [id]));
+}
