@@ -22,6 +22,8 @@ export interface Transaction extends Reader {
 export interface Database extends Reader {
   /** Every write goes through here. Inside, use only `tx`: the database itself is waiting for the work to end. */
   transaction<T>(work: (tx: Transaction) => Promise<T>): Promise<T>;
+  /** A transaction that is always rolled back: to try a change out, or to read many tables at one moment. */
+  rehearse<T>(work: (tx: Transaction) => Promise<T>): Promise<T>;
   /** Returns a function that stops listening. */
   onCommit(listener: () => void): () => void;
 }
@@ -44,21 +46,25 @@ export function createDatabase(open: () => Promise<SqlConnection>, newId: () => 
       });
     });
 
+  const inTransaction = <T>(work: (tx: Transaction) => Promise<T>, ending: 'COMMIT' | 'ROLLBACK') =>
+    withConnection(async (tx) => {
+      await tx.script('BEGIN IMMEDIATE');
+      try {
+        const outcome = await work(tx);
+        await tx.script(ending);
+        return outcome;
+      } catch (error) {
+        // SQLite rolls back by itself on a full disk, and the first error is the one to show.
+        await tx.script('ROLLBACK').catch(() => undefined);
+        throw error;
+      }
+    });
+
   return {
     query: (sql, params) => withConnection((reader) => reader.query(sql, params)),
+    rehearse: (work) => inTransaction(work, 'ROLLBACK'),
     async transaction(work) {
-      const result = await withConnection(async (tx) => {
-        await tx.script('BEGIN IMMEDIATE');
-        try {
-          const outcome = await work(tx);
-          await tx.script('COMMIT');
-          return outcome;
-        } catch (error) {
-          // SQLite rolls back by itself on a full disk, and the first error is the one to show.
-          await tx.script('ROLLBACK').catch(() => undefined);
-          throw error;
-        }
-      });
+      const result = await inTransaction(work, 'COMMIT');
       listeners.forEach((listener) => listener());
       return result;
     },
