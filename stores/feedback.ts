@@ -44,11 +44,19 @@ export const confirmDiscard = (): Promise<boolean> =>
     destructive: true,
   });
 
+/** Drops the toast, and declines the dialog. */
+export function dismissFeedback(): void {
+  hideToast();
+  useFeedback.getState().dialog?.answer(false);
+}
+
+export const failureText = (error: unknown): string => (error instanceof Error ? error.message : String(error));
+
 /** Runs an action and shows its failure. Every control runs its handler through this. */
 export async function attempt(action: () => unknown): Promise<void> {
   try {
     await action();
   } catch (error) {
-    void ask({ title: 'That didn’t work', message: error instanceof Error ? error.message : String(error) });
+    void ask({ title: 'That didn’t work', message: failureText(error) });
   }
 }

@@ -1,18 +1,19 @@
-import { useEffect, useId } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { create } from 'zustand';
 import { hideToast, useFeedback } from '@/stores/feedback';
 import { GUTTER, RADIUS, WIDEST } from '@/theme';
 import { Button } from './Button';
 import { HeroCard } from './Card';
+import { useCover } from './Cover';
+import { createLayers } from './layers';
 import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
 
 const TOAST_MS = 3000;
 const UNDO_MS = 8000;
 
-const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
+const useIsNewestHost = createLayers();
 
 function Toast() {
   const toast = useFeedback((state) => state.toast);
@@ -82,16 +83,13 @@ function Dialog() {
 
 /** Shows the toast and the dialog. Only the newest host does, because nothing behind a sheet can appear above it. */
 export function FeedbackHost() {
-  const id = useId();
-  const isNewest = useHosts(({ ids }) => ids.at(-1) === id);
-  useEffect(() => {
-    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
-    return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
-  }, [id]);
+  const isNewest = useIsNewestHost();
+  // A toast is read aloud as it appears, so it waits for the cover to lift.
+  const { covered } = useCover();
   return (
     isNewest && (
       <>
-        <Toast />
+        {!covered && <Toast />}
         <Dialog />
       </>
     )
