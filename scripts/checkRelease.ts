@@ -1,4 +1,5 @@
-// Compiles the release entry to Hermes bytecode for both phones, and fails if it holds any stand-in or test code.
+// Checks the native configuration, compiles the release entry to Hermes bytecode for both phones, and fails
+// if it holds any stand-in or test code.
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
@@ -6,6 +7,8 @@ import { join } from 'node:path';
 const OUTPUT = 'build/release';
 const PLATFORMS = ['ios', 'android'];
 const REMINDERS = '/dev/notificationReminders.ts';
+
+execFileSync('npx', ['tsx', 'scripts/checkConfig.ts'], { stdio: 'inherit' });
 
 execFileSync(
   'npx',
