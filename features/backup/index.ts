@@ -1,1 +1,4 @@
-export const BackupRow = () => null;
+export { BackupRow } from './BackupRow';
+export { BackupScreen } from './BackupScreen';
+export { RestoreButton } from './RestoreButton';
+export { applyStagedSettings } from './store';

@@ -1,8 +1,7 @@
-import { Image } from 'react-native';
-import { Button, Column, Notice, Screen, Text } from '@/components/ui';
+import { BrandMark, Button, Column, Notice, Screen, Text } from '@/components/ui';
+import { RestoreButton } from '@/features/backup';
 import { useServices } from '@/hooks/useServices';
 import { saveSettings } from '@/stores/settings';
-import { RADIUS } from '@/theme';
 import { CrewFields, useCrewForm } from './crewForm';
 
 export function WelcomeScreen() {
@@ -11,15 +10,16 @@ export function WelcomeScreen() {
   return (
     <Screen
       kind="bare"
-      footer={<Button label="Get started" onPress={handleSubmit((values) => saveSettings(storage, values))} />}
+      footer={
+        <>
+          <Button label="Get started" onPress={handleSubmit((values) => saveSettings(storage, values))} />
+          <RestoreButton kind="quiet" label="Restore from a backup" />
+        </>
+      }
     >
       <Column>
-        <Image
-          source={require('@/assets/brand/icon.png')}
-          aria-hidden
-          style={{ width: 56, height: 56, borderRadius: RADIUS.field, marginBottom: 8 }}
-        />
-        <Text variant="title" role="heading">
+        <BrandMark />
+        <Text variant="title" role="heading" style={{ marginTop: 8 }}>
           Welcome to Crosscheck
         </Text>
         <Text colour="soft">Your roster, a countdown and report reminders, with or without a signal.</Text>
