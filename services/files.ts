@@ -20,4 +20,6 @@ export interface Files {
   open(uri: string): Promise<IncomingFile>;
   /** Writes the file, checks that it reads back, and offers it. Resolving does not mean that it was saved. */
   share(file: OutgoingFile): Promise<void>;
+  /** Deletes every copy that picking, opening or sharing a file has left inside the app. */
+  deleteCopies(): void;
 }

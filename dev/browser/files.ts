@@ -34,4 +34,7 @@ export const browserFiles: Files = {
     const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
     Object.assign(document.createElement('a'), { href, download: name }).click();
   },
+
+  // A page keeps no copies.
+  deleteCopies() {},
 };

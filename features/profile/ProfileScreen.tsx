@@ -80,6 +80,14 @@ export function ProfileScreen() {
           />
         </ListCard>
       </Section>
+      <ListCard>
+        <ItemRow
+          icon="trash-alt"
+          colour="danger"
+          title="Erase all data"
+          onPress={() => router.push('/profile/erase')}
+        />
+      </ListCard>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FeedbackHost } from '@/components/ui';
 import { pickupAlerts } from '@/features/layovers';
+import { LockGate } from '@/features/lock';
 import { useEntitlementSync } from '@/features/pro';
 import { reportAlerts, useReminderSync, type AlertSource } from '@/features/reminders';
 import { WelcomeScreen } from '@/features/setup';
@@ -26,8 +27,10 @@ export function AppShell() {
   return (
     <GestureHandlerRootView>
       <Themed>
-        {onboarded ? <Routes /> : <WelcomeScreen />}
-        <FeedbackHost />
+        <LockGate>
+          {onboarded ? <Routes /> : <WelcomeScreen />}
+          <FeedbackHost />
+        </LockGate>
       </Themed>
     </GestureHandlerRootView>
   );

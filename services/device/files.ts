@@ -3,6 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { Files, IncomingFile } from '../files';
 
+const OUTBOX = 'outbox';
+
 function incoming(file: File, name: string, isOurCopy: boolean): IncomingFile {
   return {
     name,
@@ -12,6 +14,10 @@ function incoming(file: File, name: string, isOurCopy: boolean): IncomingFile {
       if (isOurCopy && file.exists) file.delete();
     },
   };
+}
+
+function deleteFolder(folder: Directory): void {
+  if (folder.exists) folder.delete();
 }
 
 export const deviceFiles: Files = {
@@ -28,8 +34,8 @@ export const deviceFiles: Files = {
 
   async share({ name, mimeType, text }) {
     // The receiving app may read the file after the sheet closes, so each share clears the one before.
-    const outbox = new Directory(Paths.cache, 'outbox');
-    if (outbox.exists) outbox.delete();
+    const outbox = new Directory(Paths.cache, OUTBOX);
+    deleteFolder(outbox);
     outbox.create();
     const file = new File(outbox, name);
     file.create();
@@ -38,5 +44,12 @@ export const deviceFiles: Files = {
     if (unmarked(await file.text()) !== unmarked(text))
       throw new Error('The file could not be written in full. Free some space and try again.');
     await shareAsync(file.uri, { mimeType });
+  },
+
+  deleteCopies() {
+    for (const name of [OUTBOX, 'DocumentPicker']) deleteFolder(new Directory(Paths.cache, name));
+    // iOS owns this folder, and lets the app delete only what is in it.
+    const inbox = new Directory(Paths.document, 'Inbox');
+    if (inbox.exists) inbox.list().forEach((entry) => entry.delete());
   },
 };

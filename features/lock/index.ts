@@ -1,0 +1,4 @@
+export { EraseScreen } from './EraseScreen';
+export { LockGate } from './LockGate';
+export { SecurityScreen } from './SecurityScreen';
+export { loadLock } from './store';
