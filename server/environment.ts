@@ -9,6 +9,7 @@ const environmentSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtps:// or smtp:// address' }),
   MAIL_FROM: z.string().includes('@', 'must be an e-mail address'),
   HASH_SECRET: z.string().min(32, 'must be at least 32 characters'),
+  HOST: z.string().optional(),
   PROXY_HOPS: wholeNumber(10, 'must be the number of proxies in front of the server').default(0),
 });
 

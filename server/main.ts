@@ -17,7 +17,7 @@ async function serve() {
     log,
   });
   const stopped = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
-  const server = await listen(backend.handler, { port: environment.PORT });
+  const server = await listen(backend.handler, { port: environment.PORT, host: environment.HOST });
   log.info({ port: server.port }, 'Listening');
 
   await stopped;

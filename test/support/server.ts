@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { startDevServer } from '@/dev/server';
 import { ensureDatabase, POSTGRES_URL, queryOnce } from '@/dev/server/postgres';
+import { clientOf } from './client';
 
 export async function createTestDatabase() {
   const name = `crosscheck_test_${randomUUID().replaceAll('-', '')}`;
@@ -28,6 +29,7 @@ export async function startTestServer() {
   return {
     url,
     mails,
+    client: clientOf(url),
     query: database.query,
     mailedCode: (address) => /\d{6}/.exec(mails.findLast(({ to }) => to === address).text)[0],
     connect: (page) => page.addInitScript((address) => localStorage.setItem('dev.server', address), url),
