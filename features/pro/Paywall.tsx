@@ -1,11 +1,26 @@
 import { useState } from 'react';
-import { Button, HeroCard, Icon, ListCard, Notice, OptionRow, Row, Screen, Text, type IconName } from '@/components/ui';
+import {
+  Button,
+  HeroCard,
+  Icon,
+  ListCard,
+  Notice,
+  OptionRow,
+  Row,
+  Screen,
+  Section,
+  Text,
+  type IconName,
+} from '@/components/ui';
 import { useForeground } from '@/hooks/useForeground';
 import { useServices } from '@/hooks/useServices';
 import { dotted } from '@/lib/text';
 import { NEEDS_CONNECTION } from '@/services/api';
 import type { Billing, BillingPlan } from '@/services/billing';
 import { ask, showToast } from '@/stores/feedback';
+import { EarnRows } from './EarnRows';
+import { useEntitlement } from './entitlementStore';
+import { PAUSED_TEXT } from './FreeDaysCard';
 import { buyPlan, restorePurchase } from './purchases';
 import { checkEntitlement } from './sync';
 import { usePlans } from './usePlans';
@@ -49,6 +64,7 @@ function StoreButtons({ billing, plan }: { billing: Billing; plan?: BillingPlan 
 export function Paywall() {
   const services = useServices();
   const { billing } = services;
+  const { awaitsCheck } = useEntitlement();
   const { plans, reload } = usePlans();
   const [chosenId, setChosenId] = useState<string>();
   const chosen = plans?.find(({ id }) => id === chosenId) ?? plans?.[0];
@@ -57,6 +73,11 @@ export function Paywall() {
 
   return (
     <Screen title="Crosscheck Pro" footer={billing && <StoreButtons billing={billing} plan={chosen} />}>
+      {awaitsCheck && (
+        <Notice tone="warning" title={NEEDS_CONNECTION} text={PAUSED_TEXT}>
+          <Button small kind="solid" label="Check again" onPress={() => checkEntitlement(services)} />
+        </Notice>
+      )}
       <HeroCard gap={10}>
         <Text variant="figure" role="heading" aria-level={2}>
           The whole crew kit
@@ -77,19 +98,30 @@ export function Paywall() {
         </Notice>
       )}
       {plans && chosen && (
-        <ListCard>
-          {plans.map((plan) => (
-            <OptionRow
-              key={plan.id}
-              role="radio"
-              title={PLAN_NAMES[plan.period]}
-              detail={priceLine(plan, plans)}
-              checked={plan === chosen}
-              onPress={() => setChosenId(plan.id)}
-            />
-          ))}
-        </ListCard>
+        <Section label="Choose a plan">
+          <ListCard>
+            {plans.map((plan) => (
+              <OptionRow
+                key={plan.id}
+                role="radio"
+                title={PLAN_NAMES[plan.period]}
+                detail={priceLine(plan, plans)}
+                checked={plan === chosen}
+                onPress={() => setChosenId(plan.id)}
+              />
+            ))}
+          </ListCard>
+          <Text variant="support" colour="soft">
+            Renews each {chosen.period} until you cancel in your store account. If Pro ends, nothing that you saved is
+            deleted.
+          </Text>
+        </Section>
       )}
+      <Section label="Earn it free">
+        <ListCard>
+          <EarnRows />
+        </ListCard>
+      </Section>
     </Screen>
   );
 }

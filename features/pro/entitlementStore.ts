@@ -12,6 +12,8 @@ const newestAnswer = { purchase: 0, referral: 0 };
 
 export const useEntitlementCache = create(() => EMPTY_CACHE);
 
+export const useEntitlement = () => entitlementOf(useEntitlementCache());
+
 export const useIsPro = (): boolean => useEntitlementCache((cache) => entitlementOf(cache).proActive);
 
 export const isPro = (): boolean => entitlementOf(useEntitlementCache.getState()).proActive;

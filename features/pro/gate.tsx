@@ -1,7 +1,8 @@
-import { router, useIsFocused } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Column, goBack, Icon } from '@/components/ui';
-import { isPro, useIsPro } from './entitlementStore';
+import { takeDetour, useDetourEnd } from './detour';
+import { isPro, useEntitlement, useIsPro } from './entitlementStore';
 import { Paywall } from './Paywall';
 
 /** Marks something that needs Pro. */
@@ -18,24 +19,20 @@ export function ProOnly({ children }: { children: ReactNode }) {
   return useIsPro() ? children : <Paywall />;
 }
 
-let onPaywallClosed: (() => void) | undefined;
-
-/** The Paywall as a screen of its own, which closes once Pro is active. */
+/** The Paywall as a screen of its own. It closes once Pro is gained, so a user on free days can still subscribe. */
 export function PaywallScreen() {
-  const [unlocked, focused] = [useIsPro(), useIsFocused()];
+  const { proActive, source } = useEntitlement();
+  const [hadPro] = useState(proActive);
+  const closing = useIsFocused() && (hadPro ? source === 'purchase' : proActive);
   useEffect(() => {
-    if (unlocked && focused) goBack();
-  }, [unlocked, focused]);
-  useEffect(() => () => onPaywallClosed?.(), []);
+    if (closing) goBack();
+  }, [closing]);
+  useDetourEnd('/paywall');
   return <Paywall />;
 }
 
 async function runWithPro(action: () => unknown): Promise<void> {
-  if (!isPro())
-    await new Promise<void>((resolve) => {
-      onPaywallClosed = resolve;
-      router.push('/paywall');
-    });
+  if (!isPro()) await takeDetour('/paywall');
   if (isPro()) await action();
 }
 

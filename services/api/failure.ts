@@ -23,3 +23,5 @@ export class ApiFailure extends Error {
     this.reason = message ? reason : undefined;
   }
 }
+
+export const isOutage = (error: unknown): boolean => error instanceof ApiFailure && !error.reason;

@@ -11,7 +11,7 @@ import { SECOND, type Instant } from '@/lib/time';
 import { ApiFailure } from './failure';
 import { request, type Caller, type RequestParts } from './request';
 
-export { ApiFailure, NEEDS_CONNECTION } from './failure';
+export { ApiFailure, isOutage, NEEDS_CONNECTION } from './failure';
 
 export type Api = ReturnType<typeof createApi>;
 
