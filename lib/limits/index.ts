@@ -1,0 +1,7 @@
+export { gapsIn } from './coverage';
+export * from './findings';
+export * from './presets';
+export * from './recovery';
+export * from './rest';
+export { dayClock, lengthOfHours, ruleOf } from './terms';
+export * from './totals';
