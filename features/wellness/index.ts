@@ -1,0 +1,3 @@
+export { CheckInPrompt } from './CheckInPrompt';
+export { CheckInScreen } from './CheckInScreen';
+export { WellnessScreen } from './WellnessScreen';
