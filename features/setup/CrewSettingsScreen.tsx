@@ -1,4 +1,3 @@
-import { FormText } from '@/components/forms';
 import { Button, goBack, Screen } from '@/components/ui';
 import { applyReportOffset } from '@/services/duties';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -27,14 +26,6 @@ export function CrewSettingsScreen() {
   return (
     <Screen title="Base and times" footer={<Button label="Save settings" onPress={save} />}>
       <CrewFields control={control} />
-      <FormText
-        control={control}
-        name="restMinHours"
-        label="Minimum rest (hours)"
-        inputMode="decimal"
-        selectTextOnFocus
-        hint="The least rest that you need between a release and the next report."
-      />
     </Screen>
   );
 }

@@ -7,13 +7,12 @@ import { settingsSchema } from '@/lib/settings';
 import { typedNumber } from '@/lib/typedNumber';
 import { useSettings } from '@/stores/settings';
 
-const { tz, reportOffsetMin, restMinHours } = settingsSchema.shape;
+const { tz, reportOffsetMin } = settingsSchema.shape;
 
 const crewSchema = z.object({
   baseIata: z.string().min(1, 'Choose your base airport.'),
   tz: tz.unwrap(),
   reportOffsetMin: typedNumber(reportOffsetMin.unwrap()),
-  restMinHours: typedNumber(restMinHours.unwrap()),
 });
 
 const DISPLAYS = [
@@ -30,7 +29,6 @@ export function useCrewForm() {
       baseIata: settings.baseIata,
       tz: settings.tz,
       reportOffsetMin: String(settings.reportOffsetMin),
-      restMinHours: String(settings.restMinHours),
     },
   });
 }

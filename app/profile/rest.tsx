@@ -1,0 +1,1 @@
+export { RestRuleScreen as default } from '@/features/limits';
