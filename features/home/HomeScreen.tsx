@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
-import { Button, Empty, IconButton, Screen, Section } from '@/components/ui';
+import { Button, Column, Empty, IconButton, ListCard, Screen, Section } from '@/components/ui';
 import { PeriodCard } from '@/features/duties';
 import { CurrentLayover } from '@/features/layovers';
+import { ChecklistRow, ExpiryWarning } from '@/features/readiness';
 import { ReminderBanner } from '@/features/reminders';
+import { CheckInPrompt } from '@/features/wellness';
 import { useNow, useToday } from '@/hooks/useClock';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import type { DutyPeriod } from '@/lib/duty';
@@ -36,7 +38,12 @@ export function HomeScreen() {
       {home && (
         <>
           {next ? (
-            <CountdownCard period={next} />
+            <Column>
+              <CountdownCard period={next} />
+              <ListCard>
+                <ChecklistRow period={next} warnOf="rest" />
+              </ListCard>
+            </Column>
           ) : (
             <Empty
               icon="plane-departure"
@@ -48,9 +55,11 @@ export function HomeScreen() {
             </Empty>
           )}
           <ReminderBanner />
+          <ExpiryWarning />
           <CurrentLayover />
           {inProgress && <Section label="On duty now">{periodCard(inProgress)}</Section>}
           {todays.length > 0 && <Section label="Today">{todays.map(periodCard)}</Section>}
+          <CheckInPrompt />
           <ModuleTiles />
         </>
       )}

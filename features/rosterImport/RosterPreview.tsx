@@ -7,10 +7,12 @@ import { useServices } from '@/hooks/useServices';
 import { readRoster, type Roster, type RosterOptions } from '@/lib/roster';
 import { counted, dotted } from '@/lib/text';
 import { monthText, spanText } from '@/lib/time';
+import { periodsAround } from '@/services/duties';
 import { ask } from '@/stores/feedback';
 import { useSettings } from '@/stores/settings';
 import { Changes } from './Changes';
 import { FlaggedRows } from './FlaggedRows';
+import { contextOf, foresee } from './foresee';
 import { ImportDone } from './ImportDone';
 import { planImport, type ImportMode, type ImportPlan } from './plan';
 import { ReadDuties } from './ReadDuties';
@@ -34,11 +36,15 @@ function Review({ fileName, roster, answers, onAnswer, onRestart }: ReviewProps)
   const [mode, setMode] = useState<ImportMode>('replace');
   const [done, setDone] = useState<ImportPlan>();
   const stored = useLiveQuery(loadStored, reachOf(roster));
+  const settings = useSettings();
+  const context = useLiveQuery(periodsAround, contextOf(reachOf(roster), settings));
   const month = monthOfRoster(roster);
   if (done) return <ImportDone month={month} plan={done} leftOut={roster.flagged.length} onUndone={onRestart} />;
 
   const { duties, flagged } = roster;
   const toCheck = duties.filter(({ warnings }) => warnings.length > 0).length;
+  const plan = stored && planImport(stored.duties, roster, mode);
+  const foresight = plan && context && foresee(context, plan, duties, settings);
 
   async function confirm() {
     const message = 'The roster doesn’t say whose clock it uses. If it’s in UTC, every report time would be wrong.';
@@ -71,6 +77,9 @@ function Review({ fileName, roster, answers, onAnswer, onRestart }: ReviewProps)
           <Tag tone="lime" label={`${duties.length} valid`} />
           {flagged.length > 0 && <Tag tone="warning" label={`${flagged.length} flagged`} />}
           {toCheck > 0 && <Tag tone="warning" label={`${toCheck} to check`} />}
+          {foresight && foresight.count > 0 && (
+            <Tag tone="warning" label={`${foresight.count} short of rest or over a limit`} />
+          )}
         </Row>
         <Text variant="support" colour="soft">
           {dotted(spanText(roster.span), fileName)}. Nothing is saved yet.
@@ -82,16 +91,10 @@ function Review({ fileName, roster, answers, onAnswer, onRestart }: ReviewProps)
         onFix={(index, entry) => onAnswer({ ...answers, corrections: { ...answers.corrections, [index]: entry } })}
       />
       <UnknownCodes codes={roster.unknownCodes} />
-      {stored && (
-        <Changes
-          plan={planImport(stored.duties, roster, mode)}
-          writtenOn={stored.writtenOn}
-          span={roster.span}
-          mode={mode}
-          onMode={setMode}
-        />
+      {stored && plan && (
+        <Changes plan={plan} writtenOn={stored.writtenOn} span={roster.span} mode={mode} onMode={setMode} />
       )}
-      <ReadDuties duties={duties} />
+      <ReadDuties duties={duties} foresight={foresight} />
     </Screen>
   );
 }

@@ -9,6 +9,8 @@ import {
   goBack,
   HeroCard,
   IconButton,
+  ItemRow,
+  ListCard,
   Row,
   Screen,
   Section,
@@ -17,6 +19,8 @@ import {
 } from '@/components/ui';
 import { WithPeriod } from '@/features/duties';
 import { LayoverLink } from '@/features/layovers';
+import { FindingNotices, loadFindings } from '@/features/limits';
+import { ChecklistRow } from '@/features/readiness';
 import { ReportReminders } from '@/features/reminders';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useServices } from '@/hooks/useServices';
@@ -78,6 +82,22 @@ function Summary({ period }: { period: DutyPeriod }) {
   );
 }
 
+function Preparation({ period }: { period: DutyPeriod }) {
+  const { first, date } = period;
+  const findings = useLiveQuery(loadFindings, { from: date, to: date }, useSettings());
+  return (
+    <Column>
+      <FindingNotices findings={findings?.get(first.id)} />
+      <ListCard>
+        <ChecklistRow period={period} warnOf="documents" />
+        {isSector(first) && (
+          <ItemRow icon="postcard" title="Briefing notes" onPress={() => router.push(`/duty/${first.id}/briefing`)} />
+        )}
+      </ListCard>
+    </Column>
+  );
+}
+
 function Notes({ period: { first, duties } }: { period: DutyPeriod }) {
   const { database } = useServices();
   // Chosen once, so that a field does not vanish as its last letter is deleted.
@@ -122,6 +142,7 @@ function DutyDetail({ period }: { period: DutyPeriod }) {
       {(first.type === 'standby' || first.type === 'reserve') && (
         <Button icon="phone" label="Called out" onPress={() => router.push(`/duty/${first.id}/called-out`)} />
       )}
+      {first.type !== 'off' && <Preparation period={period} />}
       {isSector(first) && (
         <Section label={counted(duties.length, 'sector')}>
           {duties.map((sector) => (

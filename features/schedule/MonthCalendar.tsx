@@ -1,8 +1,9 @@
 import { View } from 'react-native';
-import { MonthGrid, Tap, Text } from '@/components/ui';
+import { Icon, MonthGrid, Row, Tap, Text } from '@/components/ui';
 import { isSector, layoverOver, periodName, type DutyPeriod, type DutyType, type Layover } from '@/lib/duty';
 import { dayText, monthSpan, type DateKey, type MonthKey } from '@/lib/time';
 import { RADIUS, usePalette, type Colour } from '@/theme';
+import type { PeriodMarks } from './loadMonth';
 
 const MARKS: Record<DutyType, { code?: string; fill?: Colour; text: Colour }> = {
   flight: { fill: 'lime', text: 'onLime' },
@@ -17,6 +18,7 @@ interface MonthCalendarProps {
   month: MonthKey;
   days: Map<DateKey, DutyPeriod[]>;
   layovers: Layover[];
+  marks?: PeriodMarks;
   today: DateKey;
   picked: DateKey;
   onPick(date: DateKey): void;
@@ -31,16 +33,17 @@ function markOf(periods: DutyPeriod[], layover: Layover | undefined) {
   return { code: last.arrIata === first.depIata ? first.arrIata : last.arrIata, ...MARKS[first.type] };
 }
 
-export function MonthCalendar({ month, days, layovers, today, picked, onPick }: MonthCalendarProps) {
+export function MonthCalendar({ month, days, layovers, marks, today, picked, onPick }: MonthCalendarProps) {
   const palette = usePalette();
   function renderDay(date: DateKey) {
     const periods = days.get(date) ?? [];
     const layover = layoverOver(date, layovers);
     const mark = markOf(periods, layover);
+    const warnings = periods.flatMap(({ first }) => marks?.findings.get(first.id) ?? []).map(({ title }) => title);
     return (
       <Tap
         feel="select"
-        aria-label={`${dayText(date, 'long')}: ${periods.map(periodName).join(', ') || (layover ? 'layover' : 'nothing')}`}
+        aria-label={`${dayText(date, 'long')}: ${[...periods.map(periodName), ...warnings].join(', ') || (layover ? 'layover' : 'nothing')}`}
         onPress={() => onPick(date)}
         style={{
           minHeight: 54,
@@ -52,14 +55,16 @@ export function MonthCalendar({ month, days, layovers, today, picked, onPick }: 
           borderColor: palette[date === picked ? 'ink' : 'page'],
         }}
       >
-        <Text
-          variant="compact"
-          colour={date === today ? 'accent' : 'ink'}
-          centred
-          style={date === today && { textDecorationLine: 'underline' }}
-        >
-          {Number(date.slice(8))}
-        </Text>
+        <Row gap={2} style={{ justifyContent: 'center' }}>
+          <Text
+            variant="compact"
+            colour={date === today ? 'accent' : 'ink'}
+            style={date === today && { textDecorationLine: 'underline' }}
+          >
+            {Number(date.slice(8))}
+          </Text>
+          {warnings.length > 0 && <Icon name="exclamation-triangle" size={12} colour="onAmber" />}
+        </Row>
         {mark && (
           <View style={{ borderRadius: 6, paddingVertical: 4, backgroundColor: mark.fill && palette[mark.fill] }}>
             <Text variant="label" colour={mark.text} centred maxFontSizeMultiplier={1.2} style={{ letterSpacing: 0 }}>

@@ -30,9 +30,9 @@ export function ScheduleScreen() {
   const [pickedDay, setPickedDay] = useState<DateKey>();
   const scroller = useRef<ScrollView>(null);
   const scrolledFor = useRef<string>(undefined);
-  const loaded = useLiveQuery(loadMonth, month, settings.baseIata);
+  const loaded = useLiveQuery(loadMonth, month, settings);
 
-  const { periods, layovers = [] } = loaded?.month === month ? loaded : {};
+  const { periods, layovers = [], marks } = loaded?.month === month ? loaded : {};
   const days = groupBy(
     periods?.filter(({ duties }) => !type || duties.some((duty) => duty.type === type)) ?? [],
     ({ date }) => date,
@@ -107,7 +107,15 @@ export function ScheduleScreen() {
         />
       )}
       {asCalendar && (
-        <MonthCalendar month={month} days={days} layovers={layovers} today={today} picked={day} onPick={setPickedDay} />
+        <MonthCalendar
+          month={month}
+          days={days}
+          layovers={layovers}
+          marks={marks}
+          today={today}
+          picked={day}
+          onPick={setPickedDay}
+        />
       )}
       {(asCalendar ? [day] : dates).map((date) => (
         <DayGroup
@@ -116,6 +124,7 @@ export function ScheduleScreen() {
           isToday={date === today}
           periods={days.get(date) ?? []}
           layovers={type ? [] : layovers}
+          marks={marks}
           onPlaced={asCalendar ? () => openAt(0) : date === openingDate ? openAt : undefined}
         />
       ))}
