@@ -1,27 +1,37 @@
 import type { GroundType } from '../duty';
 import { fold } from '../text';
-import { DUTY_CODES, DUTY_WORDS, lookUp } from './vocabulary';
+import { DEADHEAD_CODES, DEADHEAD_WORDS, DUTY_CODES, DUTY_WORDS, lookUp } from './vocabulary';
 
 /** What the user said that their airline's codes mean. */
 export type TaughtCodes = Record<string, GroundType>;
 
-export interface CodeBook {
-  knows(code: string): boolean;
-  /** `rowWords` is whatever else the row says. It counts last, since remarks can mislead. */
-  explain(code: string, rowWords: string): { type?: GroundType; description?: string };
+interface Explanation {
+  type?: GroundType;
+  /** The legend's words. */
+  description?: string;
+  deadhead: boolean;
+  /** It is a duty code, even if nothing tells its type. */
+  known: boolean;
 }
 
+export type CodeBook = (code: string) => Explanation;
+
+/** The user's answers come first, then the roster's legend, then what is usual. */
 export function createCodeBook(legend: Map<string, string>, taught: TaughtCodes): CodeBook {
-  const typeOf = (code: string) =>
-    taught[code] ??
-    lookUp(DUTY_WORDS, fold(legend.get(code) ?? '')) ??
-    lookUp(DUTY_CODES, code) ??
-    lookUp(DUTY_WORDS, code);
-  return {
-    knows: (code) => legend.has(code) || typeOf(code) !== undefined,
-    explain: (code, rowWords) => ({
-      type: typeOf(code) ?? lookUp(DUTY_WORDS, fold(rowWords)),
-      description: legend.get(code),
-    }),
+  const explained = new Map<string, Explanation>();
+  return (code) => {
+    let explanation = explained.get(code);
+    if (explanation) return explanation;
+    const description = legend.get(code);
+    const words = description && fold(description);
+    const deadhead = words ? DEADHEAD_WORDS.test(words) : DEADHEAD_CODES.test(code);
+    const type =
+      taught[code] ??
+      (words ? lookUp(DUTY_WORDS, words) : undefined) ??
+      lookUp(DUTY_CODES, code) ??
+      (/[- ]/.test(code) ? undefined : lookUp(DUTY_WORDS, code));
+    explanation = { type, description, deadhead, known: type !== undefined || (words !== undefined && !deadhead) };
+    explained.set(code, explanation);
+    return explanation;
   };
 }

@@ -2,9 +2,10 @@ import { serveOneCity } from '../airports';
 import { isSector, toPeriods, type DutyPeriod } from '../duty';
 import { sumOf } from '../lists';
 import { HOUR, lengthText, MINUTE } from '../time';
+import type { TimeSettings } from './clocks';
 import type { Entry, FlaggedRow, ReadDuty, TimeBasis } from './entry';
 import { blockMisfit } from './flightTime';
-import { resolveEntries, type TimeSettings } from './instants';
+import { resolveEntries } from './instants';
 
 export interface CheckedReading {
   duties: ReadDuty[];
@@ -42,7 +43,8 @@ function checkPeriod(
   before: DutyPeriod<ReadDuty> | undefined,
 ): void {
   if (!reportAt || !endAt) return;
-  const warnAll = (warning: string) => duties.forEach(({ warnings }) => warnings.push(warning));
+  const warnAll = (warning: string) =>
+    first.warnings.includes(warning) || duties.forEach(({ warnings }) => warnings.push(warning));
   const overlaps = before?.endAt && before.endAt > reportAt;
   const calledOut = overlaps && isSector(first) && (before.first.type === 'standby' || before.first.type === 'reserve');
   if (overlaps && !calledOut) warnAll('It overlaps the duty before it.');
@@ -65,6 +67,27 @@ function checkPeriod(
   });
 }
 
+/** A column of block times is a checksum for each row, once most rows show that it is one. Gives how many agree. */
+function checkPrintedBlocks(periods: DutyPeriod<ReadDuty>[], entries: Entry[]): number {
+  const differing: [ReadDuty, number][] = [];
+  let agreeing = 0;
+  for (const { duties } of periods) {
+    let soFar = 0;
+    for (const duty of duties) {
+      const printed = (entries[duty.entryIndex]?.block ?? 0) * MINUTE;
+      const length = duty.depAt && duty.arrAt ? duty.arrAt - duty.depAt : 0;
+      soFar += duty.type === 'flight' ? length : 0;
+      if (!printed || !length) continue;
+      if (printed === length || printed === soFar) agreeing++;
+      else differing.push([duty, printed]);
+    }
+  }
+  if (agreeing >= 3 * differing.length)
+    for (const [{ warnings }, printed] of differing)
+      warnings.push(`Its times do not add up to the ${lengthText(printed)} printed beside them.`);
+  return agreeing;
+}
+
 /** Resolves entries on one time basis, marks each doubtful duty, and weighs the reading as a whole. */
 export function crossCheck(entries: Entry[], basis: TimeBasis, settings: TimeSettings): CheckedReading {
   const { duties, flagged } = resolveEntries(entries, basis, settings);
@@ -73,8 +96,13 @@ export function crossCheck(entries: Entry[], basis: TimeBasis, settings: TimeSet
   const periods = toPeriods(duties.filter(({ reportAt }) => reportAt));
   periods.forEach((period, index) => checkPeriod(period, periods[index - 1]));
 
+  const confirmed = checkPrintedBlocks(periods, entries);
+
   // Sound duties count in a reading's favour, so that one which finds nothing cannot win.
   const doubtOf = (duty: ReadDuty) =>
-    (duty.warnings.length > 0 ? 0.5 : isSector(duty) ? -3 : -1) + Math.min(misfitOf(duty), 2);
-  return { duties, flagged, doubt: sumOf(duties, doubtOf) + flagged.length };
+    (duty.warnings.length > 0 ? 0.5 : isSector(duty) ? -3 : -1) +
+    Math.min(misfitOf(duty), 2) +
+    (duty.reportEstimated ? 1 : 0) -
+    (duty.releaseAt ? 0.1 : 0);
+  return { duties, flagged, doubt: sumOf(duties, doubtOf) + flagged.length - confirmed };
 }

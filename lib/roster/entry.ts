@@ -11,13 +11,15 @@ export interface PrintedTime {
   dayMark?: number;
   /** Some fonts lose the sign of a raised day mark. */
   signLost?: boolean;
-  /** From a Z or L suffix. */
+  /** From a Z or L suffix, or from its column's heading. */
   basis?: TimeBasis;
 }
 
 /** A wall time, with the date of the row or column that it stands in. */
 export interface Clock extends PrintedTime {
   date: DateKey;
+  /** The same moment on another clock, where local time and UTC stand side by side. */
+  twin?: Clock;
 }
 
 /** One thing that a roster says, still in wall times: a duty, or a report or release on a row of its own. */
@@ -38,6 +40,10 @@ export interface Entry {
   dep?: Clock;
   arr?: Clock;
   release?: Clock;
+  /** The block time printed on its row, in minutes. */
+  block?: number;
+  /** It takes its date from a row above. */
+  undated?: boolean;
   warnings: string[];
   /** Why the entry cannot be imported. */
   error?: string;

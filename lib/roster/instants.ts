@@ -1,60 +1,57 @@
-import { zoneOf, type TaughtZones } from '../airports';
 import type { DutyType } from '../duty';
-import { addDays, clockText, HOUR, MINUTE, placeTime, rollForward, type DateKey, type Instant } from '../time';
+import { addDays, DAY, HOUR, MINUTE, type DateKey } from '../time';
+import { Clocks, type Moment, type TimeSettings } from './clocks';
 import type { Clock, Entry, FlaggedRow, ReadDuty, TimeBasis } from './entry';
-
-export interface TimeSettings {
-  baseIata: string;
-  reportOffsetMin: number;
-  airportZones: TaughtZones;
-}
-
-/** An instant, and the roster date that its time was printed under. */
-interface Moment {
-  at: Instant;
-  date: DateKey;
-}
 
 /** The duty period that later sectors may still join. */
 interface OpenPeriod {
   sectors: [ReadDuty, ...ReadDuty[]];
   latest: Moment;
+  /** The date printed for its first time. */
+  printedDate: DateKey;
   report?: Clock;
   release?: Clock;
+  /** Doubts about when it starts, which all of its sectors share. */
+  warnings: string[];
 }
 
 /** This long on the ground starts a new duty period, where no report time says so. */
 export const REST_GAP = 8 * HOUR;
 const LONGEST_SPLIT_DUTY_BREAK = 12 * HOUR;
+const PARTLY_READ = 'A row that may belong to this duty could not be read.';
 
 /** The one resolver from wall times to instants. Entries are added in the roster's order. */
 class Timeline {
   readonly duties: ReadDuty[] = [];
   readonly flagged: FlaggedRow[] = [];
   private period?: OpenPeriod;
+  private lastPeriod?: OpenPeriod;
   /** A report on a row of its own, waiting for its first sector. */
-  private waiting?: { entry: Entry; entryIndex: number };
+  private waiting?: { entry: Entry; entryIndex: number; claimed: boolean };
+  /** The timed ground duty that a release on a row of its own would end. */
+  private ground?: { duty: ReadDuty; start: Moment };
   private lastAirport?: string;
 
   constructor(
-    private readonly basis: TimeBasis,
+    private readonly clocks: Clocks,
     private readonly settings: TimeSettings,
     private readonly printsReports: boolean,
   ) {}
 
   add(entry: Entry, entryIndex: number): void {
     const { type, date } = entry;
-    const unknownAirport =
-      entry.to && [entry.from, entry.to].find((iata) => iata && !zoneOf(iata, this.settings.airportZones));
+    const unknownAirport = entry.to && [entry.from, entry.to].find((iata) => iata && !this.clocks.zoneAt(iata));
     if (entry.error || !date || unknownAirport) {
       const error = entry.error ?? `${unknownAirport} is not a known airport, so its time zone is unknown.`;
       this.flagged.push({ entry, entryIndex, error, unknownAirport: entry.error ? undefined : unknownAirport });
       this.lastAirport = undefined;
       // The sectors after a flagged one still report when it does.
-      if (date && entry.report && entry.dep && !this.repeatsReport(entry.report)) this.awaitSector(entry, entryIndex);
+      if (date && entry.report && (entry.dep ?? entry.to) && !this.repeatsReport(entry.report))
+        this.awaitSector(entry, entryIndex);
+      else if (this.period && !this.period.release) this.period.warnings.push(PARTLY_READ);
     } else if (type === 'marker') {
       if (entry.report) this.awaitSector(entry, entryIndex);
-      else if (this.period) this.period.release = entry.release;
+      else if (entry.release) this.addRelease(entry.release);
     } else {
       const duty = blankDuty(entry, entryIndex, type, date);
       if (entry.dep) this.addSector(duty, entry, entry.dep);
@@ -64,26 +61,21 @@ class Timeline {
   }
 
   finish(): void {
-    this.closePeriod();
-    this.dropWaitingReport();
-  }
-
-  /** A printed date or day mark wins. Otherwise the time is the first one at or after the event before it. */
-  private place(clock: Clock, iata: string | null | undefined, after?: Moment, warnings?: string[]): Moment {
-    const basis = clock.basis === 'utc' || this.basis === 'utc' ? (clock.basis ?? 'utc') : this.basis;
-    const airport = (basis === 'station' && iata) || this.settings.baseIata;
-    const zone = basis === 'utc' ? 'UTC' : zoneOf(airport, this.settings.airportZones);
-    if (!zone) throw new Error(`The time zone of ${airport} is unknown.`);
-    const asPrinted = placeTime(addDays(clock.date, clock.dayMark ?? 0), clock.minutes, zone);
-    const rolled = after && rollForward(after.at, clock.minutes, zone);
-    const marked = clock.dayMark !== undefined && !clock.signLost && !asPrinted.clockChange;
-    const datedLater = after && rolled && clock.date > after.date && asPrinted.at > rolled.at;
-    const { at, clockChange } = !rolled || marked || datedLater ? asPrinted : rolled;
-    if (clockChange)
-      warnings?.push(
-        `The clocks change at ${airport}, so ${clockText(clock.minutes)} ${clockChange === 'skipped' ? 'does not exist' : 'happens twice'} that night.`,
-      );
-    return { at, date: clock.date };
+    const { period, waiting } = this;
+    this.period = this.waiting = this.ground = undefined;
+    if (waiting && !waiting.claimed)
+      this.flagged.push({
+        entry: waiting.entry,
+        entryIndex: waiting.entryIndex,
+        error: 'A report time with no duty after it.',
+      });
+    if (!period) return;
+    const { release, sectors, latest, warnings } = period;
+    const releaseAt = release ? this.clocks.place(release, sectors.at(-1)?.arrIata, latest, warnings).at : null;
+    for (const sector of sectors) {
+      sector.releaseAt = releaseAt;
+      if (warnings.length > 0) sector.warnings.push(...new Set(warnings.slice(0, 9)));
+    }
   }
 
   private repeatsReport(report: Clock): boolean {
@@ -93,81 +85,120 @@ class Timeline {
 
   private awaitSector(entry: Entry, entryIndex: number): void {
     this.finish();
-    this.waiting = { entry, entryIndex };
+    this.waiting = { entry, entryIndex, claimed: entry.type !== 'marker' };
   }
 
-  private dropWaitingReport(): void {
-    const { waiting } = this;
-    this.waiting = undefined;
-    const claimed =
-      waiting && (waiting.entry.type !== 'marker' || this.duties.at(-1)?.entryIndex === waiting.entryIndex + 1);
-    if (waiting && !claimed) this.flagged.push({ ...waiting, error: 'A report time with no duty after it.' });
+  private addRelease(release: Clock): void {
+    const { ground, period } = this;
+    if (ground) ground.duty.releaseAt ??= this.clocks.place(release, ground.duty.depIata, ground.start).at;
+    else if (period) period.release = release;
   }
 
-  private joinsPeriod(period: OpenPeriod, entry: Entry, dep: Clock): boolean {
-    const onGround = this.place(dep, entry.from, period.latest).at - period.latest.at;
+  private joinsPeriod(period: OpenPeriod, entry: Entry, departure: Moment): boolean {
+    const onGround = departure.at - period.latest.at;
+    if (departure.date < period.printedDate && departure.rolled) return false;
     if (entry.report)
       return (
-        this.repeatsReport(entry.report) || (entry.report.minutes === period.report?.minutes && onGround < REST_GAP)
+        entry.report.minutes === period.report?.minutes &&
+        (onGround < REST_GAP || (this.repeatsReport(entry.report) && !entry.undated))
       );
-    if (period.release && period.release.minutes !== entry.release?.minutes) return false;
+    if (period.release && this.clocks.place(period.release, entry.from, period.latest).at <= departure.at) return false;
     return onGround < (period.report ? LONGEST_SPLIT_DUTY_BREAK : REST_GAP);
+  }
+
+  /** Places a period's first time. Where its row has no date, the rows around it decide the day. */
+  private placeStart(source: Entry, printed: Clock, entry: Entry, dep: Clock, warnings: string[]): Moment {
+    let clock = this.clocks.leading(printed);
+    const { at } = this.clocks.place(clock, entry.from);
+    const rested = this.lastPeriod?.latest;
+    if (source.undated && clock.dayMark === undefined) {
+      // A report may be printed with the duty before it.
+      const early =
+        source === entry || dep.date === clock.date
+          ? 0
+          : Math.floor((this.clocks.place(dep, entry.from).at - at) / DAY);
+      const late = !early && rested?.date === clock.date ? rested.at - at : -Infinity;
+      if (late > -REST_GAP / 2) warnings.push('The roster does not print which day this duty is on.');
+      const days = early || (late > 0 ? Math.ceil((late + REST_GAP) / DAY) : 0);
+      if (days > 0) clock = { ...clock, date: addDays(clock.date, days) };
+    }
+    const start = this.clocks.place(clock, entry.from, undefined, warnings);
+    return { at: start.at, date: clock.dayMark ? addDays(clock.date, clock.dayMark) : clock.date };
   }
 
   private openPeriod(duty: ReadDuty, entry: Entry, dep: Clock): OpenPeriod {
     const waiting = this.waiting?.entry;
-    const isOurs = waiting?.report && (waiting.type === 'marker' || waiting.report.date === dep.date);
-    const report = entry.report ?? (isOurs ? waiting.report : undefined);
+    const isOurs =
+      waiting?.report &&
+      (!this.waiting?.claimed ||
+        waiting.report.date === dep.date ||
+        this.ground?.duty.type === 'reserve' ||
+        this.ground?.duty.type === 'standby');
+    const source = isOurs && !entry.report ? waiting : entry;
+    const { report } = source;
+    const warnings = source === entry ? [] : [...source.warnings];
     if (isOurs) this.waiting = undefined;
+    const start = this.placeStart(source, report ?? dep, entry, dep, warnings);
     this.finish();
-    const latest = report ? this.place(report, entry.from, undefined, duty.warnings) : this.place(dep, entry.from);
-    duty.date = addDays(latest.date, (report ?? dep).dayMark ?? 0);
-    duty.reportAt = latest.at - (report ? 0 : this.settings.reportOffsetMin * MINUTE);
+    duty.date = start.date;
+    duty.reportAt = start.at - (report ? 0 : this.settings.reportOffsetMin * MINUTE);
     duty.reportEstimated = !report;
-    if (!report && this.printsReports) duty.warnings.push('No report time is given for this duty, so it is estimated.');
-    return { sectors: [duty], latest, report };
+    if (!report && this.printsReports) warnings.push('No report time is given for this duty, so it is estimated.');
+    else if (!report && this.flagged.at(-1)?.entryIndex === duty.entryIndex - 1) warnings.push(PARTLY_READ);
+    const printedDate = (report ?? dep).date;
+    const release = isOurs && waiting.type === 'marker' ? waiting.release : undefined;
+    return { sectors: [duty], latest: { at: start.at, date: printedDate }, printedDate, report, release, warnings };
   }
 
   private addSector(duty: ReadDuty, entry: Entry, dep: Clock): void {
-    if (this.period && this.joinsPeriod(this.period, entry, dep)) {
-      const [{ date, reportAt, reportEstimated }] = this.period.sectors;
-      this.period.sectors.push(Object.assign(duty, { date, reportAt, reportEstimated }));
+    let { period } = this;
+    let departure = period && this.clocks.place(dep, entry.from, period.latest);
+    if (period && departure && this.joinsPeriod(period, entry, departure)) {
+      const [first] = period.sectors;
+      duty.date = first.date;
+      duty.reportAt = first.reportAt;
+      duty.reportEstimated = first.reportEstimated;
+      period.sectors.push(duty);
     } else {
-      this.period = this.openPeriod(duty, entry, dep);
+      period = this.period = this.lastPeriod = this.openPeriod(duty, entry, dep);
     }
-    const departure = this.place(dep, entry.from, this.period.latest, duty.warnings);
-    const arrival = entry.arr && this.place(entry.arr, entry.to, departure, duty.warnings);
-    Object.assign(duty, { depIata: entry.from, arrIata: entry.to, depAt: departure.at, arrAt: arrival?.at ?? null });
-    Object.assign(this.period, { latest: arrival ?? departure, release: entry.release });
+    departure = this.clocks.place(dep, entry.from, period.latest, duty.warnings);
+    if (departure.rolled && dep.date !== period.printedDate && dep.date !== duty.date)
+      duty.warnings.push('It does not leave on the date printed for it.');
+    const arrival = entry.arr && this.clocks.place(entry.arr, entry.to, departure, duty.warnings);
+    duty.depIata = entry.from ?? null;
+    duty.arrIata = entry.to ?? null;
+    duty.depAt = departure.at;
+    duty.arrAt = arrival?.at ?? (entry.block ? departure.at + entry.block * MINUTE : null);
+    period.latest = arrival ?? { at: duty.arrAt ?? departure.at, date: departure.date };
+    period.release = entry.release ?? period.release;
     this.lastAirport = entry.to;
-  }
-
-  private closePeriod(): void {
-    const { period } = this;
-    this.period = undefined;
-    const last = period?.sectors.at(-1);
-    if (!period?.release || !last) return;
-    const { at } = this.place(period.release, last.arrIata, period.latest, last.warnings);
-    for (const sector of period.sectors) sector.releaseAt = at;
+    this.ground = undefined;
   }
 
   private addGround(duty: ReadDuty, entry: Entry): void {
-    this.closePeriod();
     if (entry.unknownCode) duty.warnings.push(`The roster does not say what ${entry.code} means.`);
-    const waiting = this.waiting?.entry;
-    const report =
-      (entry.report && waiting?.type === 'marker' && waiting.date === entry.date && waiting.report) || entry.report;
+    if (duty.type === 'off') return;
+    const { waiting } = this;
+    const opening =
+      waiting?.entry.type === 'marker' && !waiting.claimed && waiting.entry.date === entry.date ? waiting : undefined;
+    const report = opening?.entry.report ?? entry.report;
     if (!report) return;
+    if (opening) opening.claimed = true;
     duty.depIata = entry.from ?? this.lastAirport ?? this.settings.baseIata;
-    const start = this.place(report, duty.depIata, undefined, duty.warnings);
-    if (!entry.from && start.at !== this.place(report, null).at)
+    const start = this.clocks.place(report, duty.depIata, undefined, duty.warnings);
+    if (!entry.from && duty.depIata !== this.settings.baseIata && start.at !== this.clocks.place(report, null).at)
       duty.warnings.push(
         `No place is given, so its times were read as ${duty.depIata} time, where the last flight ended.`,
       );
+    const { dayMark } = this.clocks.leading(report);
+    if (dayMark) duty.date = addDays(report.date, dayMark);
     duty.reportAt = start.at;
+    const release = entry.release ?? opening?.entry.release;
     // Equal start and end times mean 24 hours.
-    if (entry.release)
-      duty.releaseAt = this.place(entry.release, duty.depIata, { ...start, at: start.at + MINUTE }, duty.warnings).at;
+    if (release)
+      duty.releaseAt = this.clocks.place(release, duty.depIata, { ...start, at: start.at + MINUTE }, duty.warnings).at;
+    this.ground = { duty, start };
   }
 }
 
@@ -196,7 +227,7 @@ export function resolveEntries(
   settings: TimeSettings,
 ): { duties: ReadDuty[]; flagged: FlaggedRow[] } {
   const printsReports = entries.some(({ type, report, dep }) => report && (dep || type === 'marker'));
-  const timeline = new Timeline(basis, settings, printsReports);
+  const timeline = new Timeline(new Clocks(basis, settings), settings, printsReports);
   entries.forEach((entry, index) => timeline.add(entry, index));
   timeline.finish();
   return { duties: timeline.duties, flagged: timeline.flagged };

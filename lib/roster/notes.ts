@@ -1,82 +1,119 @@
-import { lowest } from '../lists';
+import { distinct, lowest } from '../lists';
 import { gapBetween, toCells } from '../pdf';
 import { fold } from '../text';
-import { twoDigits } from '../time';
+import { twoDigits, type DateKey, type MonthKey } from '../time';
 import type { DateHints } from './dates';
 import type { TimeBasis } from './entry';
-import type { Sheet, TextLine } from './sheet';
-import { BASIS_NOTES, BLOCK_TOTAL, LEGEND_HEADING, lookUp, MONTH_NAMES } from './vocabulary';
+import { MONTHS } from './languages';
+import type { TextLine } from './sheet';
+import { isHeading } from './shapes/headings';
+import { countOf, looksLikeSector } from './tokens';
+import { APPENDIX_HEADING, BASIS_NOTES, BLOCK_TOTAL, LEGEND_HEADING, lookUp, UNNOTED_BASES } from './vocabulary';
 
 /** What a roster says about itself, outside its days. */
-export interface RosterNotes extends Omit<DateHints, 'today'> {
-  basis?: TimeBasis;
+export interface RosterNotes extends DateHints {
+  /** Every clock that it names, in the order of printing. */
+  bases: TimeBasis[];
   /** Code to description. */
   legend: Map<string, string>;
-  blockMinutes?: number;
+  /** Every figure that is labelled as block hours, in minutes. */
+  blockTotals: number[];
 }
 
 const TITLE_LINES = 8;
-const MONTH_AND_YEAR = new RegExp(`(?:^|[^\\d ] |[^\\dA-Z ])(${MONTH_NAMES.flat().join('|')}),? (20\\d\\d)\\b`);
+const RANGE_WORD = /^(?:TO|UNTIL|THROUGH|THRU|BIS|AU?|AL|ATE|TOT|~|→)$/;
 
-export function periodOn({ tokens }: TextLine): RosterNotes['period'] {
+export function periodOn({ tokens }: Pick<TextLine, 'tokens'>): RosterNotes['period'] {
+  if (countOf(tokens, ({ kind }) => kind === 'date') > 3) return undefined;
   const start = tokens.findIndex(({ kind }) => kind === 'date');
-  const [from, next, afterNext] = tokens.slice(start);
-  const to = next?.text === 'TO' ? afterNext : next;
-  return from?.date?.month && to?.date?.month && from.text !== to.text ? [from.date, to.date] : undefined;
+  const [from, next] = [tokens[start], tokens[start + 1]];
+  const to = next && RANGE_WORD.test(next.text) ? tokens[start + 2] : next;
+  return from?.date && to?.kind === 'date' && to.date && from.text !== to.text ? [from.date, to.date] : undefined;
 }
 
-function monthOn({ text }: TextLine): string | undefined {
-  const [, name, year] = MONTH_AND_YEAR.exec(text) ?? [];
-  return name && `${year}-${twoDigits(MONTH_NAMES.findIndex((names) => names.includes(name)) + 1)}`;
+/** "March 2027", "1-31 March 2027", "03/2027" or "March schedule", but not the month of a single date. */
+function monthOn({ text }: TextLine, today: DateKey): MonthKey | undefined {
+  const undated = text
+    .replace(/\d\d? ?- ?\d\d? (?=[A-Z])/, '')
+    .replace(/\b\d\d?(?:ST|ND|RD|TH| DE)?[-./ ]{0,2}[A-Z]{3,}/g, '#');
+  for (const [, name = '', year] of undated.matchAll(
+    /\b([A-Z]{3,10})\b(?:\.?(?: DE |[-/, ]{1,2}))?(20\d\d\b)?(?! ?\d)/g,
+  )) {
+    const month = MONTHS.get(name) ?? 0;
+    const nearestYear = Number(today.slice(0, 4)) + Math.round((Number(today.slice(5, 7)) - month) / 12);
+    if (
+      month &&
+      (year || new RegExp(`^${name}$|${name} (?:SCHEDULE|ROSTER)|(?:SCHEDULE|ROSTER|FOR)\\W+${name}$`).test(text))
+    )
+      return `${year ?? nearestYear}-${twoDigits(month)}`;
+  }
+  const digits = /(?:^| )(?:(0[1-9]|1[0-2])[/.](20\d\d)|(20\d\d-(?:0[1-9]|1[0-2])))(?: |$)/.exec(text);
+  return digits ? (digits[3] ?? `${digits[2]}-${digits[1]}`) : undefined;
 }
+
+const UNDER_HEADING = /(?:^|\t|[,;:|] )([A-Z*][A-Z\d_/]{0,9})(?:\s?[-=:]\s|\t| (?=[A-Z][a-z]))([^\t,;|]+)/g;
+const ANYWHERE = /(?:^|\s)([A-Z*][A-Z\d_/]{0,9})\s?=\s?(.{1,60}?)(?=[\t,;|]| \S+ ?=|$)/g;
 
 /** Reads "OFG - Golden Day Off", or a code in one cell with its description in the next. */
 function readLegend(lines: TextLine[]): RosterNotes['legend'] {
-  const heading = lines.findIndex(({ text }) => LEGEND_HEADING.test(text));
   const legend = new Map<string, string>();
-  for (const line of heading < 0 ? [] : lines.slice(heading)) {
-    const cells = toCells(line.words)
-      .map(({ text }) => text)
-      .join('\t');
-    for (const [, code = '', description = ''] of cells.matchAll(
-      /(?:^|\t|[,;:] )([A-Z][A-Z\d_/]{0,7})(?:\s?[-=:]\s|\t)([^\t,;]+)/g,
-    )) {
-      if (!legend.has(code)) legend.set(code, description);
-    }
+  let underHeading = false;
+  for (const line of lines) {
+    // A legend at the top, or at the foot of each page, ends where the days go on.
+    underHeading =
+      LEGEND_HEADING.test(line.text) ||
+      (underHeading &&
+        !APPENDIX_HEADING.test(line.text) &&
+        !(/\d\d:?\d\d/.test(line.text) && looksLikeSector(line.tokens)));
+    const pattern = line.text.includes('=') ? ANYWHERE : underHeading && UNDER_HEADING;
+    if (!pattern) continue;
+    const cells = toCells(line.words).map(({ text }) => text);
+    for (const [, code = '', description = ''] of cells.join('\t').matchAll(pattern))
+      if (!legend.has(code) && /^(?![A-Z]{3}$)\D{3}|^OFF$/.test(description)) legend.set(code, description);
   }
   return legend;
 }
 
 /** The figure stands after its label, or under it. */
 function blockTotalOn(line: TextLine, below: TextLine | undefined): number | undefined {
-  if (!line.text.includes('BLOCK')) return undefined;
-  const cells = toCells(line.words);
-  const index = cells.findIndex(({ text }) => BLOCK_TOTAL.test(fold(text)));
-  const label = cells[index];
-  if (!label) return undefined;
-  const isTableRow = below?.tokens.some(({ kind }) => kind === 'date');
-  const under = isTableRow ? undefined : lowest(below?.words ?? [], (word) => gapBetween(word, label));
-  const [, hours, minutes] =
-    /(\d+):(\d\d)/.exec([label, cells[index + 1], under].map((cell) => cell?.text).join(' ')) ?? [];
-  return hours ? Number(hours) * 60 + Number(minutes) : undefined;
-}
-
-function firstFound<T>(lines: TextLine[], read: (line: TextLine, below: TextLine | undefined) => T | undefined) {
-  for (const [index, line] of lines.entries()) {
-    const found = read(line, lines[index + 1]);
-    if (found !== undefined) return found;
+  const label = BLOCK_TOTAL.exec(line.text);
+  // After a departure and an arrival, the figure is one sector's.
+  if (!label || /\d:\d\d\W{1,4}(?:[A-Z]{3} )?\d\d:\d/.test(line.text.slice(0, label.index))) return undefined;
+  let figure = /^\W*(\d{1,3})[:H.] ?(\d\d)\b/.exec(line.text.slice(label.index + label[0].length));
+  if (!figure && below && !below.tokens.some(({ kind }) => kind === 'date') && !/\bDATE\b/.test(line.text)) {
+    const cell = toCells(line.words).find(({ text }) => BLOCK_TOTAL.test(fold(text)));
+    const under = cell && lowest(below.words, (word) => gapBetween(word, cell));
+    figure = /^(\d+):(\d\d)$/.exec(under?.text ?? '');
   }
-  return undefined;
+  return figure ? Number(figure[1]) * 60 + Number(figure[2]) : undefined;
 }
 
-export function readNotes(sheets: Sheet[]): RosterNotes {
-  const lines = sheets.flat();
-  const title = lines.slice(0, TITLE_LINES);
+/** A column's heading speaks only for its column. */
+function basisOn(line: TextLine): TimeBasis | undefined {
+  const basis = /UTC|GMT|ZULU|LO[CK]A|BASE|DOMICILE|ORTSZ| (?:LT|Z)\b/.test(line.text)
+    ? lookUp(BASIS_NOTES, line.text)
+    : undefined;
+  return basis && !isHeading(line) ? basis : undefined;
+}
+
+const found = <T>(values: (T | undefined)[]) => values.filter((value) => value !== undefined);
+
+function firstFound<T>(lines: TextLine[], read: (line: TextLine) => T | undefined): T | undefined {
+  const line = lines.find(read);
+  return line && read(line);
+}
+
+export function readNotes(lines: TextLine[], today: DateKey): RosterNotes {
+  const top = lines.slice(0, TITLE_LINES);
+  const tableStart = top.findIndex(isHeading);
+  const title = tableStart > 0 ? top.slice(0, tableStart) : top;
+  const bases = distinct(found(lines.map(basisOn)));
   return {
+    today,
     period: firstFound(title, periodOn),
-    titleMonth: firstFound(title, monthOn),
-    basis: firstFound(lines, ({ text }) => lookUp(BASIS_NOTES, text)),
+    titleMonth: firstFound(title, (line) => monthOn(line, today)),
+    bases: bases.length > 0 ? bases : found(title.map(({ text }) => lookUp(UNNOTED_BASES, text))),
     legend: readLegend(lines),
-    blockMinutes: firstFound(lines, blockTotalOn),
+    blockTotals: found(lines.map((line, index) => blockTotalOn(line, lines[index + 1]))),
   };
 }

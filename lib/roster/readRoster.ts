@@ -1,17 +1,23 @@
-import { blockMinutes, isSector } from '../duty';
-import { distinct, lowest } from '../lists';
+import { isSector } from '../duty';
+import { distinct } from '../lists';
 import type { Page, PdfLimits } from '../pdf';
 import { addDays, inSpan, monthSpan, type DateKey, type DateSpan } from '../time';
-import { createCodeBook, type TaughtCodes } from './codes';
+import { chooseBasis, type BasedReading } from './basis';
+import { compareBlockTotal, type BlockTotal } from './blockTotal';
+import type { TimeSettings } from './clocks';
+import { createCodeBook, type CodeBook, type TaughtCodes } from './codes';
 import { crossCheck } from './crossCheck';
 import { settleDates } from './dates';
-import { TIME_BASES, type Entry, type FlaggedRow, type ReadDuty, type TimeBasis } from './entry';
-import { toEntries } from './grammar';
-import type { TimeSettings } from './instants';
-import { readNotes } from './notes';
+import { toEntries } from './duties/grammar';
+import type { Entry, TimeBasis } from './entry';
+import { weekdaysIn } from './languages';
+import { readNotes, type RosterNotes } from './notes';
+import { unfoldBlocks } from './shapes/blocks';
 import { columnPerDay } from './shapes/columnPerDay';
 import { rowPerDay } from './shapes/rowPerDay';
+import type { Layout, Shape } from './shapes/shape';
 import { toSheet } from './sheet';
+import { countOf } from './tokens';
 
 export const ROSTER_LIMITS: PdfLimits = { megabytes: 25, pages: 60 };
 
@@ -25,41 +31,19 @@ export interface RosterOptions extends TimeSettings {
   corrections?: Record<number, Entry>;
 }
 
-export interface Roster {
-  timesAre: TimeBasis;
-  /** `fitted` means that block times decided; `assumed`, that nothing did and the user must check. */
-  basisSource: 'chosen' | 'stated' | 'fitted' | 'assumed';
+export interface Roster extends Omit<BasedReading, 'doubt'> {
   /** The days that the file speaks for. Trips may spill outside it. */
   span: DateSpan;
-  duties: ReadDuty[];
-  flagged: FlaggedRow[];
   unknownCodes: string[];
-  /** The printed total, and what the flights that it covers add up to. */
-  blockTotal?: { printed: number; read: number };
+  blockTotal?: BlockTotal;
 }
 
-const SHAPES = [rowPerDay, columnPerDay];
-/** How much better one time basis must fit than another before the block times count as evidence. */
-const CLEAR_LEAD = 1;
+type Candidate = BasedReading & { entries: Entry[]; span: DateSpan };
 
-function suffixBasis(entries: Entry[]): TimeBasis | undefined {
-  const bases = distinct(entries.flatMap(({ dep, report }) => dep ?? report ?? []).map(({ basis }) => basis));
-  return bases.length === 1 ? bases[0] : undefined;
-}
-
-function chooseBasis(entries: Entry[], stated: TimeBasis | undefined, options: RosterOptions) {
-  const readings = (stated ? [stated] : TIME_BASES).map((timesAre) => ({
-    timesAre,
-    ...crossCheck(entries, timesAre, options),
-  }));
-  const least = Math.min(...readings.map(({ doubt }) => doubt));
-  const [best, ...rivals] = readings.filter(({ doubt }) => doubt < least + CLEAR_LEAD);
-  if (!best) return [];
-  const undecided = rivals.some(({ duties }) =>
-    duties.some(({ reportAt }, index) => reportAt !== best.duties[index]?.reportAt),
-  );
-  return [{ ...best, basisSource: stated ? 'stated' : undecided ? 'assumed' : 'fitted' } as const];
-}
+const SHAPES: Shape[] = [columnPerDay, rowPerDay];
+/** A later reading must be this much better than an earlier one, which is likelier. */
+const CLEAR_LEAD = 0.5;
+const FEWEST_FLAWS_TO_DISTRUST = 6;
 
 function spanOf(dates: DateKey[], period: DateSpan | undefined, titleMonth: string | undefined): DateSpan | undefined {
   const [from, to] = [dates[0], dates.at(-1)];
@@ -71,41 +55,71 @@ function spanOf(dates: DateKey[], period: DateSpan | undefined, titleMonth: stri
   return endsAtMidnight ? { ...printed, to: addDays(printed.to, -1) } : printed;
 }
 
+function readLayout(
+  layout: Layout,
+  notes: RosterNotes,
+  codes: CodeBook,
+  options: RosterOptions,
+): Candidate | undefined {
+  const { dates, period } = settleDates(layout.dates, notes);
+  const entries = toEntries(layout, dates, codes);
+  // Any dated list has words and times. A roster also has a flight or a duty that is recognised.
+  const isRoster = entries.some(
+    ({ type, unknownCode, error, to }) => type !== 'marker' && (isSector({ type }) ? to : !unknownCode && !error),
+  );
+  const span = spanOf(
+    entries
+      .map(({ date }) => date)
+      .filter((date) => date !== null)
+      .sort(),
+    period,
+    notes.titleMonth,
+  );
+  const reading = isRoster && span && chooseBasis(entries, notes.bases, options);
+  return reading ? { ...reading, entries, span } : undefined;
+}
+
+/** Rows in trouble for a reason that another reading might mend, unlike an unknown code or airport. */
+const flawsIn = ({ duties, flagged }: Pick<Roster, 'duties' | 'flagged'>, entries: Entry[]) =>
+  countOf(flagged, ({ unknownAirport }) => !unknownAirport) +
+  countOf(duties, ({ warnings, entryIndex }) => warnings.length > Number(Boolean(entries[entryIndex]?.unknownCode)));
+
+const isFlawless = (candidate: Candidate) =>
+  candidate.duties.some((duty) => isSector(duty) && !duty.reportEstimated) &&
+  flawsIn(candidate, candidate.entries) === 0;
+
 /** Reads a roster from a PDF's words. Undefined means that the pages hold no duties. */
 export function readRoster(pages: Page[], options: RosterOptions): Roster | undefined {
-  const sheets = pages.map(toSheet);
-  const notes = readNotes(sheets);
+  const printed = pages.map(({ words }) => toSheet(words));
+  const weekdays = weekdaysIn(printed.slice(0, 2).flat());
+  const sheets = unfoldBlocks(printed, weekdays);
+  const notes = readNotes(sheets.flat(), options.today);
   const codes = createCodeBook(notes.legend, options.dutyCodes);
 
-  const readings = SHAPES.flatMap((shape) => shape(sheets, codes)).flatMap((layout) => {
-    const { dates, period } = settleDates(layout.dates, { ...notes, today: options.today });
-    const entries = toEntries(layout.rows, dates, codes);
-    // Any dated list has words and times. A roster also has a flight or a duty that is recognised.
-    const isRoster = entries.some(
-      ({ type, unknownCode, error, to }) => type !== 'marker' && (isSector({ type }) ? to : !unknownCode && !error),
-    );
-    const span = spanOf(entries.flatMap(({ date }) => date ?? []).sort(), period, notes.titleMonth);
-    if (!isRoster || !span) return [];
-    return chooseBasis(entries, suffixBasis(entries) ?? notes.basis, options).map((reading) => ({
-      ...reading,
-      entries,
-      span,
-    }));
-  });
-  const best = lowest(readings, ({ doubt }) => doubt);
+  let best: Candidate | undefined;
+  search: for (const shape of SHAPES) {
+    for (const layout of shape(sheets, { codes, weekdays })) {
+      const candidate = readLayout(layout, notes, codes, options);
+      if (candidate && (!best || candidate.doubt < best.doubt - CLEAR_LEAD)) best = candidate;
+      if (best && isFlawless(best)) break search;
+    }
+  }
   if (!best) return undefined;
 
   const timesAre = options.timesAre ?? best.timesAre;
   const entries = best.entries.map((entry, index) => options.corrections?.[index] ?? entry);
   const { duties, flagged } = options.timesAre || options.corrections ? crossCheck(entries, timesAre, options) : best;
+  // Where this much is wrong, the layout was misunderstood, and the rest may only look right.
+  if (flawsIn({ duties, flagged }, entries) >= Math.max(FEWEST_FLAWS_TO_DISTRUST, (duties.length + flagged.length) / 3))
+    for (const { warnings } of duties)
+      if (warnings.length === 0) warnings.push('Much of this roster could not be read with certainty.');
   return {
     timesAre,
     basisSource: options.timesAre ? 'chosen' : best.basisSource,
     span: best.span,
     duties,
     flagged,
-    unknownCodes: distinct(entries.flatMap(({ unknownCode, code }) => (unknownCode && code) || [])),
-    blockTotal:
-      notes.blockMinutes === undefined ? undefined : { printed: notes.blockMinutes, read: blockMinutes(duties) },
+    unknownCodes: distinct(entries.filter(({ unknownCode }) => unknownCode).map(({ code = '' }) => code)),
+    blockTotal: compareBlockTotal(notes.blockTotals, duties, best.span, options.baseIata),
   };
 }

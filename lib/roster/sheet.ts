@@ -1,31 +1,31 @@
-import { textOf, toLines, type Line, type Page } from '../pdf';
+import { textOf, toLines, type Line, type Word } from '../pdf';
 import { fold } from '../text';
 import { tokenize, type Token } from './tokens';
-import { APPENDIX_HEADING, LEGEND_HEADING } from './vocabulary';
 
-export interface TextLine extends Line {
+/** No roster has a line this long. Cutting there bounds the work that a hostile page can cause. */
+const MOST_WORDS_ON_A_LINE = 400;
+
+export class TextLine implements Line {
   /** In capitals without accents. */
-  text: string;
-  readonly tokens: Token[];
+  readonly text: string;
+  private read: Token[] | undefined;
+
+  constructor(
+    readonly y: number,
+    readonly size: number,
+    readonly words: Word[],
+  ) {
+    this.text = fold(textOf(words));
+  }
+
+  /** Read on demand, because most of a roster is appendices that are never needed. */
+  get tokens(): Token[] {
+    return (this.read ??= tokenize(this.words.slice(0, MOST_WORDS_ON_A_LINE)));
+  }
 }
 
-/** A page's lines, top to bottom. */
+/** The lines of a page, or of one newspaper block, top to bottom. */
 export type Sheet = TextLine[];
 
-/** Lines are tokenized on demand, because most of a roster is appendices that are never read. */
-export function toSheet(page: Page): Sheet {
-  return toLines(page.words).map((line) => {
-    let tokens: Token[] | undefined;
-    return {
-      y: line.y,
-      size: line.size,
-      words: line.words,
-      text: fold(textOf(line.words)),
-      get tokens() {
-        return (tokens ??= tokenize(line.words));
-      },
-    };
-  });
-}
-
-export const endsTheDays = ({ text }: TextLine): boolean => APPENDIX_HEADING.test(text) || LEGEND_HEADING.test(text);
+export const toSheet = (words: Word[]): Sheet =>
+  toLines(words).map((line) => new TextLine(line.y, line.size, line.words));

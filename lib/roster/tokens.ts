@@ -1,124 +1,21 @@
 import { startsCell, type Extent, type Word } from '../pdf';
 import { fold } from '../text';
-import type { PrintedDate } from './dates';
-import type { PrintedTime } from './entry';
-import { DEADHEAD_MARK, MONTH_NAMES, TIME_LABELS, WEEKDAY_NAMES, type Role } from './vocabulary';
+import { meaningAt, type Meaning } from './spellings';
+import type { Role } from './vocabulary';
 
-interface Meaning {
-  /** A `number` is bare digits, which may be a flight number or a time. */
-  kind: 'date' | 'time' | 'badTime' | 'number' | 'flight' | 'label' | 'deadhead' | 'word' | 'runsOn' | 'continued';
-  date?: Omit<PrintedDate, 'text'>;
-  time?: PrintedTime;
-  role?: Role;
-}
-
-export interface Token extends Meaning, Extent {
-  date?: PrintedDate;
+export interface Token extends Omit<Meaning, 'end'>, Extent {
   /** In capitals without accents. */
   text: string;
   printed: string;
-  /** No more than a space parts it from the token before. */
-  attached: boolean;
+  /** What parts it from the token before: spaces, punctuation, and a tab where a new cell starts. */
+  before: string;
+  /** What its column holds. */
+  role: Role | undefined;
+  /** The day that it stands under, as an index into the layout's dates. */
+  day: number;
 }
 
-type Groups = (string | undefined)[];
-/** The first rule that matches decides. Null skips the text. */
-type Rule = [pattern: string, read: (groups: Groups) => Meaning | null];
-
-const END = '(?![A-Z0-9]|:\\d)';
-const MONTH = `(${MONTH_NAMES.flat().join('|')})(?![A-Z])\\.?`;
-const WEEKDAY = `(${WEEKDAY_NAMES.flat().join('|')})`;
-const DAY_NUMBER = '(\\d\\d?)(?:ST|ND|RD|TH)?';
-const SUFFIX = '(?: ?\\(?(Z|UTC|LT|L(?= ?\\)))\\)?|(L))?(?![A-Z0-9])';
-const DAY_MARK = '(?:\\s?\\(([+-]\\d)\\)|\\s?(\\+\\d)(?![\\d:])|(-1)(?![\\d:.H])|\\s?([⁺⁻]?\\s?[¹²³]))?';
-const DELAY = '(?:/\\d\\d:\\d\\d)';
-
-const indexIn = (names: string[][], name = '') => names.findIndex((spellings) => spellings.includes(name));
-
-export function weekdayNamed(name: string | undefined): number | undefined {
-  const index = indexIn(WEEKDAY_NAMES, name);
-  return index < 0 ? undefined : index;
-}
-
-function date(day: string | undefined, month: string | undefined, year?: string, eitherOrder = false): Meaning {
-  const monthNumber = indexIn(MONTH_NAMES, month) + 1 || Number(month);
-  return {
-    kind: 'date',
-    date: { day: Number(day), month: monthNumber, year: year ? 2000 + (Number(year) % 100) : undefined, eitherOrder },
-  };
-}
-
-const dayOnly = (day: string | undefined, weekday: string | undefined): Meaning => ({
-  kind: 'date',
-  date: { day: Number(day), weekday: weekdayNamed(weekday) },
-});
-
-function readMark(mark: string | undefined): Pick<PrintedTime, 'dayMark' | 'signLost'> {
-  if (!mark) return {};
-  const raised = '¹²³'.indexOf(mark.slice(-1)) + 1;
-  return raised
-    ? { dayMark: mark.startsWith('⁻') ? -raised : raised, signLost: !/[⁺⁻]/.test(mark) }
-    : { dayMark: Number(mark) };
-}
-
-function time([hourText, minuteText, half, suffix, bareLocal, ...marks]: Groups): Meaning {
-  const hour = half ? (Number(hourText) % 12) + (half === 'P' ? 12 : 0) : Number(hourText);
-  const minutes = hour * 60 + Number(minuteText);
-  if (Number(minuteText) > 59 || minutes > 24 * 60) return { kind: 'badTime' };
-  const zone = suffix ?? bareLocal;
-  const basis = zone === undefined ? undefined : zone.startsWith('L') ? 'station' : 'utc';
-  return { kind: 'time', time: { minutes, basis, ...readMark(marks.find(Boolean)) } };
-}
-
-function compactTime([flag, hour, minute, ...rest]: Groups): Meaning {
-  const meaning = time([hour, minute, undefined, ...rest]);
-  return flag || rest.some(Boolean) ? meaning : { ...meaning, kind: 'number' };
-}
-
-const RULES = (
-  [
-    // Aircraft types, indicators and running totals.
-    ['\\[[^\\]]*\\]|\\((?:[A-Z]|\\d\\d[A-Z0-9])\\)', () => null],
-    [`(20\\d\\d)[-/.](\\d\\d?)[-/.](\\d\\d?)${END}`, ([year, month, day]) => date(day, month, year)],
-    [`(\\d\\d?)([-/.])(\\d\\d?)\\2(20\\d\\d|\\d\\d)${END}`, ([day, , month, year]) => date(day, month, year, true)],
-    [
-      `(\\d\\d?)(?:/(\\d\\d?)|\\.(\\d\\d?)\\.)${END}`,
-      ([day, slashed, dotted]) => date(day, slashed ?? dotted, undefined, true),
-    ],
-    [
-      `${DAY_NUMBER}[-./\\s]{0,2}${MONTH}(?:[-/, ]{0,2}(20\\d\\d)|[-/ ]?(\\d\\d)(?!\\.\\d))?${END}`,
-      ([day, month, long, short]) => date(day, month, long ?? short),
-    ],
-    [`${MONTH}[- ]?${DAY_NUMBER}(?:,? (20\\d\\d))?${END}(?!\\.\\d)`, ([month, day, year]) => date(day, month, year)],
-    [
-      `${WEEKDAY}[.,\\s]{0,2}${DAY_NUMBER}${END}(?![-./]\\d|[-./\\s]{0,2}${MONTH})`,
-      ([weekday, day]) => dayOnly(day, weekday),
-    ],
-    [`${DAY_NUMBER}\\s?${WEEKDAY}${END}`, ([day, weekday]) => dayOnly(day, weekday)],
-    [`[AE](\\d\\d):(\\d\\d)()${SUFFIX}${DAY_MARK}${DELAY}?`, time],
-    [`!?(\\d\\d?)[:.H](\\d\\d)(?::00)?(?: ?([AP])\\.?M\\.?)?${SUFFIX}${DAY_MARK}`, time],
-    [`(!)?(\\d\\d)(\\d\\d)${SUFFIX}${DAY_MARK}`, compactTime],
-    [`\\d{1,4}[A-Z]?${END}`, () => ({ kind: 'number' })],
-    ...TIME_LABELS.map(([role, words]): Rule => [
-      `(?:${words})(?=(?: TIME)?[:.\\s]*(?:[A-Z]{3}\\s)?!?\\d\\d?[:.H]?\\d\\d)`,
-      () => ({ kind: 'label', role }),
-    ]),
-    [`(?:[A-Z]{2,3}|[A-Z]\\d|\\d[A-Z])\\d{1,4}[A-Z]?${END}`, () => ({ kind: 'flight' })],
-    [`\\*(?=[A-Z]{3}${END})`, () => ({ kind: 'deadhead' })],
-    [`([A-Z]/[A-Z]${END}|[A-Z0-9_]+)`, ([word = '']) => ({ kind: DEADHEAD_MARK.test(word) ? 'deadhead' : 'word' })],
-    ['→', () => ({ kind: 'runsOn' })],
-    ['↓', () => ({ kind: 'continued' })],
-  ] satisfies Rule[]
-).map(([pattern, read]) => ({ pattern: new RegExp(pattern, 'y'), read }));
-
-function matchAt(text: string, index: number): { meaning: Meaning | null; end: number } {
-  for (const { pattern, read } of RULES) {
-    pattern.lastIndex = index;
-    const match = pattern.exec(text);
-    if (match) return { meaning: read(match.slice(1)), end: pattern.lastIndex };
-  }
-  return { meaning: null, end: index + 1 };
-}
+const ROUTE_ARROW = /([A-Z]{3} ?-?)[→>»](?= ?[A-Z]{3})/g;
 
 /** Folds without changing the length, so that positions in the result are positions in the original. */
 const foldInPlace = (text: string) => text.replace(/[^\t -~]/g, (character) => fold(character)[0] ?? ' ').toUpperCase();
@@ -126,41 +23,71 @@ const foldInPlace = (text: string) => text.replace(/[^\t -~]/g, (character) => f
 /** Turns one line's words into typed tokens. A token may span words ("8:45 AM") or be part of one ("LHR-DEL"). */
 export function tokenize(words: readonly Word[]): Token[] {
   let printed = '';
-  const edges: number[] = [];
-  words.forEach((word, index) => {
-    const before = words[index - 1];
-    if (before) printed += startsCell(before, word) ? '\t' : ' ';
-    printed += word.text;
-    for (let at = 0; at <= word.text.length; at++)
-      edges.push(word.left + ((word.right - word.left) * at) / word.text.length);
-  });
+  let previous: Word | undefined;
+  for (const word of words) {
+    printed += (!previous || startsCell(previous, word) ? '\t' : ' ') + word.text;
+    previous = word;
+  }
 
-  const text = foldInPlace(printed);
+  let [index, wordStart] = [0, 1];
+  function edgeAt(position: number): number {
+    for (let word = words[index]; word; word = words[++index]) {
+      if (position <= wordStart + word.text.length)
+        return word.left + ((word.right - word.left) * (position - wordStart)) / word.text.length;
+      wordStart += word.text.length + 1;
+    }
+    return 0;
+  }
+
+  // An arrow within a route is only punctuation.
+  const text = foldInPlace(printed).replace(ROUTE_ARROW, '$1-');
   const tokens: Token[] = [];
-  let attached = false;
-  for (let start = 0; start < text.length;) {
-    if (text[start] === '\t') attached = false;
-    const { meaning, end } = /\s/.test(text.charAt(start)) ? { meaning: null, end: start + 1 } : matchAt(text, start);
-    if (meaning) {
-      const source = printed.slice(start, end).replace('\t', ' ');
-      const date = meaning.date && { ...meaning.date, text: source };
+  for (let start = 1, lastEnd = 0; start < text.length;) {
+    const meaning = meaningAt(text, start);
+    const end = meaning?.end ?? start + 1;
+    if (meaning && meaning.kind !== 'aside') {
       tokens.push({
-        ...meaning,
-        date,
+        kind: meaning.kind,
+        date: meaning.date,
+        time: meaning.time,
+        names: meaning.names,
         text: text.slice(start, end),
-        printed: source,
-        left: edges[start] ?? 0,
-        right: edges[end] ?? 0,
-        attached,
+        printed: printed.slice(start, end),
+        before: text.slice(lastEnd, start),
+        left: edgeAt(start),
+        right: edgeAt(end),
+        role: undefined,
+        day: -1,
       });
-      attached = true;
+      lastEnd = end;
     }
     start = end;
   }
   return tokens;
 }
 
-export const printedText = (tokens: readonly Token[]): string => tokens.map(({ printed }) => printed).join(' ');
+/** The source text, with its punctuation. */
+export function printedText(tokens: readonly Token[]): string {
+  let text = '';
+  for (const { before, printed } of tokens)
+    text += (!text ? '' : before === '-' || before === '/' ? before : ' ') + printed;
+  return text;
+}
+
+export const opensCell = ({ before }: Token): boolean => before.includes('\t');
 
 /** Could be an airport code. */
-export const isThreeLetters = ({ kind, text }: Token): boolean => kind === 'word' && /^[A-Z]{3}$/.test(text);
+export const isThreeLetters = ({ kind, text }: Token): boolean =>
+  kind === 'word' && text.length === 3 && !/[^A-Z]/.test(text);
+
+/** Surely meant as a time, unlike four bare digits. */
+export const isTime = (token: Token | undefined): boolean => token?.kind === 'time' || token?.kind === 'badTime';
+
+export function countOf<T>(items: readonly T[], matches: (item: T) => unknown): number {
+  let count = 0;
+  for (const item of items) if (matches(item)) count++;
+  return count;
+}
+
+export const looksLikeSector = (tokens: Token[]): boolean =>
+  countOf(tokens, isThreeLetters) >= 2 && countOf(tokens, ({ time }) => time) >= 2;

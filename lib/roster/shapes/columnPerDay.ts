@@ -1,58 +1,40 @@
-import { groupBy, lowest } from '../../lists';
-import { centreOf } from '../../pdf';
-import type { PrintedDate } from '../dates';
-import { endsTheDays, type Sheet, type TextLine } from '../sheet';
-import { tokenize, weekdayNamed, type Token } from '../tokens';
-import { PAGE_FURNITURE } from '../vocabulary';
-import type { Shape } from './shape';
+import { sumOf } from '../../lists';
+import type { Sheet } from '../sheet';
+import { isThreeLetters, type Token } from '../tokens';
+import { readGrid, type DayCell } from './grid';
+import { onDay, type Layout, type Row, type ShapeContext } from './shape';
 import { splitStream } from './stream';
 
-interface DayColumn {
-  centre: number;
-  date: PrintedDate;
-  tokens: Token[];
-}
-
-const FEWEST_COLUMNS = 4;
-
-function dateBand(line: TextLine): DayColumn[] | undefined {
-  if (line.words.length < FEWEST_COLUMNS) return undefined;
-  const columns = line.tokens.flatMap((token) =>
-    token.date ? { centre: centreOf(token), date: { ...token.date }, tokens: [] } : [],
-  );
-  return columns.length >= FEWEST_COLUMNS ? columns : undefined;
-}
-
-function fillColumns(band: DayColumn[], line: TextLine): void {
-  for (const [column, words] of groupBy(line.words, (word) =>
-    lowest(band, ({ centre }) => Math.abs(centre - centreOf(word))),
-  )) {
-    if (!column) continue;
-    const tokens = tokenize(words);
-    const weekday =
-      column.tokens.length === 0 && column.date.weekday === undefined ? weekdayNamed(tokens[0]?.text) : undefined;
-    if (weekday === undefined) column.tokens.push(...tokens);
-    else column.date.weekday = weekday;
-  }
-}
-
-function readColumns(sheets: Sheet[]): DayColumn[] {
-  const columns: DayColumn[] = [];
-  for (const sheet of sheets) {
-    let band: DayColumn[] | undefined;
-    for (const line of sheet) {
-      if (endsTheDays(line) && (columns.length > 0 || sheet !== sheets[0])) return columns;
-      const nextBand = dateBand(line);
-      if (nextBand) columns.push(...(band = nextBand));
-      else if (band && !PAGE_FURNITURE.test(line.text)) fillColumns(band, line);
+/** In a wide cell each line is an event, though a long one may wrap. */
+function byLines(cells: DayCell[], { codes }: ShapeContext): Row[] {
+  const wraps = ([first, second]: Token[], above: Token[]) =>
+    first &&
+    (first.kind === 'arrow' ||
+      (first.time && /^(?:arrow|label)$/.test(above.at(-1)?.kind ?? '')) ||
+      (!second && isThreeLetters(first) && !codes(first.text).known));
+  return cells.flatMap(({ lines }, day) => {
+    const rows: Row[] = [];
+    for (const line of lines) {
+      const above = rows.at(-1)?.tokens;
+      if (above && wraps(line, above)) above.push(...onDay(line, day));
+      else rows.push({ tokens: onDay(line, day) });
     }
-  }
-  return columns;
+    return rows;
+  });
 }
 
-/** The dates run across the page, and each day reads downward. */
-export const columnPerDay: Shape = (sheets, codes) => {
-  const columns = readColumns(sheets);
-  const stream = columns.flatMap(({ tokens }, day) => tokens.map((token) => ({ ...token, day })));
-  return columns.length > 0 ? [{ dates: columns.map(({ date }) => date), rows: splitStream(stream, codes) }] : [];
-};
+/** In a narrow column the lines mean nothing. */
+function asStream(cells: DayCell[], { codes }: ShapeContext): Row[] {
+  const stream: Token[] = [];
+  cells.forEach(({ lines }, day) => lines.forEach((line) => stream.push(...onDay(line, day))));
+  return splitStream(stream, codes);
+}
+
+/** Day columns and calendars: the dates run across the page, and each day reads downward. */
+export function* columnPerDay(sheets: Sheet[], context: ShapeContext): Iterable<Layout> {
+  const cells = readGrid(sheets, context.weekdays);
+  if (cells.length === 0) return;
+  const dates = cells.map(({ date }) => date);
+  const isWide = sumOf(cells, ({ lines }) => sumOf(lines, ({ length }) => length - 1.5)) > 0;
+  for (const split of isWide ? [byLines, asStream] : [asStream]) yield { dates, rows: split(cells, context) };
+}

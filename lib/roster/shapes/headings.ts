@@ -1,40 +1,115 @@
 import { distinct, lowest } from '../../lists';
-import { gapBetween, toCells, type Extent } from '../../pdf';
+import { centreOf, gapBetween, startsCell, toCells, type Extent, type Word } from '../../pdf';
 import { fold } from '../../text';
-import type { TextLine } from '../sheet';
-import type { Token } from '../tokens';
-import { HEADINGS, lookUp, type Role } from '../vocabulary';
+import type { TimeBasis } from '../entry';
+import type { Sheet, TextLine } from '../sheet';
+import { countOf, opensCell, type Token } from '../tokens';
+import { HEADING_BASES, HEADING_TAIL, HEADINGS, lookUp, type Role } from '../vocabulary';
 
 export interface Column extends Extent {
-  role?: Role;
+  role: Role | undefined;
+  basis: TimeBasis | undefined;
 }
 
 const FEWEST_HEADINGS = 3;
+/** In font sizes: how far apart the lines of one heading row may be. */
+const LINE_REACH = 2.5;
+const SENTENCE = /\d\d|=|\b(?:ALL|ARE|THE|IS|FOR|AND)\b/;
 
-/** The columns that a line names, if it is a table's heading row. */
-export function readHeadings(line: TextLine): Column[] | undefined {
-  if (/\d\d/.test(line.text)) return undefined;
-  const columns = toCells(line.words).map(({ left, right, text }) => ({
-    left,
-    right,
-    text,
-    role: lookUp(HEADINGS, fold(text)),
-  }));
-  const known = distinct(columns.filter(({ role }) => role).map(({ text }) => text));
-  if (known.length < FEWEST_HEADINGS) return undefined;
-  // With no column of their own, the times must be among the words.
-  const hasTimeColumn = columns.some(({ role, text }) => role === 'report' || role === 'dep' || /time/i.test(text));
-  return columns.map((column) => (column.role === 'words' && !hasTimeColumn ? { ...column, role: 'duty' } : column));
+const roleOf = ({ text }: { text: string }) => lookUp(HEADINGS, fold(text));
+const basisOf = ({ text }: { text: string }) => lookUp(HEADING_BASES, fold(text));
+const namedIn = (parts: Word[]) => distinct(parts.filter(roleOf).map(({ text }) => text)).length;
+
+export function isHeading({ text, words }: TextLine): boolean {
+  if (words.length < FEWEST_HEADINGS || SENTENCE.test(text)) return false;
+  return (
+    namedIn(toCells(words)) >= FEWEST_HEADINGS || namedIn(words) >= Math.max(FEWEST_HEADINGS + 1, words.length / 4)
+  );
 }
 
-/** Gives each token its column's role, and drops those in columns that say nothing about the duty. */
-export function applyColumns(tokens: Token[], columns: Column[] | undefined): Token[] {
-  if (!columns) return tokens;
+/** A heading row's lines, top to bottom, given one of them. */
+export function headingLines(sheet: Sheet, main: TextLine): TextLine[] {
+  const index = sheet.indexOf(main);
+  return sheet.slice(Math.max(index - 1, 0), index + 3).filter((line) => {
+    if (line === main) return true;
+    if (Math.abs(line.y - main.y) > LINE_REACH * main.size || SENTENCE.test(line.text)) return false;
+    const [first, second] = toCells(line.words);
+    const isTitle = line.y < main.y && !second && first && first.left < (main.words[0]?.right ?? 0);
+    const known = countOf(line.words, (word) => roleOf(word) ?? basisOf(word) ?? HEADING_TAIL.test(fold(word.text)));
+    return !isTitle && known >= line.words.length / 2 && !/^(?:DAY )?OFF$|^D\/?HD?$/.test(line.text);
+  });
+}
+
+/** Headings that stand only a space apart are told apart by the rows below: nothing there runs from one to the next. */
+function splitHeadings({ words, tokens }: TextLine, body: Token[]): Word[] {
+  const cells: Word[] = [];
+  for (const word of words) {
+    const cell = cells.at(-1);
+    const gap = cell && { left: cell.right, right: word.left };
+    const parted =
+      !gap ||
+      startsCell(cell, word) ||
+      (!HEADING_TAIL.test(fold(word.text)) &&
+        !tokens.some(({ left, right }) => left < gap.left && right > gap.right) &&
+        countOf(body, ({ left, right }) => left < gap.left && right > gap.right) <= body.length / 200);
+    if (parted) cells.push({ ...word });
+    else Object.assign(cell, { text: `${cell.text} ${word.text}`, right: word.right });
+  }
+  return cells;
+}
+
+/** Puts an upper line's headings on those below. One over a group, like "UTC" over "Dep" and "Arr", goes on each. */
+function stack(lower: Word[], upper: Word[]): Word[] {
+  const flushLeft = upper.every((top) =>
+    lower.every((cell) => gapBetween(top, cell) >= 0 || Math.abs(cell.left - top.left) < 1),
+  );
+  const used = new Set<Word | undefined>();
+  const stacked = lower.map((cell) => {
+    const twins = lower.filter(({ text }) => text === cell.text);
+    const nearest = lowest(upper, (top) => gapBetween(top, cell));
+    const group = flushLeft
+      ? upper.filter(({ left }) => left < cell.right).at(-1)
+      : lowest(upper, (top) => Math.abs(centreOf(top) - centreOf(cell)));
+    const top = nearest && gapBetween(nearest, cell) < 0 ? nearest : twins.length > 1 ? group : undefined;
+    used.add(top);
+    return top ? { ...cell, text: `${top.text} ${cell.text}`.replace('- ', '-') } : cell;
+  });
+  return [...stacked, ...upper.filter((top) => !used.has(top))].sort((a, b) => a.left - b.left);
+}
+
+/** `body` is a sample of what stands under the headings. */
+export function readColumns(lines: TextLine[], body: Token[]): Column[] {
+  const cells = lines.map((line) => splitHeadings(line, body)).reduceRight(stack);
+  const columns: Column[] = [];
+  for (const cell of cells) {
+    const basis = basisOf(cell);
+    // A bare "UTC" repeats the column before it.
+    const before = basis && columns.at(-1)?.role;
+    const role = roleOf(cell) ?? (/^(?:report|dep|arr|release)$/.test(before ?? '') ? before : undefined);
+    columns.push({ left: cell.left, right: cell.right, role, basis });
+  }
+  // With no column of their own, the times must be among the words.
+  const hasTimes =
+    columns.some(({ role }) => role === 'dep' || role === 'start') || cells.some(({ text }) => /times/i.test(text));
+  return columns.map((column) => (column.role === 'words' && !hasTimes ? { ...column, role: undefined } : column));
+}
+
+/** Gives each token its column's role, and each time its column's clock. */
+export function applyColumns(tokens: Token[], columns: Column[]): Token[] {
   let column: Column | undefined;
-  return tokens.flatMap((token) => {
-    const nearest = lowest(columns, (candidate) => gapBetween(candidate, token));
+  let index = 0;
+  return tokens.map((token) => {
+    let nearest = columns[index];
+    for (
+      let next = columns[index + 1];
+      nearest && next && gapBetween(next, token) < gapBetween(nearest, token);
+      next = columns[++index + 1]
+    )
+      nearest = next;
     // Text that runs past its heading stays in its column.
-    if (!token.attached || (nearest && gapBetween(nearest, token) < 0)) column = nearest;
-    return column?.role === 'ignored' ? [] : { ...token, role: token.role ?? column?.role };
+    if (opensCell(token) || (nearest && gapBetween(nearest, token) < 0)) column = nearest;
+    const { time } = token;
+    const basis = column?.role === 'date' ? undefined : column?.basis;
+    return { ...token, role: column?.role, time: time && basis && !time.basis ? { ...time, basis } : time };
   });
 }

@@ -1,66 +1,115 @@
-import { isThreeLetters, type Token } from '../tokens';
-import type { Row, Shape } from './shape';
+import { lowest } from '../../lists';
+import { minutesFrom } from '../flightTime';
+import { countOf, isThreeLetters, looksLikeSector, type Token } from '../tokens';
+import { takeDates } from './dateColumn';
+import { onDay, type Layout, type Row, type ShapeContext } from './shape';
+import { splitStream } from './stream';
 import { readTable, type TableLine } from './table';
+import type { Sheet } from '../sheet';
 
-const onDay = (tokens: Token[], day: number) => tokens.map((token) => ({ ...token, day }));
+/** A code alone on its line, where duties stand. */
+function isLoneCode({ tokens: [lead, , third], size }: TableLine, above: TableLine | undefined): boolean {
+  if (!lead || third || lead.text !== lead.printed || lead.text.length < 2) return false;
+  return lead.role ? lead.role === 'duty' : Math.abs(lead.left - (above?.tokens[0]?.left ?? Infinity)) < size / 2;
+}
 
 /** Each line belongs to the last date at or above it. */
 function topAligned(lines: TableLine[]): Row[] {
-  let day: number | undefined;
-  return lines.flatMap((line) => {
+  const rows: Row[] = [];
+  let day = -1;
+  lines.forEach((line, index) => {
     day = line.day ?? day;
-    return day === undefined ? [] : { tokens: onDay(line.tokens, day), loose: line.day === undefined };
+    const above = lines[index - 1];
+    const undated = line.day === undefined && above?.tokens.length !== 0;
+    const until = line.until ?? (undated || line.day !== undefined ? undefined : above?.until);
+    if (line.tokens.length > 0)
+      rows.push({ tokens: onDay(line.tokens, day), loose: undated && !isLoneCode(line, above), undated, until });
   });
+  return rows;
 }
 
+const isDutyTime = ({ role, time }: Token) => time && (role === 'report' || role === 'release');
 const isSectorLine = (tokens: Token[]) =>
-  tokens.filter(isThreeLetters).length > 0 &&
-  tokens.some(({ kind }) => kind === 'time') &&
-  /^(flight|number)$/.test(tokens[0]?.kind ?? '');
+  tokens.some(isThreeLetters) &&
+  tokens.some(({ time }) => time) &&
+  tokens.some(({ kind }) => kind === 'flight' || kind === 'number');
 
-/** One table row of several lines: its report belongs to the first sector and its release to the last. */
+/** One table row of several lines. Its report belongs to the first sector and its release to the last. */
 function splitTallRow(lines: TableLine[], day: number): Row[] {
-  const all = lines.flatMap(({ tokens }) => tokens);
-  const inner = lines
-    .map(({ tokens }) => tokens.filter(({ role }) => role !== 'report' && role !== 'release'))
-    .filter((tokens) => tokens.length > 0);
+  const inner = lines.map(({ tokens }) => tokens.filter((token) => !isDutyTime(token)));
   const sectors = inner.filter(isSectorLine);
-  if (sectors.length === 0) {
+  if (sectors.length === 0 && countOf(inner, (tokens) => tokens.some(({ role }) => role === 'duty')) < 2) {
     const ownLineFirst = [...lines].sort((a, b) => Number(b.day === day) - Number(a.day === day));
-    return [
-      {
-        tokens: onDay(
-          ownLineFirst.flatMap(({ tokens }) => tokens),
-          day,
-        ),
-      },
-    ];
+    return [{ tokens: ownLineFirst.flatMap(({ tokens }) => onDay(tokens, day)), until: ownLineFirst[0]?.until }];
   }
-  sectors[0]?.push(...all.filter(({ role }) => role === 'report'));
-  sectors.at(-1)?.push(...all.filter(({ role }) => role === 'release'));
-  return inner.map((tokens) => ({ tokens: onDay(tokens, day), loose: !sectors.includes(tokens) }));
+  const dutyTimes = lines.flatMap(({ tokens }) => tokens.filter(isDutyTime));
+  const owners = dutyTimes.map(({ role, time }) => {
+    const end = role === 'report' ? 0 : -1;
+    if (countOf(dutyTimes, (other) => other.role === role && other.time?.basis === time?.basis) === 1)
+      return sectors.at(end);
+    // With two duties in one row, each time goes to the sector nearest to it.
+    return lowest(sectors, (tokens) => {
+      const [own = 0, theirs = 0] = [
+        time?.minutes,
+        tokens.filter(({ kind, role }) => kind === 'time' && role !== 'block' && role !== 'ignored').at(end)?.time
+          ?.minutes,
+      ];
+      return role === 'report' ? minutesFrom(own, theirs) : minutesFrom(theirs, own);
+    });
+  });
+  dutyTimes.forEach((token, index) => owners[index]?.push(token));
+  return inner.map((tokens) => ({
+    tokens: onDay(tokens, day),
+    loose: !sectors.includes(tokens) && tokens[0]?.role !== 'duty',
+  }));
 }
 
 /** Cells are centred on their date, so a row reaches as far below the date as it starts above it. */
-function centred(page: TableLine[]): Row[] | undefined {
-  const rows: Row[] = [];
-  let rest = page;
-  for (const { day, y, size } of page) {
-    if (day === undefined) continue;
-    const bottom = 2 * y - (rest[0]?.y ?? y) + size / 2;
-    const lines = rest.filter((line) => line.y <= bottom);
-    if (lines.filter((line) => line.day !== undefined).length !== 1) return undefined;
-    rows.push(...splitTallRow(lines, day));
-    rest = rest.slice(lines.length);
+function centred(lines: TableLine[]): Row[] {
+  const groups: TableLine[][] = [];
+  let open: TableLine[] = [];
+  let dated: TableLine | undefined;
+  for (const line of lines) {
+    const [top] = open;
+    const reach = dated && top ? 2 * dated.y - top.y + dated.size / 2 : Infinity;
+    if (line.sheet !== top?.sheet || line.y > reach || (dated && line.day !== undefined)) {
+      groups.push((open = []));
+      dated = undefined;
+    }
+    open.push(line);
+    if (line.day !== undefined) dated = line;
   }
-  return rest.some(({ tokens }) => isSectorLine(tokens)) ? undefined : rows;
+  return groups.flatMap((group) => {
+    const day = group.find((line) => line.day !== undefined)?.day;
+    return day === undefined ? group.map(({ tokens }) => ({ tokens, loose: true })) : splitTallRow(group, day);
+  });
+}
+
+/** Some rosters print a whole day's flights on one line. */
+function splitLongRows(rows: Row[], { codes }: ShapeContext): Row[] {
+  const isPrinted = ({ role }: Token) => role !== 'ignored' && role !== 'words';
+  const isLong = ({ tokens }: Row) =>
+    tokens.length >= 9 &&
+    countOf(tokens, (token) => isThreeLetters(token) && isPrinted(token) && token.text === token.printed) >= 4 &&
+    countOf(tokens, (token) => token.time && isPrinted(token)) >= 4;
+  return rows.flatMap((row) => {
+    const parts = isLong(row) ? splitStream(row.tokens.filter(isPrinted), codes) : [];
+    return countOf(parts, ({ tokens }) => looksLikeSector(tokens)) > 1 ? parts : row.tokens.length > 0 ? row : [];
+  });
 }
 
 /** Tables, lists and day headings: the dates run down the page. */
-export const rowPerDay: Shape = (sheets) => {
-  const { pages, dates } = readTable(sheets);
-  const layouts = [{ dates, rows: topAligned(pages.flat()) }];
-  const centredPages = pages.flat().some(({ day }) => day === undefined) ? pages.map(centred) : [undefined];
-  if (centredPages.every((rows) => rows !== undefined)) layouts.push({ dates, rows: centredPages.flat() });
-  return layouts;
-};
+export function* rowPerDay(sheets: Sheet[], context: ShapeContext): Iterable<Layout> {
+  const table = readTable(sheets, context);
+  const arrangements = [
+    { source: table.levelled, group: topAligned },
+    { source: table.lines, group: centred },
+  ];
+  for (const columns of table.headed ? (['headings', 'contents'] as const) : (['headings'] as const)) {
+    for (const { source, group } of arrangements) {
+      const { lines, dates } = takeDates(source, context.weekdays);
+      if (dates.length === 0 || (group === centred && lines.every(({ day }) => day !== undefined))) continue;
+      yield { dates, rows: splitLongRows(group(lines), context), columns };
+    }
+  }
+}

@@ -1,24 +1,34 @@
 import type { CodeBook } from '../codes';
 import type { PrintedDate } from '../dates';
+import type { Weekdays } from '../languages';
 import type { Sheet } from '../sheet';
 import type { Token } from '../tokens';
 
-/** A token and the day that it stands under, as an index into the layout's dates. */
-export interface DayToken extends Token {
-  day: number;
-}
-
 /** The tokens of one sector, ground duty, report or release, in reading order. */
 export interface Row {
-  tokens: DayToken[];
+  tokens: Token[];
   /** Loose text between the days, which counts only if it clearly is a duty. */
   loose?: boolean;
+  /** It takes its date from a row above. */
+  undated?: boolean;
+  /** The last day of a range, as an index into the layout's dates. */
+  until?: number;
 }
 
 export interface Layout {
   dates: PrintedDate[];
   rows: Row[];
+  /** Whether the rows stand in columns, and if so, whether their headings or their contents have the last word. */
+  columns?: 'headings' | 'contents';
 }
 
-/** Gives every way in which the pages could be read as this shape. The cross-check chooses between them. */
-export type Shape = (sheets: Sheet[], codes: CodeBook) => Layout[];
+export interface ShapeContext {
+  codes: CodeBook;
+  weekdays: Weekdays;
+}
+
+/** Gives each way in which the pages could be read as this shape, likeliest first. The cross-check chooses. */
+export type Shape = (sheets: Sheet[], context: ShapeContext) => Iterable<Layout>;
+
+export const onDay = (tokens: Token[], day: number): Token[] =>
+  tokens.map((token) => (token.day < 0 ? { ...token, day } : token));

@@ -1,76 +1,164 @@
 import type { CodeBook } from '../codes';
-import { isThreeLetters } from '../tokens';
-import { TIME_LABELS } from '../vocabulary';
-import type { DayToken, Row } from './shape';
+import { airportZone } from '../flightTime';
+import { countOf, isThreeLetters, isTime, opensCell, type Token } from '../tokens';
+import { AIRCRAFT_TYPE, DAILY_TOTAL } from '../vocabulary';
+import type { Row } from './shape';
 
 interface Run {
   kind: 'sector' | 'ground' | 'labelled' | 'time';
-  tokens: DayToken[];
+  tokens: Token[];
 }
 
-const isTime = (token: DayToken | undefined) => token?.kind === 'time' || token?.kind === 'badTime';
+/** No row is this long, so a longer run is junk and is cut. */
+const LONGEST_RUN = 16;
 
-const LABELS = TIME_LABELS.map(([role, words]) => ({ role, pattern: new RegExp(`^(?:${words})$`) }));
+const isNumber = (token: Token | undefined) => token?.kind === 'number' || token?.kind === 'flight';
+const isAirport = (token: Token | undefined) => token !== undefined && isThreeLetters(token);
 
-/** In a narrow column, a label stands on the line above its time. */
-function asLabel(token: DayToken, index: number, tokens: DayToken[]): DayToken {
-  const label =
-    token.kind === 'word' && isTime(tokens[index + 1]) && LABELS.find(({ pattern }) => pattern.test(token.text));
-  return label ? { ...token, kind: 'label', role: label.role } : token;
+/** Where no time has a colon, four digits are a time unless they stand where this roster puts its flight numbers. */
+function findCompactTimes(stream: Token[]): Token[] {
+  if (countOf(stream, isTime) > countOf(stream, ({ kind, time }) => kind === 'number' && time)) return stream;
+  const sample = stream.findIndex(
+    ({ kind, time }, index) =>
+      kind === 'number' && !time && (isAirport(stream[index + 1]) || isAirport(stream[index + 2])),
+  );
+  const reach = isAirport(stream[sample + 1]) ? 1 : 2;
+  let airports = 0;
+  return stream.map((token, index) => {
+    const numbers =
+      sample >= 0 &&
+      airports % 2 === 0 &&
+      isAirport(stream[index + reach]) &&
+      !isAirport(stream[index + reach - 1]) &&
+      [1, 2, 3].some((ahead) => isAirport(stream[index + reach + ahead]));
+    airports = token.day === stream[index + 1]?.day ? airports + Number(isAirport(token)) : 0;
+    return token.time && !(numbers && token.day === stream[index + reach]?.day) ? { ...token, kind: 'time' } : token;
+  });
 }
 
-function accepts({ kind, tokens }: Run, token: DayToken, next: DayToken | undefined): boolean {
-  const times = tokens.filter(isTime).length;
+/** Indicators, aircraft types and the star of an extra day off say nothing about when a duty is. */
+function isAside(token: Token, index: number, stream: Token[], codes: CodeBook): boolean {
+  const [before, next] = [stream[index - 1], stream[index + 1]];
+  const opensDay = before?.day !== token.day;
+  if (token.kind === 'mark') return opensDay || codes(next?.text ?? '').type === 'off';
+  if (token.kind === 'word' && token.text.length === 1)
+    return codes(token.text).known && !(opensDay && codes(token.text).type) && !isTime(next);
+  return (
+    isNumber(token) &&
+    !opensDay &&
+    AIRCRAFT_TYPE.test(token.text) &&
+    !(
+      next?.day === token.day &&
+      (isAirport(next) ||
+        next.kind === 'mark' ||
+        (isTime(next) &&
+          /^(?:word|mark|arrow)$/.test(stream[index + 2]?.day === token.day ? (stream[index + 2]?.kind ?? '') : '')))
+    )
+  );
+}
+
+function accepts({ kind, tokens }: Run, token: Token, next: Token | undefined, codes: CodeBook): boolean {
+  const times = countOf(tokens, isTime);
+  const sameLine = !opensCell(token);
   switch (kind) {
-    case 'sector':
+    case 'sector': {
+      const places = countOf(tokens, (one) => one.kind === 'word' && !codes(one.text).deadhead);
       if (isTime(token)) return times < 2;
-      return token.kind === 'deadhead'
-        ? token.text !== '*' || times < 2
-        : token.kind === 'word' &&
-            tokens.filter(({ kind }) => kind === 'word').length < 2 &&
-            (times < 2 || isThreeLetters(token));
+      if (isNumber(token)) return times + places === 0 && !tokens.some(isNumber);
+      if (token.kind === 'mark') return places < 2;
+      if (token.kind === 'label') return times < 2 && (token.names === 'dep' || token.names === 'arr');
+      if (token.kind === 'deadhead' || (places >= 2 && codes(token.text).deadhead))
+        return times < 2 || !next || opensCell(next) || !isNumber(next);
+      return places < 2 && (times < 2 || isThreeLetters(token));
+    }
     case 'ground':
+      if (token.kind === 'word')
+        return (
+          sameLine ||
+          (times === 0 && token.text !== token.printed) ||
+          (airportZone(token.text) !== undefined && !codes(token.text).known && !isAirport(next))
+        );
       // A single time before a flight is that flight's report.
-      return isTime(token) && (times === 1 || (times === 0 && next?.kind !== 'number' && next?.kind !== 'flight'));
+      return isTime(token) && (times === 1 || (times === 0 && !isNumber(next)));
     case 'labelled':
-      return isTime(token) && times === 0;
+      return isTime(token)
+        ? times === 0 || (sameLine && !isNumber(next))
+        : token.kind === 'word' && (sameLine || (times === 0 && !codes(token.text).known));
     case 'time':
       return false;
   }
 }
 
-function kindStartedBy(token: DayToken, codes: CodeBook): Run['kind'] {
-  if (token.kind === 'label') return 'labelled';
+function kindStartedBy(token: Token, next: Token | undefined, codes: CodeBook): Run['kind'] {
+  if (token.kind === 'label' || (DAILY_TOTAL.test(token.text) && isTime(next) && !codes(token.text).type))
+    return 'labelled';
   if (isTime(token)) return 'time';
-  return token.kind === 'word' || codes.knows(token.text) ? 'ground' : 'sector';
+  if (codes(token.text).known) return 'ground';
+  return token.kind !== 'word' ||
+    codes(token.text).deadhead ||
+    (isAirport(token) && isAirport(next) && token.text === token.printed)
+    ? 'sector'
+    : 'ground';
+}
+
+/** A narrow column wraps a long flight number: after its prefix, or before its last digits. */
+function unwrapNumber({ tokens: [head, second] }: Run, tail: Token, codes: CodeBook): Token | undefined {
+  if (!head || second || tail.kind !== 'number' || codes(head.text).known || head.kind === 'deadhead') return undefined;
+  const text = head.text + tail.text;
+  return /^(?:[A-Z]{2,3}|[A-Z]\d|\d[A-Z])\d{1,4}[A-Z]?$/.test(text)
+    ? { ...head, kind: 'flight', text, printed: text }
+    : undefined;
 }
 
 /** Cuts tokens that have no rows of their own into rows. Arrows let one run on into the next day. */
-export function splitStream(stream: DayToken[], codes: CodeBook): Row[] {
-  const joinedDays = new Set(
-    stream.flatMap(({ kind, day }) => (kind === 'continued' ? day : kind === 'runsOn' ? day + 1 : [])),
+export function splitStream(source: Token[], codes: CodeBook): Row[] {
+  const joinedDays = new Set<number>();
+  source.forEach(({ kind, day }, index) => {
+    if (kind === 'arrow' && source[index - 1]?.day !== day) joinedDays.add(day);
+    else if (
+      kind === 'arrow' &&
+      !source.slice(index + 1, index + 3).some((next) => next.day === day && next.text.length > 1)
+    )
+      joinedDays.add(day + 1);
+  });
+  const stream = findCompactTimes(source).filter(
+    (token, index, all) => token.kind !== 'arrow' && !isAside(token, index, all, codes),
   );
-  const isIndicator = (token: DayToken, index: number) =>
-    token.kind === 'word' &&
-    token.text.length === 1 &&
-    (stream[index - 1]?.day === token.day || !codes.explain(token.text, '').type) &&
-    codes.knows(token.text);
-  const tokens = stream
-    .filter((token, index) => token.kind !== 'runsOn' && token.kind !== 'continued' && !isIndicator(token, index))
-    .map(asLabel);
 
   const runs: Run[] = [];
-  tokens.forEach((token, index) => {
+  stream.forEach((token, index) => {
     const run = runs.at(-1);
-    const sameDay = tokens[index - 1]?.day === token.day || joinedDays.has(token.day);
-    if (run && sameDay && accepts(run, token, tokens[index + 1])) run.tokens.push(token);
-    else runs.push({ kind: kindStartedBy(token, codes), tokens: [token] });
+    const next = stream[index + 1];
+    // A sector that has left but not landed goes on in the next column, with an arrow or without.
+    const inFlight = run?.kind === 'sector' && countOf(run.tokens, isTime) === 1 && !codes(token.text).known;
+    const goesOn =
+      run &&
+      run.tokens.length < LONGEST_RUN &&
+      (stream[index - 1]?.day === token.day || joinedDays.has(token.day) || inFlight);
+    const number = goesOn && unwrapNumber(run, token, codes);
+    const carriedIn = index === 0 && joinedDays.has(token.day) && isAirport(token) && !codes(token.text).known;
+    if (number) runs.splice(-1, 1, { kind: 'sector', tokens: [number] });
+    else if (goesOn && accepts(run, token, next, codes)) run.tokens.push(token);
+    else if (carriedIn) runs.push({ kind: 'sector', tokens: [...source.slice(0, 1), token] });
+    else runs.push({ kind: kindStartedBy(token, next?.day === token.day ? next : undefined, codes), tokens: [token] });
   });
 
-  return runs.map(({ kind, tokens }, index) => {
-    if (kind !== 'time') return { tokens };
-    const closesDuty =
-      runs[index + 1]?.kind !== 'sector' && (index === 0 || /sector|labelled/.test(runs[index - 1]?.kind ?? ''));
-    return { tokens: tokens.map((token) => ({ ...token, role: closesDuty ? 'release' : 'report' })) };
+  const rows: Row[] = [];
+  runs.forEach(({ kind, tokens }, index) => {
+    const [first] = tokens;
+    if (!first || (kind === 'labelled' && first.kind !== 'label')) return;
+    if (kind !== 'time' || first.role === 'report' || first.role === 'release' || first.role === 'block')
+      return void rows.push({ tokens });
+    const [before, after] = [runs[index - 1], runs[index + 1]];
+    const nextDay = after?.tokens[0]?.day;
+    const leadsOn = nextDay === first.day || joinedDays.has(nextDay ?? -1);
+    const followsDuty = before
+      ? before.kind !== 'time' &&
+        (before.tokens.at(-1)?.day === first.day || joinedDays.has(first.day) || !leadsOn) &&
+        before.tokens.some(isTime)
+      : joinedDays.has(first.day);
+    const closes = followsDuty && !(after?.kind === 'sector' && leadsOn);
+    rows.push({ tokens: [{ ...first, role: closes ? 'release' : 'report' }] });
   });
+  return rows;
 }

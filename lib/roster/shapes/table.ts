@@ -1,80 +1,97 @@
-import { lowest } from '../../lists';
 import { gapBetween } from '../../pdf';
-import type { PrintedDate } from '../dates';
-import { periodOn } from '../notes';
-import { endsTheDays, type Sheet, type TextLine } from '../sheet';
-import { weekdayNamed, type Token } from '../tokens';
-import { PAGE_FURNITURE } from '../vocabulary';
-import { applyColumns, readHeadings, type Column } from './headings';
+import type { Sheet } from '../sheet';
+import { looksLikeSector, type Token } from '../tokens';
+import { applyColumns, readColumns } from './headings';
+import { daySections } from './sections';
+import type { ShapeContext } from './shape';
 
 export interface TableLine {
+  sheet: Sheet;
   y: number;
   size: number;
-  /** Without the date and its weekday. */
   tokens: Token[];
-  /** An index into the table's dates, on a line that prints one. */
+  /** Indexes into the table's dates, on a line that prints a date or a range. */
   day?: number;
+  until?: number;
 }
 
-/** The share of dated rows that must have a weekday in one place before SAT or SUN there stops being an airport. */
-const WEEKDAY_SHARE = 0.7;
+const SAMPLE_LINES = 40;
+/** In font sizes, and as a share of the distance between rows: lines closer than both are one row. */
+const SAME_ROW = 0.9;
+const SAME_ROW_SHARE = 0.55;
 
-const isTitle = (line: TextLine) => periodOn(line) !== undefined && !line.tokens.some(({ time }) => time);
-
-/** Each page's lines between the heading row and the appendices. */
-function bodyLines(sheets: Sheet[]): TableLine[][] {
-  let heading: { text: string; columns: Column[] } | undefined;
-  let state: 'before' | 'inside' | 'after' = 'before';
-  const frontMatter = new Set<string>();
-  return sheets.map((sheet) => {
-    let body: TableLine[] = [];
-    for (const line of sheet) {
-      if (state === 'after' && line.text !== heading?.text) continue;
-      const columns = endsTheDays(line) ? undefined : readHeadings(line);
-      if (columns) {
-        if (!heading && body.length < 8) body = [];
-        if (state === 'after') state = 'inside';
-        heading = { text: line.text, columns };
-      } else if (state === 'inside' && endsTheDays(line)) {
-        state = 'after';
-      } else if (state === 'before' && (isTitle(line) || !line.tokens.some(({ date }) => date))) {
-        if (!line.tokens.some(({ time }) => time)) frontMatter.add(line.text);
-        if (heading) body.push({ y: line.y, size: line.size, tokens: applyColumns(line.tokens, heading.columns) });
-      } else if (!frontMatter.has(line.text) && !PAGE_FURNITURE.test(line.text)) {
-        state = 'inside';
-        body.push({ y: line.y, size: line.size, tokens: applyColumns(line.tokens, heading?.columns) });
-      }
-    }
-    return body.filter(({ tokens }) => tokens.length > 0);
-  });
+/** The least distance between two lines that have times in one column, and so are surely two rows. */
+function rowPitch(lines: TableLine[]): number {
+  let pitch = Infinity;
+  let above: { line: TableLine; time: Token } | undefined;
+  for (const line of lines) {
+    const time = line.tokens.find((token) => token.time && token.role !== 'report' && token.role !== 'duty');
+    if (!time) continue;
+    if (above?.line.sheet === line.sheet && gapBetween(time, above.time) < 0)
+      pitch = Math.min(pitch, line.y - above.line.y);
+    above = { line, time };
+  }
+  return pitch;
 }
 
-/** A table's lines, with the dates taken from the column where most dates stand. */
-export function readTable(sheets: Sheet[]): { pages: TableLine[][]; dates: PrintedDate[] } {
-  const pages = bodyLines(sheets);
-  const firstDates = pages.flat().flatMap(({ tokens }) => tokens.find(({ date }) => date) ?? []);
-  const dateColumn = lowest(
-    firstDates.slice(0, 40),
-    (one) => -firstDates.filter((other) => gapBetween(one, other) < 0).length,
-  );
-  const dated = pages.flat().flatMap((line) => {
-    const index = line.tokens.findIndex(
-      (token) => token.date && dateColumn && gapBetween(token, dateColumn) < line.size,
-    );
-    const date = line.tokens[index]?.date;
-    return date ? { line, index, date } : [];
+/** Makes one line of a row whose cells stand at different heights, and drops the wrapped ends of trip ids. */
+function levelRows(lines: TableLine[]): TableLine[] {
+  const pitch = rowPitch(lines);
+  const rows: TableLine[] = [];
+  let above: TableLine | undefined;
+  let reference: { token: Token; line: TableLine } | undefined;
+  for (const line of lines) {
+    const wrapped =
+      reference?.line.sheet === line.sheet && line.y - reference.line.y < 2.6 * line.size ? reference.token : undefined;
+    const tokens = wrapped
+      ? line.tokens.filter(
+          (token) => gapBetween(token, wrapped) > 0 || token.kind === 'reference' || line.tokens[0]?.kind === 'date',
+        )
+      : line.tokens;
+    const token = line.tokens.find(({ kind }) => kind === 'reference');
+    reference = token ? { token, line } : reference;
+
+    const row = rows.at(-1);
+    const overlaps =
+      row &&
+      above?.sheet === line.sheet &&
+      line.y - above.y < Math.min(SAME_ROW * line.size, SAME_ROW_SHARE * pitch) &&
+      line.y - row.y < 3 * line.size;
+    if (
+      overlaps &&
+      !tokens.some((one) => row.tokens.some((other) => (one.time || other.time) && gapBetween(one, other) < 0))
+    )
+      row.tokens = [...row.tokens, ...tokens].sort((a, b) => a.left - b.left);
+    else if (tokens.length > 0) rows.push({ ...line, tokens });
+    above = line;
+  }
+  return rows;
+}
+
+/** The lines that hold the days, with their columns' roles: as printed, and with uneven rows levelled. */
+export function readTable(
+  sheets: Sheet[],
+  context: ShapeContext,
+): { lines: TableLine[]; levelled: TableLine[]; headed: boolean } {
+  const sections = daySections(sheets, context);
+  const lines = sections.flatMap(({ heading, lines }) => {
+    const sample = lines
+      .slice(0, SAMPLE_LINES)
+      .flatMap(({ line }) => (looksLikeSector(line.tokens) ? line.tokens : []));
+    const columns = heading.length > 0 && lines.length > 0 && readColumns(heading, sample);
+    return lines
+      .map(({ sheet, line: { y, size, tokens } }) => ({
+        sheet,
+        y,
+        size,
+        tokens: columns ? applyColumns(tokens, columns) : tokens,
+      }))
+      .filter(({ tokens }) =>
+        tokens.some(
+          ({ role, text, kind }) =>
+            (role !== 'ignored' || kind === 'label' || context.codes(text).type) && !/^(?:ST|ND|RD|TH)$/.test(text),
+        ),
+      );
   });
-  const weekdaySide = [-1, 1].find(
-    (side) =>
-      dated.filter(({ line, index }) => weekdayNamed(line.tokens[index + side]?.text) !== undefined).length >=
-      dated.length * WEEKDAY_SHARE,
-  );
-  const dates = dated.map(({ line, index, date }, day) => {
-    const weekdayIndex = index + (weekdaySide ?? 0);
-    const weekday = weekdayNamed(line.tokens[weekdayIndex]?.text);
-    line.day = day;
-    line.tokens = line.tokens.filter((_, at) => at !== index && (weekday === undefined || at !== weekdayIndex));
-    return { weekday, ...date };
-  });
-  return { pages, dates };
+  return { lines, levelled: levelRows(lines), headed: sections.some(({ heading }) => heading.length > 0) };
 }

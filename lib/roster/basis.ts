@@ -1,0 +1,59 @@
+import { distinct } from '../lists';
+import type { TimeSettings } from './clocks';
+import { crossCheck, type CheckedReading } from './crossCheck';
+import { TIME_BASES, type Entry, type TimeBasis } from './entry';
+
+export interface BasedReading extends CheckedReading {
+  timesAre: TimeBasis;
+  /** `fitted` means that block times decided; `assumed`, that nothing did and the user must check. */
+  basisSource: 'chosen' | 'stated' | 'fitted' | 'assumed';
+}
+
+/** How much better one time basis must fit than another before the block times count as evidence. */
+const CLEAR_LEAD = 1;
+
+/** The clocks that the times' own suffixes or headings name, else those of the notes. */
+function statedBases(entries: Entry[], noted: TimeBasis[]): { bases: TimeBasis[]; sideBySide: boolean } {
+  const sectors = entries.filter(({ dep }) => dep);
+  const clocks = (sectors.length > 0 ? sectors : entries).map(({ dep, report }) => dep ?? report);
+  const own = distinct([...clocks.map((clock) => clock?.basis), ...clocks.map((clock) => clock?.twin?.basis)]).filter(
+    (basis) => basis !== undefined,
+  );
+  const sideBySide = clocks.some((clock) => clock?.twin);
+  const agreed = noted.filter((basis) => own.includes(basis === 'base' ? 'station' : basis));
+  return { bases: own.length === 0 ? noted : agreed.length === 1 ? agreed : own, sideBySide };
+}
+
+/** Reads the entries on the clock that the roster names, or else on the one whose block times fit best. */
+export function chooseBasis(entries: Entry[], noted: TimeBasis[], settings: TimeSettings): BasedReading | undefined {
+  const { bases, sideBySide } = statedBases(entries, noted);
+  const readings: (CheckedReading & { timesAre: TimeBasis })[] = [];
+  for (const timesAre of bases.length > 0 ? bases : TIME_BASES) {
+    // Base time and UTC give the same block times, so when one has clearly lost, so has the other.
+    const [station, base] = readings;
+    if (bases.length === 0 && station && base && base.doubt > station.doubt + 10 * CLEAR_LEAD) break;
+    const reading = { timesAre, ...crossCheck(entries, timesAre, settings) };
+    // Dates go by the clock on which no duty starts with a day mark.
+    if (sideBySide)
+      reading.doubt +=
+        reading.duties.filter(
+          ({ date, entryIndex }, index) =>
+            reading.duties[index - 1]?.date !== date &&
+            !entries[entryIndex]?.undated &&
+            entries[entryIndex]?.date !== date,
+        ).length *
+        CLEAR_LEAD *
+        2;
+    readings.push(reading);
+  }
+  const least = Math.min(...readings.map(({ doubt }) => doubt));
+  const [best, ...rivals] = readings.filter(({ doubt }) => doubt < least + CLEAR_LEAD);
+  if (!best) return undefined;
+  const disputed = best.duties.filter(({ reportAt }, index) =>
+    rivals.some(({ duties }) => duties[index]?.reportAt !== reportAt),
+  );
+  if (sideBySide)
+    for (const { warnings } of disputed) warnings.push('The roster does not say whether this date is local or UTC.');
+  const basisSource = disputed.length > 0 ? 'assumed' : bases.length > 0 ? 'stated' : 'fitted';
+  return { ...best, basisSource };
+}

@@ -1,0 +1,123 @@
+import { lowest } from '../../lists';
+import type { CodeBook } from '../codes';
+import type { SettledDate } from '../dates';
+import { airportZone } from '../flightTime';
+import type { Row } from '../shapes/shape';
+import { countOf, isThreeLetters, opensCell, type Token } from '../tokens';
+import { AIRCRAFT_TYPE, FLIGHT_WORDS, NO_TICK } from '../vocabulary';
+import { isRemark, isTimeRole, readTimes, type RowTime } from './rowTimes';
+
+/** What a row is made of, before it is known what it means. */
+export interface Parts {
+  row: Row;
+  /** The tokens of the flight number. */
+  number: Token[];
+  flightNo: string | undefined;
+  /** The likeliest airports, origin first. */
+  places: Token[];
+  times: RowTime[];
+}
+
+const CARRIER = /^(?:[A-Z][A-Z\d]|\d[A-Z])$/;
+
+/** The carrier printed before a number. Three letters could be an airport, so the route must be there without them. */
+export function carrierBefore(tokens: Token[], index: number, codes: CodeBook): Token | undefined {
+  const [before, number] = [tokens[index - 1], tokens[index]];
+  if (!before || number?.kind !== 'number' || (before.kind !== 'word' && before.kind !== 'number')) return undefined;
+  const { known, deadhead } = codes(before.text);
+  if (known || deadhead || (opensCell(number) && NO_TICK.test(before.text)) || FLIGHT_WORDS.test(before.text))
+    return undefined;
+  if (CARRIER.test(before.text))
+    return opensCell(number) && number.role === 'flight' && isRemark(before) ? undefined : before;
+  const inPlaceColumn = isTimeRole(before.role) || /[-/]/.test(before.before);
+  return isThreeLetters(before) &&
+    !inPlaceColumn &&
+    !opensCell(number) &&
+    tokens.findIndex(isThreeLetters) === index - 1 &&
+    countOf(tokens, isThreeLetters) > 2 &&
+    countOf(tokens, ({ text }) => text === before.text) === 1
+    ? before
+    : undefined;
+}
+
+/** Bare digits count only if the row has times enough without them. */
+function findFlightNumber(tokens: Token[], codes: CodeBook): Token[] {
+  const spareDigits =
+    tokens.some(({ kind, text }) => kind === 'time' && /\d\D\d\d/.test(text)) ||
+    countOf(tokens, ({ time }) => time) > 2;
+  const candidates: { number: Token[]; cost: number }[] = [];
+  tokens.forEach((token, index) => {
+    const { kind, role, text, time } = token;
+    if ((kind !== 'flight' && kind !== 'number') || codes(text).known || carrierBefore(tokens, index + 1, codes))
+      return;
+    const carrier = carrierBefore(tokens, index, codes);
+    const column = carrier && role !== 'flight' ? carrier.role : role;
+    if (column === 'ignored' || column === 'block') return;
+    const bare = kind === 'number' && !carrier;
+    if (
+      bare &&
+      column !== 'flight' &&
+      (isTimeRole(column) || (time && !spareDigits) || tokens[index - 1]?.kind === 'label')
+    )
+      return;
+    const next = tokens[index + 1];
+    const suffix =
+      next?.before === ' ' && /^[A-Z]$/.test(next.printed) && next.role !== 'deadhead' && !codes(next.text).deadhead;
+    candidates.push({
+      number: [...(carrier ? [carrier] : []), token, ...(suffix ? [next] : [])],
+      cost:
+        (column === 'flight' ? -9 : column === 'words' ? 4 : 0) +
+        (bare ? 1 : 0) +
+        (bare && time ? 0.5 : 0) +
+        (!carrier && AIRCRAFT_TYPE.test(text) && index > 0 ? 2 : 0),
+    });
+  });
+  return lowest(candidates, ({ cost }) => cost)?.number ?? [];
+}
+
+/** Many codes and words are also airports, so with more than two candidates the least likely go first. */
+function findPlaces(tokens: Token[], codes: CodeBook): Token[] {
+  let candidates = tokens.filter((token) => isThreeLetters(token) && token.role !== 'ignored' && token.text !== 'FLT');
+  if (candidates.length < 2) return splitJoinedRoute(tokens) ?? candidates;
+  const from = candidates.find(({ role }) => role === 'dep' || role === 'start');
+  const to = candidates.find(({ role }) => role === 'arr' || role === 'end');
+  if (from && to) return [from, to];
+  // With a column for each end, a hotel's city in the remarks cannot stand in for a missing one.
+  const printed = candidates.filter((token) => !isRemark(token));
+  if (from || to) candidates = printed;
+  const tests = [
+    (token: Token) => !isRemark(token),
+    ({ text, printed }: Token) => text === printed,
+    (token: Token) =>
+      [token, tokens[tokens.indexOf(token) + 1]].some((end) => end && isThreeLetters(end) && /[-/]/.test(end.before)),
+    ({ text }: Token) => airportZone(text),
+    ({ text }: Token) => !codes(text).known && !codes(text).deadhead && !FLIGHT_WORDS.test(text),
+  ];
+  for (const isLikely of tests) {
+    const likely = candidates.length > 2 ? candidates.filter(isLikely) : candidates;
+    if (likely.length >= 2) candidates = likely;
+  }
+  return candidates;
+}
+
+/** "LHRJFK". */
+function splitJoinedRoute(tokens: Token[]): Token[] | undefined {
+  const route = tokens.find(
+    ({ printed }) => printed.length === 6 && airportZone(printed.slice(0, 3)) && airportZone(printed.slice(3)),
+  );
+  const numbered =
+    route && tokens.slice(0, tokens.indexOf(route)).some(({ kind }) => kind === 'flight' || kind === 'number');
+  return numbered ? [route.text.slice(0, 3), route.text.slice(3)].map((text) => ({ ...route, text })) : undefined;
+}
+
+export function partsOf(row: Row, dates: SettledDate[], codes: CodeBook): Parts {
+  const number = findFlightNumber(row.tokens, codes);
+  const rest = number.length > 0 ? row.tokens.filter((token) => !number.includes(token)) : row.tokens;
+  return {
+    row,
+    number,
+    flightNo: number.map(({ text }) => text).join('') || undefined,
+    places: findPlaces(rest, codes),
+    times: readTimes(rest, dates),
+  };
+}

@@ -1,0 +1,195 @@
+// How dates, times and flight numbers are spelled.
+import type { PrintedDate } from './dates';
+import type { PrintedTime } from './entry';
+import { MONTHS } from './languages';
+import { TIME_LABELS, type Role } from './vocabulary';
+
+export interface Meaning {
+  /**
+   * A `number` is bare digits, which may be a flight, a time or a day. A `reference` is a trip's id, a `label` names the
+   * time after it, an `arrow` joins a duty over midnight, and an `aside` is skipped.
+   */
+  kind:
+    | 'date'
+    | 'time'
+    | 'badTime'
+    | 'number'
+    | 'flight'
+    | 'reference'
+    | 'label'
+    | 'deadhead'
+    | 'word'
+    | 'mark'
+    | 'arrow'
+    | 'aside';
+  /** The date or time that it is, or that it could be. */
+  date: PrintedDate | undefined;
+  time: PrintedTime | undefined;
+  names: Role | undefined;
+  end: number;
+}
+
+type Match = readonly (string | undefined)[];
+/** The first rule that matches and gives a meaning decides. */
+type Rule = [pattern: string, read: (match: Match) => Meaning | undefined];
+
+const END = '(?![A-Z0-9]|:\\d)';
+const NAME = '([A-Z]{3,10})(?![A-Z])\\.?';
+const DAY_NUMBER = '(\\d\\d?)(?: ?(?:ST|ND|RD|TH|ER|º)(?![A-Z]))?';
+const SUFFIX = '(?: ?\\(?(Z|UTC|GMT|LT|L)\\)?(?![A-Z0-9]))?(?![A-Z0-9])';
+const DAY_MARK =
+  '(?:\\s?\\(([+-]\\d)D?\\)|\\s?(\\+\\d)D?(?![\\d:])|(?: ?(-1))(?![\\d:.H]| ?[AP]M)|\\s?([⁺⁻]?\\s?[¹²³]))?';
+const DELAY = '(?:/\\d\\d:\\d\\d)';
+
+const means = (kind: Meaning['kind'], date?: PrintedDate, time?: PrintedTime, names?: Role): Meaning => ({
+  kind,
+  date,
+  time,
+  names,
+  end: 0,
+});
+
+function dateOf(match: Match, day?: string, month?: string | number, year?: string, eitherOrder = false): PrintedDate {
+  return {
+    text: match[0] ?? '',
+    day: Number(day),
+    month: month === undefined ? undefined : Number(month),
+    year: year ? 2000 + (Number(year) % 100) : undefined,
+    weekday: undefined,
+    eitherOrder,
+  };
+}
+
+function namedDate(match: Match, day?: string, name = '', year?: string): Meaning | undefined {
+  const month = MONTHS.get(name);
+  return month && Number(day) <= 39 ? means('date', dateOf(match, day, month, year)) : undefined;
+}
+
+/** The groups are hour, minute, A or P, the suffix, and then each form of day mark. */
+function timeOf(match: Match): PrintedTime | undefined {
+  const half = match[3];
+  const hour = half ? (Number(match[1]) % 12) + (half === 'P' ? 12 : 0) : Number(match[1]);
+  const minute = Number(match[2] || 0);
+  if (minute > 59 || hour * 60 + minute > 24 * 60 || Number(match[1]) > 24) return undefined;
+  const mark = match[5] ?? match[6] ?? match[7] ?? match[8];
+  const raised = mark ? '¹²³'.indexOf(mark.slice(-1)) + 1 : 0;
+  return {
+    minutes: hour * 60 + minute,
+    basis: match[4] ? (match[4].startsWith('L') ? 'station' : 'utc') : undefined,
+    dayMark: !mark ? undefined : !raised ? Number(mark) : mark.startsWith('⁻') ? -raised : raised,
+    signLost: raised > 0 && mark?.trim().length === 1,
+  };
+}
+
+function clock(match: Match, date?: PrintedDate): Meaning {
+  const time = timeOf(match);
+  return means(time ? 'time' : 'badTime', date, time);
+}
+
+const compile = (rules: Rule[]) => rules.map(([pattern, read]) => ({ pattern: new RegExp(pattern, 'y'), read }));
+
+const REFERENCE: Rule = [
+  '[A-Z\\d]+/(\\d\\d)(\\d\\d)(\\d\\d)(?!\\d)\\S*',
+  (match) => means('reference', dateOf(match, match[1], match[2], match[3], true)),
+];
+/** "MON01" looks like a flight, so its digits are offered as a day too. */
+const FLIGHT: Rule = [
+  `(?:[A-ZØ]{2,3}(\\d\\d?)|(?:[A-Z]{2,3}|[A-Z]\\d|\\d[A-Z])\\d{1,4}[A-Z]?)${END}`,
+  (match) => means('flight', match[1] ? dateOf(match, match[1]) : undefined),
+];
+const WORD: Rule = [
+  `[A-Z]/[A-Z]${END}|(\\d\\d?)[A-Z]{2,3}${END}|[A-ZØ]+(?=\\d\\d:\\d\\d)|[A-ZØ0-9_]+`,
+  (match) => means('word', match[1] ? dateOf(match, match[1]) : undefined),
+];
+
+const FROM_DIGIT = compile([
+  [`(\\d\\d?)[:H](\\d\\d)(?::00)?(?: ?([AP])(?:\\.?M\\.?|(?<! .)))?${SUFFIX}${DAY_MARK}`, clock],
+  [
+    `(20\\d\\d)[-/.](\\d\\d?|[A-Z]{3})[-/.](\\d\\d?)(?:T(?=\\d)|${END})`,
+    (match) => means('date', dateOf(match, match[3], MONTHS.get(match[2] ?? '') ?? match[2], match[1])),
+  ],
+  REFERENCE,
+  [
+    `(\\d\\d)(\\d\\d)()${SUFFIX}${DAY_MARK}`,
+    (match) => (match[0]?.length === 4 ? means('number', undefined, timeOf(match)) : clock(match)),
+  ],
+  [
+    `(\\d\\d?)([-/.])(\\d\\d?)\\2(20\\d\\d|\\d\\d)${END}`,
+    (match) => means('date', dateOf(match, match[1], match[3], match[4], match[2] !== '.')),
+  ],
+  [
+    `(\\d\\d?)(?:/(\\d\\d?)|\\.(\\d\\d?)\\.)${END}`,
+    (match) => means('date', dateOf(match, match[1], match[2] ?? match[3], undefined, !match[3])),
+  ],
+  [
+    `${DAY_NUMBER}(?: DE | OF |[-./ ]{0,2}|\\t(?![A-Z]+\\.? \\d\\d?(?!\\d)))${NAME}(?:(?: DE |[-/, ]{0,2})(20\\d\\d)|[-/ ]?'?(\\d\\d)(?!\\.\\d))?${END}`,
+    (match) => namedDate(match, match[1], match[2], match[3] ?? match[4]),
+  ],
+  [
+    `(\\d\\d?)\\.(\\d\\d)(?: ?([AP])\\.?M\\.?)?${SUFFIX}${DAY_MARK}`,
+    (match) => clock(match, Number(match[2]) <= 12 ? dateOf(match, match[1], match[2]) : undefined),
+  ],
+  [`(\\d\\d?)() ?([AP])M${SUFFIX}${DAY_MARK}`, clock],
+  [
+    `(?:(\\d\\d?)(?:ST|ND|RD|TH)?|\\d{1,4}[A-Z]?)${END}`,
+    (match) => means('number', match[1] ? dateOf(match, match[1]) : undefined),
+  ],
+  FLIGHT,
+  ['\\d\\w*:\\w+', () => means('badTime')],
+  WORD,
+]);
+
+const FROM_LETTER = compile([
+  [
+    `(?:${TIME_LABELS.map(([, words]) => `(${words})`).join('|')})(?![A-Z_]|\\d(?!\\d?:|\\d{3}))`,
+    (match) => {
+      const role = TIME_LABELS.find((_, index) => match[index + 1])?.[0];
+      return role === 'deadhead' ? means('deadhead') : means('label', undefined, undefined, role);
+    },
+  ],
+  [
+    `${NAME}[- ]?${DAY_NUMBER}(?:,? (20\\d\\d))?${END}(?![./]\\d|-\\d| ?[AP]M)(?=[-. ]{0,2}([A-Z]*))`,
+    // In "MAR 2 MAR", the first is a Tuesday.
+    (match) =>
+      MONTHS.has(match[4] ?? '') || match[4] === 'DE' ? undefined : namedDate(match, match[2], match[1], match[3]),
+  ],
+  // A title's year is not a time.
+  [
+    `${NAME}(?: DE|,)? 20\\d\\d(?!\\s*-?\\s*\\d{4})`,
+    (match) => (MONTHS.has(match[1] ?? '') && match[1]?.length !== 3 ? means('word') : undefined),
+  ],
+  [`[AE](\\d\\d):(\\d\\d)()${SUFFIX}${DAY_MARK}${DELAY}?`, clock],
+  REFERENCE,
+  FLIGHT,
+  WORD,
+]);
+
+const FROM_SIGN = compile([
+  // Aircraft types, indicators, running totals and telephone numbers.
+  [
+    '\\[[^\\][]{0,40}\\]|\\(\\d{3}\\) ?\\d{3}-\\d{4}|\\((?:[A-Z]|\\d\\d[A-Z0-9])\\)|\\+\\d[\\d -]{6,20}\\d(?!:)|-FEIRA',
+    () => means('aside'),
+  ],
+  ['\\((?:LOCAL|UTC|GMT|BASE|HORA|HEURE|ORTSZEIT)[A-Z ]{0,20}\\)', () => means('aside')],
+  [`!(\\d\\d):?(\\d\\d)()${SUFFIX}${DAY_MARK}`, clock],
+  ['[→↓←~»…]|>+|\\.\\.\\.', () => means('arrow')],
+  ['[*✓✔●•]', () => means('mark')],
+  // Words of other scripts are kept, so that a day which holds only such a word is asked about.
+  ['[\\u0370-\\u1fff\\u3040-\\ud7ff]+', () => means('word')],
+]);
+
+/** What starts at this position of a line, if anything does. */
+export function meaningAt(text: string, position: number): Meaning | undefined {
+  const first = text.charAt(position);
+  if (first <= ' ') return undefined;
+  const rules = first >= '0' && first <= '9' ? FROM_DIGIT : first >= 'A' && first <= 'Z' ? FROM_LETTER : FROM_SIGN;
+  for (const { pattern, read } of rules) {
+    pattern.lastIndex = position;
+    const match = pattern.exec(text);
+    const meaning = match && read(match);
+    if (!meaning) continue;
+    meaning.end = pattern.lastIndex;
+    return meaning;
+  }
+  return undefined;
+}
