@@ -1,0 +1,103 @@
+import { distinct, sumOf } from '../lists';
+import { gapBetween, toCells } from '../pdf';
+import { fold } from '../text';
+import type { Block } from './blocks';
+import { findDates } from './dates';
+import { isWeek } from './dayHeaders';
+import { rowText } from './pieces';
+import type { Row } from './rows';
+import { isDateList, labelledTotals, type PrintedTotal } from './totals';
+import { kindNamed, LABEL, NOTHING, totalNamed, type Total } from './vocabulary';
+
+/** Trip bars run on invisibly under the totals, so their airports and clock times are taken out. */
+const withoutBars = (text: string) =>
+  text
+    .replace(/[A-Z]{3,}/g, (letters) =>
+      totalNamed(letters) || kindNamed(letters) ? letters : letters.slice(letters.length - (letters.length % 3)),
+    )
+    .replace(/\(\S+\)|(\d{1,3}:\d\d)|\d{4}/g, '$1');
+
+/** A row of labels, with their values in the row below or above. */
+function stackedTotals(row: Row, other: Row | undefined): PrintedTotal[] {
+  const labels = toCells(row.side).flatMap((cell) => {
+    const total = totalNamed(fold(cell.text));
+    return total ? { cell, total } : [];
+  });
+  if (labels.length === 0 || /\b(DATE|DAY|PAIRING|TRIP)(\t|$)/.test(row.text)) return [];
+  const found = labels.flatMap(({ cell, total }) => {
+    const value = fold(toCells(other?.side ?? []).find((one) => gapBetween(one, cell) < 0)?.text ?? '');
+    return value && (total === 'layovers' || /^\d/.test(value)) ? { total, value } : [];
+  });
+  return found.some(({ total }) => total !== 'layovers') ? found : [];
+}
+
+function columnTotals({ columns }: Row): PrintedTotal[] {
+  return Object.entries(columns).flatMap(([name, value]) => {
+    const total = name as Total | 'lineNo';
+    return total === 'lineNo' ? [] : { total: total === 'daysOff' && isDateList(value) ? 'offDates' : total, value };
+  });
+}
+
+function continuesList({ total }: PrintedTotal, text: string): boolean {
+  if (total === 'layovers') return /^([A-Z]{3}\b\W*)+$/.test(text);
+  const dates = total === 'offDates' ? findDates(text, true) : [];
+  return dates.length > 0 && dates.every(({ end }, index) => !/\w/.test(text.slice(end, dates[index + 1]?.start)));
+}
+
+/** Every total that a block prints, and the rows that are left for listing its days. */
+export function readBlockTotals({ rows, anchor, anchorRow }: Block, timeline: boolean) {
+  const totals: PrintedTotal[] = [];
+  const dayRows: Row[] = [];
+  const valueRows = new Set<Row | undefined>();
+  let list: PrintedTotal | undefined;
+  rows.forEach((row, index) => {
+    const own = row === anchorRow;
+    const listsDates =
+      totals.some(({ total }) => total === 'offDates') && !row.headings?.some(({ holds }) => holds === 'offDates');
+    const sumsTable = /^TOTAL/.test(row.columns.lineNo ?? '') && anchorRow.columns.daysOff;
+    for (const found of sumsTable ? [] : columnTotals(row))
+      totals.push(listsDates && found.total === 'daysOff' ? { ...found, total: 'offDates' } : found);
+    if (row.sentence || row.side.length === 0) return;
+    const free = row.headings ? rowText(row.side) : row.text;
+    const unnumbered = own ? free.replace(anchor.printed, '').trim() : free;
+    const text = timeline ? withoutBars(unnumbered) : unnumbered;
+    if (list && continuesList(list, text)) return void (list.value += ` ${text}`);
+
+    const dated = !timeline && (!own || row.headings) && findDates(text.split(LABEL, 1).join()).length > 0;
+    const inline = dated ? [] : labelledTotals(text);
+    const neighbours =
+      dated || timeline || inline.some(({ value }) => /\d/.test(value)) ? [] : [rows[index + 1], rows[index - 1]];
+    const values = neighbours.find((other) => stackedTotals(row, other).length > 0);
+    valueRows.add(values);
+    const found = values ? stackedTotals(row, values) : inline.filter(({ value }) => value || text.endsWith(':'));
+    totals.push(...found.map((one) => (own ? { ...one, overall: true } : one)));
+    list = found.at(-1);
+    if (found.length === 0 && !timeline && (!own || row.headings)) dayRows.push(row);
+  });
+  if (anchorRow.headings?.some(({ holds }) => holds === 'layovers')) totals.push({ total: 'layovers', value: '' });
+  const payPeriods = distinct(
+    rows.flatMap(({ header, heads }) => (header && !heads && !isWeek(header) ? header : [])),
+  ).length;
+  return { totals, dayRows: dayRows.filter((row) => !valueRows.has(row)), payPeriods };
+}
+
+/**
+ * One total of a line: the sum where each pay period prints its own. `doubt` is the text that could not be read, or
+ * that disagrees.
+ */
+export function settleTotal(
+  printed: PrintedTotal[],
+  payPeriods: number,
+  read: (value: string) => number,
+): { value: number | null; doubt?: string } {
+  const present = printed.filter(({ value }) => !NOTHING.test(value) && !kindNamed(value));
+  const overall = present.filter((one) => one.overall);
+  const summed = payPeriods > 1 && present.length === payPeriods;
+  const texts = (summed || overall.length === 0 ? present : overall).map(({ value }) => value);
+  const values = summed ? [sumOf(texts, read)] : distinct(texts.map(read));
+  const [value = null] = values;
+  return {
+    value: Number.isNaN(value) ? null : value,
+    doubt: values.length > 1 || Number.isNaN(value) ? texts.join(', ') : undefined,
+  };
+}

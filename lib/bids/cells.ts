@@ -1,0 +1,167 @@
+import { findAirport } from '../airports';
+import { groupBy, lowest } from '../lists';
+import { centreOf, startsCell, type Word } from '../pdf';
+import { datesIn, weekdayOf, type DateKey, type DateSpan } from '../time';
+import { abbreviates, findDates, isRange, placeDate } from './dates';
+import { isWeek, type DayHeader } from './dayHeaders';
+import { piecesOf, rowText } from './pieces';
+import type { Row } from './rows';
+import { kindNamed } from './vocabulary';
+
+/** What is printed for each date, in reading order. */
+export type Cells = Map<DateKey, string[]>;
+
+/** A line's words under one day header. */
+export interface Band {
+  header: DayHeader;
+  words: Word[];
+}
+
+/** The share of words that lie across any choice of column edges, above which they are placed by clock time. */
+const TIMELINE_SHARE = 0.05;
+
+const isFusedAirports = (text: string) =>
+  /^([A-Z]{3}){2,}$/.test(text) && (text.match(/.../g) ?? []).every((code) => findAirport(code));
+
+/** Words that run across the columns, such as "Relief - not yet built", as opposed to one in each. */
+function isRemark(phrase: Word[], pitch: number): boolean {
+  const [first, last] = [phrase[0], phrase.at(-1)];
+  if (!first || !last || last.right - first.left < 1.2 * pitch) return /^[A-Z][a-z]+:$/.test(first?.text ?? '');
+  if (!phrase.some(({ text }) => /^[A-Za-z]{4,}[.,:]?$/.test(text) && !isFusedAirports(text))) return false;
+  if (first === last) return /[a-z]/.test(first.text) || Boolean(kindNamed(first.text));
+  return phrase.some(
+    (word, index) => index > 0 && Math.abs(centreOf(word) - centreOf(phrase[index - 1] ?? word) - pitch) > pitch / 4,
+  );
+}
+
+/** Neighbouring cells may touch: "IAHPHLDEN*". */
+function unfuse(word: Word, pitch: number): Word | Word[] {
+  if (word.text.length < 2) return word;
+  if (isFusedAirports(word.text)) return piecesOf(word, /.../g);
+  const columns = (word.right - word.left) / pitch;
+  if (columns < 1.3 || /\w[-/:]\w/.test(word.text)) return word;
+  return piecesOf(word, new RegExp(`.{1,${Math.max(1, Math.round(word.text.length / columns))}}`, 'g'));
+}
+
+/** Sorts the words under a block's day headers into those of single days, and remarks. */
+export function toBands(rows: Row[]): { bands: Band[]; remarks: { y: number; text: string }[] } {
+  const remarks: { y: number; text: string }[] = [];
+  const bands = [...groupBy(rows, ({ header }) => header)].flatMap(([header, under]) => {
+    // A row of weekdays above its day numbers still stands under the header before.
+    if (!header || (under.every(({ heads }) => heads) && !isWeek(header))) return [];
+    const words = under.flatMap(({ grid, y }) => {
+      const divider = header.colons ? /[^:|]+/g : /[^|]+/g;
+      const isLegend = grid.some(({ text }) => /\w=\w/.test(text)) || /\S = [A-Z]{3}/.test(rowText(grid));
+      const phrases: Word[][] = isLegend ? [grid] : [];
+      for (const word of isLegend
+        ? []
+        : grid.flatMap((one) => (header.colons || one.text.includes('|') ? piecesOf(one, divider) : one))) {
+        const before = phrases.at(-1)?.at(-1);
+        if (before && !startsCell(before, word)) phrases.at(-1)?.push(word);
+        else phrases.push([word]);
+      }
+      return phrases.flatMap((phrase) => {
+        if (!isLegend && !isRemark(phrase, header.pitch)) return phrase.flatMap((word) => unfuse(word, header.pitch));
+        remarks.push({ y, text: rowText(phrase) });
+        return [];
+      });
+    });
+    return { header, words };
+  });
+  return { bands, remarks };
+}
+
+/** Whether trips are drawn as bars along the clock, so that their text keeps to no column. */
+export function isTimeline(bands: Band[]): boolean {
+  const spans = bands.flatMap(({ header, words }) => {
+    if (isWeek(header)) return [];
+    // A code that is repeated every day would hide how the trips are placed.
+    return [...new Map(words.map((word) => [word.text, word])).values()].map((word) => {
+      const centre = header.columns[columnAt(header, centreOf(word))]?.centre ?? centreOf(word);
+      return { from: (word.left - centre) / header.pitch + 0.12, to: (word.right - centre) / header.pitch - 0.12 };
+    });
+  });
+  const crossing = (edge: number) => spans.filter(({ from, to }) => Math.ceil(from - edge) < to - edge).length;
+  return (
+    spans.length > 0 &&
+    Array.from({ length: 25 }, (_, step) => crossing(step / 25)).every((count) => count > TIMELINE_SHARE * spans.length)
+  );
+}
+
+/** One more than the last column for the spare one. */
+function columnAt({ columns, pitch, spare }: DayHeader, x: number): number {
+  if (spare && x > (columns.at(-1)?.centre ?? 0) + pitch / 2) return columns.length;
+  const nearest = lowest(columns, ({ centre }) => Math.abs(centre - x));
+  return nearest ? columns.indexOf(nearest) : 0;
+}
+
+/** "CLT-BOS" and "C12/BOS" are two tokens each, and "D/H" or "---" is one. */
+const toTokens = (text: string): string[] =>
+  text.match(/\d\d?:\d\d|\b[A-Z]\/[A-Z]\b|\*?[A-Za-z0-9]+(?:\.\d*)?/g) ?? [text];
+
+/** The tokens of each column. On a timeline only the top row keeps to a day: the one on which its bar begins. */
+export function columnTokens({ header, words }: Band, timeline: boolean): string[][] {
+  const tokens = header.columns.map((): string[] => []);
+  const top = words[0];
+  for (const word of words) {
+    if (timeline && top && (word.y - top.y > top.size / 2 || word.text.includes(':'))) continue;
+    tokens[columnAt(header, timeline ? word.left + word.size / 6 : centreOf(word))]?.push(...toTokens(word.text));
+  }
+  return tokens;
+}
+
+/** Days that are listed by date, one or several to a row. `spanned` has what is printed for a whole trip at once. */
+export function listedCells(rows: Row[], period: DateSpan): { cells: Cells; spanned: string[] } {
+  const cells: Cells = new Map();
+  const spanned: string[] = [];
+  const numbered =
+    rows.filter(({ text, headings }) => !headings && /^\d\d?(\s|$)/.test(text) && findDates(text)[0]?.start !== 0)
+      .length > 4;
+  let previous: DateKey | undefined;
+  const add = (date: DateKey, tokens: string[]) => cells.set(date, [...(cells.get(date) ?? []), ...tokens]);
+
+  for (const row of rows) {
+    const text = rowText(row.side);
+    const printed = row.side.map((word) => word.text).join(' ');
+    const tokensIn = (start: number, end?: number) =>
+      printed
+        .slice(start, end)
+        .replace(/\bhotel\b.*/i, '')
+        .split(' ')
+        .filter((word) => /[^:,;|]/.test(word))
+        .flatMap(toTokens);
+    const mentions = findDates(text, numbered).filter(
+      ({ month, weekday, start }) => month || weekday !== undefined || start === 0,
+    );
+    // A day's later sectors need not repeat its date.
+    if (mentions.length === 0 && previous && /\b[A-Z]{3}\W+[A-Z]{3}\b/.test(printed) && /\d/.test(text))
+      add(previous, tokensIn(0));
+
+    for (let index = 0, mention; (mention = mentions[index]); index++) {
+      const from = placeDate(mention, period, previous);
+      if (!from) continue;
+      const next = mentions[index + 1];
+      const last =
+        next &&
+        (isRange(text, mention, next) ||
+          (mentions.length === 2 && next.start === mention.end + 1 && next.end < text.length))
+          ? (index++, next)
+          : mention;
+      const to = placeDate(last, period, from) ?? from;
+      const tokens = tokensIn(last.end, mentions[index + 1]?.start);
+      const isWeekday = (token = '', date = from) =>
+        token.length > 1 && abbreviates(token.toUpperCase().replace('.', ''), weekdayOf(date));
+      const before = mention === mentions[0] && !row.columns.lineNo ? tokensIn(0, mention.start) : [];
+      if (isWeekday(before.at(-1))) before.pop();
+      else if (mention.weekday === undefined && isWeekday(tokens[0], to)) tokens.shift();
+      add(from, [...before, ...tokens]);
+      if (to > from) spanned.push(...tokens);
+      for (const date of datesIn({ from, to }).slice(1)) add(date, tokens.length === 1 ? tokens : [RUNS_ON]);
+      previous = to;
+    }
+  }
+  return { cells: [...cells.values()].some((tokens) => tokens.length > 0) ? cells : new Map(), spanned };
+}
+
+/** Stands for a later day of a trip that is listed by its first and last date. */
+export const RUNS_ON = '…';

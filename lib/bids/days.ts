@@ -1,0 +1,102 @@
+import { distanceKm, findAirport } from '../airports';
+import { distinct } from '../lists';
+import type { DateKey } from '../time';
+import { RUNS_ON, type Cells } from './cells';
+import type { LineKind } from './line';
+import { markOf, type Mark } from './vocabulary';
+
+/** What one day of a line holds. */
+export interface Day {
+  date: DateKey;
+  shows: Exclude<Mark, 'deadhead'> | 'blank' | 'trip' | 'unknown';
+  tokens: string[];
+  /** In order, so the last is where the day ends. */
+  airports: string[];
+}
+
+export interface DayContext {
+  /** The codes that the package explains for itself. */
+  legend: Map<string, Mark>;
+  /** Ids that the line lists as its trips, whatever else they look like. */
+  tripIds: Set<string>;
+  stated?: LineKind;
+}
+
+export const isTripId = (token: string): boolean => /^\*?[A-Z]{0,3}\d[A-Z0-9]{0,6}$/.test(token);
+
+/** Two airports of one line lie within this of each other, or the one that is also a day code is no airport. */
+const NEAR_KM = 2500;
+
+/** One letter doubled, dropped, changed or swapped. */
+function isTypoOf(code: string, token: string): boolean {
+  const shared = [...token].filter((letter) => code.includes(letter)).length;
+  return code.length > 2 && Math.abs(code.length - token.length) < 2 && shared >= Math.max(2, token.length - 1);
+}
+
+/** Reads "X = day off", "R1 = reserve" and "LCR is long call reserve". */
+export function readLegend(texts: string[]): Map<string, Mark> {
+  const entries = texts.flatMap((text) => [
+    ...text.matchAll(
+      /(?:^|\s)(\S{1,4}) ?(?:=|IS |MEANS ) ?(?:A )?(?:(DAY OFF|OFF\b|FREE)|(AIRPORT )?(?:[A-Z]+ CALL )?(?:RESERVE|STANDBY))/g,
+    ),
+  ]);
+  return new Map(
+    entries
+      .filter(([, code]) => code !== 'DAY')
+      .map(([, code = '', off, airport]) => [code, off ? 'off' : airport ? 'open' : 'reserve']),
+  );
+}
+
+/** Tells a line's airports from its codes. SBA is standby on one line and Santa Barbara on another. */
+export function airportTest(groups: string[][], { legend, tripIds, stated }: DayContext): (token: string) => boolean {
+  const tokens = groups.flat();
+  const coded = (token: string) => legend.get(token) ?? markOf(token);
+  const candidates = distinct(tokens).filter(
+    (token) => /^[A-Z]{3}$/.test(token) && !tripIds.has(token) && findAirport(token),
+  );
+  const reserve = tokens.filter((token) => coded(token) === 'reserve');
+  const plain = candidates.filter((token) => !coded(token));
+  const onCall = reserve.length > 2 * tokens.filter((token) => plain.includes(token)).length;
+  if (stated === 'reserve' && plain.length < 3) return () => false;
+  const sure = plain.filter((token) => !onCall || !reserve.some((code) => isTypoOf(code, token)));
+
+  const inTrip = (token: string) =>
+    groups.every((group, index) => {
+      const flown = (other: string[] = []) => other.some((one) => sure.includes(one));
+      const withTrip = group.some((one) => sure.includes(one) || tripIds.has(one) || (isTripId(one) && !coded(one)));
+      return (
+        !group.includes(token) ||
+        withTrip ||
+        (flown(groups[index - 1]) && (group.length > 1 || flown(groups[index + 1])))
+      );
+    });
+  const doubtful = candidates.filter(
+    (token) =>
+      coded(token) &&
+      coded(token) !== 'off' &&
+      !legend.has(token) &&
+      inTrip(token) &&
+      sure.some((other) => (distanceKm(token, other) ?? Infinity) < NEAR_KM),
+  );
+  const airports = new Set([...sure, ...doubtful]);
+  return (token) => airports.has(token);
+}
+
+export function readDays(cells: Cells, isAirport: (token: string) => boolean, { legend, tripIds }: DayContext): Day[] {
+  return [...cells]
+    .sort(([a], [b]) => (a < b ? -1 : 1))
+    .map(([date, printed]): Day => {
+      const tokens = /^(DAY OFF|(OFF|REST|FREE) DAY)$/i.test(printed.join(' ')) ? ['OFF'] : printed;
+      const airports = tokens.filter(isAirport);
+      const marks = tokens.map((token) =>
+        tripIds.has(token) ? undefined : (legend.get(token.toUpperCase()) ?? markOf(token.toUpperCase())),
+      );
+      const day = (shows: Day['shows']) => ({ date, shows, tokens, airports });
+      if (tokens.length === 0) return day('blank');
+      if (airports.length > 0 || tokens.includes(RUNS_ON)) return day('trip');
+      const duty = (['reserve', 'open', 'ground'] as const).find((mark) => marks.includes(mark));
+      if (duty) return day(duty);
+      if (tokens.some((token) => isTripId(token) || tripIds.has(token))) return day('trip');
+      return day(marks.includes('off') ? 'off' : marks.every((mark) => mark === 'dash') ? 'dash' : 'unknown');
+    });
+}

@@ -1,0 +1,57 @@
+import { lowest } from '../lists';
+import { inSpan, type DateKey, type DateSpan } from '../time';
+import type { Day } from './days';
+
+/** Whether a day is off, given that the night before it was or was not spent away. */
+export type OffRule = (day: Day, away: boolean) => boolean;
+
+const marked: OffRule = ({ shows }) => shows === 'off';
+const blank: OffRule = ({ shows }) => shows === 'blank';
+const dashed: OffRule = ({ shows }) => shows === 'dash';
+
+/** The ways in which packages show a day off, commonest first. */
+const RULES: OffRule[] = [
+  marked,
+  blank,
+  dashed,
+  (day, away) => marked(day, away) || (blank(day, away) && !away),
+  (day, away) => marked(day, away) || (dashed(day, away) && !away),
+];
+
+export interface Evidence {
+  days: Day[];
+  daysOff: number | null;
+  /** Its days stand in a grid, so an empty one was left empty on purpose. */
+  gridded: boolean;
+}
+
+export function datesOff(days: Day[], rule: OffRule, period: DateSpan, base: string): DateKey[] {
+  return days
+    .filter((day, index) => inSpan(day.date, period) && rule(day, (days[index - 1]?.airports.at(-1) ?? base) !== base))
+    .map(({ date }) => date);
+}
+
+/**
+ * The rule under which most lines have the days off that their totals say, and how many do. There is none where the
+ * days cannot be told, as when only the first day of each trip is printed.
+ */
+export function chooseOffRule(lines: Evidence[], period: DateSpan, base: string): { rule?: OffRule; agreeing: number } {
+  const totalled = lines.filter(({ daysOff, days }) => daysOff && days.length > 0);
+  const scored = RULES.map((rule) => ({
+    rule,
+    agreeing: totalled.filter(({ days, daysOff }) => datesOff(days, rule, period, base).length === daysOff).length,
+  }));
+  const best = lowest(scored, ({ agreeing }) => -agreeing);
+  if (best && best.agreeing > totalled.length / 2) return best;
+
+  const shown = new Set(
+    lines.flatMap(({ days }) => days.filter(({ date }) => inSpan(date, period)).map(({ shows }) => shows)),
+  );
+  if (shown.has('off')) return { rule: marked, agreeing: 0 };
+  const everyDayShown =
+    !shown.has('trip') ||
+    shown.has('dash') ||
+    lines.some(({ days }) => days.some(({ airports }) => airports.includes(base)));
+  if (totalled.length > 0 || !everyDayShown || !lines.some(({ gridded }) => gridded)) return { agreeing: 0 };
+  return { rule: shown.has('blank') ? RULES[3] : RULES[4], agreeing: 0 };
+}

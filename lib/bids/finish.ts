@@ -1,0 +1,193 @@
+import { findAirport } from '../airports';
+import { distinct } from '../lists';
+import { counted } from '../text';
+import type { DateKey, DateSpan } from '../time';
+import { settleTotal } from './blockTotals';
+import { listedCells } from './cells';
+import { listedDates } from './dates';
+import { airportTest, readDays, type Day } from './days';
+import { datesOff, type OffRule } from './daysOff';
+import type { Draft } from './drafts';
+import { DAY_OFF, DAY_ON, DAY_UNKNOWN, type BidLine, type LineKind } from './line';
+import type { Pairing } from './pairings';
+import { joinPairings, toPattern } from './pattern';
+import { toMinutes } from './totals';
+import { kindNamed, NOTHING, type Mark, type Total } from './vocabulary';
+
+/** What holds for every line of a package. */
+export interface Conventions {
+  decimal: boolean;
+  timeline: boolean;
+  legend: Map<string, Mark>;
+  pairings: Map<string, Pairing[]>;
+  period: DateSpan;
+  dates: DateKey[];
+}
+
+/** No line pays more than this for each day of its period. */
+const MOST_CREDIT_A_DAY = 10 * 60;
+
+const valuesOf = ({ totals }: Draft, name: Total) => totals.filter(({ total }) => total === name);
+
+function readTotals(draft: Draft, { decimal, dates }: Conventions) {
+  const settle = (name: Total, read: (value: string) => number, most = Infinity) =>
+    settleTotal(valuesOf(draft, name), draft.payPeriods, (value) => (read(value) <= most ? read(value) : NaN));
+  const minutes = (value: string) => toMinutes(value, decimal);
+  const credit = settle(
+    valuesOf(draft, 'credit').length > 0 ? 'credit' : 'pay',
+    minutes,
+    MOST_CREDIT_A_DAY * dates.length,
+  );
+  const daysOff = settle(
+    'daysOff',
+    (value) => Number(value.replace(/ ?(DAYS?|D|\*)$/, '').replace(/.*\D.*/, 'NaN')),
+    dates.length,
+  );
+  return {
+    creditMinutes: credit.value,
+    blockMinutes: settle('block', minutes).value,
+    awayMinutes: settle('away', minutes).value,
+    daysOff: daysOff.value,
+    doubts: [
+      ...(credit.doubt ? [`Its credit is unclear: the package prints “${credit.doubt}”.`] : []),
+      ...(daysOff.doubt ? [`Its days off are unclear: the package prints “${daysOff.doubt}”.`] : []),
+    ],
+  };
+}
+
+/** Reads a draft's totals and days. Which of those days are off is settled later, for the package as a whole. */
+export function interpret(draft: Draft, conventions: Conventions) {
+  const { legend, pairings, period, dates, timeline } = conventions;
+  const gridded = [...draft.cells.values()].some((tokens) => tokens.length > 0);
+  const { cells, spanned } = gridded || timeline ? draft : listedCells(draft.dayRows, period);
+  if (!gridded && cells.size > 0) for (const date of dates) cells.set(date, cells.get(date) ?? []);
+  const context = { legend, tripIds: new Set(draft.tripTimes.keys()), stated: draft.stated ?? draft.section };
+  const isAirport = airportTest([...cells.values(), spanned], context);
+  const days = readDays(
+    timeline ? new Map([...cells].filter(([, tokens]) => tokens.some((token) => !isAirport(token)))) : cells,
+    isAirport,
+    context,
+  );
+  const joined = joinPairings(timeline ? [] : days, pairings);
+  for (const day of days) if (joined.has(day.date)) day.shows = 'trip';
+  return { draft, gridded, days, joined, stops: spanned.filter(isAirport), ...readTotals(draft, conventions) };
+}
+
+export type Reading = ReturnType<typeof interpret>;
+
+/** Null where the package has no way of showing them. */
+function layoversOf(
+  { draft, days, joined, stops }: Reading,
+  base: string,
+  showsAirports: boolean,
+  daily: boolean,
+): string[] | null {
+  const lists = valuesOf(draft, 'layovers').map(({ value }) => value);
+  const listed = lists.flatMap((list) =>
+    NOTHING.test(list) || kindNamed(list) || /DAY TRIP|TURNS/.test(list) ? [] : (list.match(/\b[A-Z]{3}\b/g) ?? []),
+  );
+  const inGrid = [...stops, ...days.flatMap(({ airports }) => (daily ? airports.slice(-1) : airports))];
+  const paired = [...joined.values()].flatMap((entries) => entries.at(-1)?.arr ?? []);
+  const found = listed.length > 0 ? listed : showsAirports ? inGrid : paired;
+  if (found.length === 0 && !showsAirports && !(lists.length > 0 && lists.every((list) => NOTHING.test(list))))
+    return null;
+  return distinct(found)
+    .filter((code) => code !== base)
+    .sort();
+}
+
+function kindOf(
+  { draft, days, joined, creditMinutes, blockMinutes }: Reading,
+  layovers: string[] | null,
+  base: string,
+): LineKind {
+  const shown = new Set(days.map(({ shows }) => shows));
+  if (layovers?.length || joined.size > 0 || days.some(({ airports }) => airports.some((code) => code !== base)))
+    return 'flying';
+  if (draft.stated) return draft.stated;
+  if (shown.has('trip')) {
+    // Blocks of several days that never leave the base, and log no flying, are days on call.
+    const staysHome = days.some(
+      ({ tokens }, index) =>
+        tokens.join() === base && days[index - 1]?.airports.join() === base && days[index - 1]?.tokens.length === 2,
+    );
+    return blockMinutes === 0 || (staysHome && !blockMinutes) ? 'reserve' : (draft.section ?? 'flying');
+  }
+  if (shown.has('reserve')) return 'reserve';
+  if (shown.has('open')) return 'other';
+  return draft.section ?? (creditMinutes && blockMinutes !== 0 ? 'flying' : 'other');
+}
+
+interface Settled extends Pick<Conventions, 'period' | 'dates'> {
+  base: string;
+  rule?: OffRule;
+  /** Some line of the package prints an airport among its days. */
+  showsAirports: boolean;
+}
+
+export function toLine(reading: Reading, { period, dates, base, rule, showsAirports }: Settled): BidLine {
+  const { draft, days, joined, creditMinutes, blockMinutes, awayMinutes, daysOff } = reading;
+  const warnings = [...draft.warnings, ...reading.doubts];
+  const listed = listedDates(
+    valuesOf(draft, 'offDates')
+      .map(({ value }) => value)
+      .join(' '),
+    period,
+  );
+  const off = new Set(listed.length > 0 ? listed : rule ? datesOff(days, rule, period, base) : []);
+  const offKnown = listed.length > 0 || (rule !== undefined && days.length > 0);
+
+  const working = days.filter(({ date, shows }) => {
+    const inPeriod = date >= period.from && date <= period.to;
+    return !off.has(date) && ((inPeriod && rule) || !['blank', 'off', 'dash'].includes(shows));
+  });
+  const on = new Set(listed.length > 0 ? dates : working.map(({ date }) => date));
+  const letters = dates.map((date) => (off.has(date) ? DAY_OFF : on.has(date) ? DAY_ON : DAY_UNKNOWN));
+
+  const found = layoversOf(
+    reading,
+    base,
+    showsAirports,
+    reading.gridded || rule !== undefined || days.some(({ airports }) => airports.includes(base)),
+  );
+  const kind = kindOf(reading, found, base);
+  const count = letters.filter((letter) => letter === DAY_OFF).length;
+  if (offKnown && daysOff !== null && count !== daysOff)
+    warnings.push(`The package prints ${counted(daysOff, 'day')} off, but ${count} could be found among its dates.`);
+  else if (offKnown && letters.includes(DAY_UNKNOWN)) warnings.push('Some of its days could not be found.');
+
+  const strange = distinct(
+    days.flatMap(({ shows, tokens }) => {
+      if (kind === 'flying' && showsAirports)
+        return tokens.filter(
+          (token) =>
+            /^[A-Z]{3}$/.test(token) &&
+            (shows === 'trip' || shows === 'unknown') &&
+            !findAirport(token) &&
+            !draft.tripTimes.has(token) &&
+            token === tokens.at(-1),
+        );
+      return shows === 'unknown' &&
+        !draft.stated &&
+        !draft.section &&
+        days.every((day) => !['trip', 'reserve', 'open'].includes(day.shows))
+        ? tokens
+        : [];
+    }),
+  );
+  if (strange.length > 0) warnings.push(`Not a known airport or code: ${strange.join(', ')}.`);
+
+  return {
+    lineNo: draft.lineNo,
+    kind,
+    creditMinutes,
+    blockMinutes,
+    awayMinutes,
+    daysOff,
+    layovers: found ?? (kind === 'flying' ? null : []),
+    days: letters.join(''),
+    pattern: toPattern(working, joined, draft.tripTimes),
+    warnings: distinct(warnings),
+    page: draft.page,
+  };
+}

@@ -1,0 +1,83 @@
+import { lowest } from '../lists';
+import { gapBetween, startsCell, toCells, type Extent, type Word } from '../pdf';
+import { rowText } from './pieces';
+import { LINE_HEADING, NUMBER_HEADING, totalNamed, type Total } from './vocabulary';
+
+export interface Heading extends Extent {
+  text: string;
+  /** Undefined for a heading that is not in the vocabulary. */
+  holds?: Total | 'lineNo';
+}
+
+const LONGEST_PHRASE = 4;
+
+/** Narrow columns leave no more than a space between headings, so the vocabulary tells where each ends. */
+function toPhrases(words: Word[]): Heading[] {
+  const phrases: Heading[] = [];
+  for (let start = 0; start < words.length;) {
+    const numbered = phrases.some(({ text }) => LINE_HEADING.test(text));
+    const isPhrase = (part: Word[]) => {
+      const text = rowText(part);
+      return LINE_HEADING.test(text) || (totalNamed(text) && (numbered || !text.startsWith('LINE ')));
+    };
+    let part = words.slice(start, start + LONGEST_PHRASE);
+    while (part.length > 1 && !isPhrase(part)) part = part.slice(0, -1);
+    const [first, before, last] = [part[0], words[start - 1], phrases.at(-1)];
+    const phrase = { text: rowText(part), left: first?.left ?? 0, right: part.at(-1)?.right ?? 0 };
+    const runsOn =
+      last &&
+      before &&
+      first &&
+      !startsCell(before, first) &&
+      !isPhrase(part) &&
+      !isPhrase([before]) &&
+      !totalNamed(last.text) &&
+      !LINE_HEADING.test(last.text);
+    if (runsOn) Object.assign(last, { text: `${last.text} ${phrase.text}`, right: phrase.right });
+    else phrases.push(phrase);
+    start += part.length;
+  }
+  return phrases;
+}
+
+/** The headings of a table of lines, which may be stacked over several rows. Undefined for any other rows. */
+export function readHeadings(rows: Word[][], overGrid: boolean): Heading[] | undefined {
+  const headings: Heading[] = [];
+  for (const phrase of rows.flatMap(toPhrases)) {
+    const above = headings.find((heading) => gapBetween(heading, phrase) < 0);
+    const text = `${above?.text} ${phrase.text}`;
+    if (!above) headings.push(phrase);
+    else if (LINE_HEADING.test(text) || totalNamed(text))
+      Object.assign(above, {
+        text,
+        left: Math.min(above.left, phrase.left),
+        right: Math.max(above.right, phrase.right),
+      });
+    else if (LINE_HEADING.test(phrase.text) || totalNamed(phrase.text)) Object.assign(above, phrase);
+  }
+  headings.sort((a, b) => a.left - b.left);
+  for (const heading of headings) heading.holds = totalNamed(heading.text);
+
+  const has = (...totals: Total[]) => headings.some(({ holds }) => totals.some((total) => total === holds));
+  const numbers =
+    headings.find(({ text }) => LINE_HEADING.test(text)) ??
+    (has('daysOff', 'offDates') ? headings.find(({ text }) => NUMBER_HEADING.test(text)) : undefined);
+  const dated = headings.some(({ text }) => text === 'DATE');
+  if (numbers) numbers.holds = 'lineNo';
+  const totalled = has('credit', 'pay', 'daysOff', 'offDates');
+  return (numbers ? totalled || overGrid || dated : totalled && overGrid) ? headings : undefined;
+}
+
+/** The heading over each word. A list that runs on past its heading stays under it. */
+export function headingsOver(words: Word[], headings: Heading[]): (Heading | undefined)[] {
+  const cells = toCells(words);
+  let last: Heading | undefined;
+  return words.map((word) => {
+    const cell = cells.find((one) => gapBetween(one, word) < 0) ?? word;
+    const touched = headings.filter((heading) => gapBetween(heading, cell) < 0);
+    if (touched.length < 2) return (last = lowest(headings, (heading) => gapBetween(heading, cell)));
+    const inList = last?.holds === 'layovers' ? /^[A-Z]{3}\b/.test(word.text) : last?.holds === 'offDates';
+    if (inList && word.left > cell.left && touched.every((heading) => gapBetween(heading, word) > 0)) return last;
+    return (last = lowest(touched, (heading) => gapBetween(heading, word)));
+  });
+}

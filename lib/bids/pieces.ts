@@ -1,0 +1,23 @@
+import { startsCell, type Word } from '../pdf';
+import { fold } from '../text';
+
+/** The parts of a word that match a global pattern, each with its share of the width. */
+export function piecesOf(word: Word, pattern: RegExp): Word[] {
+  const edge = (index: number) => word.left + ((word.right - word.left) * index) / word.text.length;
+  return [...word.text.matchAll(pattern)].map(({ 0: text, index }) => ({
+    ...word,
+    text,
+    left: edge(index),
+    right: edge(index + text.length),
+  }));
+}
+
+/** Folded text, with a tab wherever a new cell starts. */
+export function rowText(words: readonly Word[]): string {
+  let text = '';
+  words.forEach((word, index) => {
+    const before = words[index - 1];
+    text += (before ? (startsCell(before, word) ? '\t' : ' ') : '') + word.text;
+  });
+  return fold(text);
+}

@@ -1,0 +1,78 @@
+import { findDates } from './dates';
+import { LABEL, totalNamed, type Total } from './vocabulary';
+
+export interface PrintedTotal {
+  total: Total;
+  /** A number, or a list of dates or airports. */
+  value: string;
+  /** Its label says that it covers the whole line. */
+  overall?: boolean;
+}
+
+const HOURS_UNIT = '(?:HOURS|HRS?|H)(?![A-Z])';
+const HOURS = `(\\d{1,5})(?:[:+](\\d\\d)(?::00)?|[.,](\\d\\d?)| ?${HOURS_UNIT} ?(\\d\\d?) ?(?:MINS?|M)\\b| ?H ?(\\d\\d))?(?!\\d|[:.]\\d)(?: ?${HOURS_UNIT})?`;
+const ONLY_HOURS = new RegExp(`^${HOURS}\\*?$`);
+const VALUE_AFTER = new RegExp(`^[\\s:=>.#(-]*(${HOURS})(?![A-Z])`);
+const VALUE_BEFORE = new RegExp(`(^|[^A-Z\\s:]\\s|\\t|\\(|(\\s))(${HOURS}) $`);
+
+/** How many dates a text starts with, before any other word. */
+function leadingDates(text: string): number {
+  const dates = findDates(text, true);
+  const stop = dates.findIndex(({ start }, index) => /[A-Z]{4}|\d/.test(text.slice(dates[index - 1]?.end ?? 0, start)));
+  return stop < 0 ? dates.length : stop;
+}
+
+/** "14" is a count, and "1, 2, 8-10" or "03 MAR" is a list. */
+export function isDateList(text: string): boolean {
+  return leadingDates(text) > (findDates(text, true)[0]?.month ? 0 : 2) || /^\W*\d\d?-\d/.test(text);
+}
+
+/** The totals in a row's text. A value follows its label ("Credit: 78:30") or leads it ("14 days off"). */
+export function labelledTotals(text: string): PrintedTotal[] {
+  const parts = text.split(LABEL);
+  const found: PrintedTotal[] = [];
+  let before = parts[0] ?? '';
+  for (let index = 1; index < parts.length; index += 2) {
+    const [label = '', after = ''] = [parts[index], parts[index + 1]];
+    const total = totalNamed(label) ?? 'other';
+    const list = after.replace(/^[\s:=>.]+/, '');
+    const following = VALUE_AFTER.exec(after);
+    const [, , afterWord, leading] = (!/^[:=>]/.test(after) && VALUE_BEFORE.exec(before)) || [];
+    const leads = leading && (!following || (!afterWord && /\D/.test(leading) !== (total === 'daysOff')));
+    const [, count, dates = ''] = /^\(?(\d\d?)(?:\):?|:| ?\(| -)\s?(.*)/.exec(list) ?? [];
+    before = leads ? after.trimStart() : after;
+    if (total === 'daysOff' && count && isDateList(dates))
+      found.push({ total, value: count }, { total: 'offDates', value: dates });
+    else if (total === 'daysOff' && !leads && /^\w/.test(list) && isDateList(list.split('\t')[0] ?? ''))
+      found.push({ total: 'offDates', value: list });
+    else if (total === 'layovers' || total === 'offDates') found.push({ total, value: list });
+    else if (leads) found.push({ total, value: leading });
+    else if (following) {
+      found.push({
+        total,
+        value: following[1] ?? '',
+        overall: /^(TOT|TTL|MONTH|LINE)/.test(label) || /^TOTAL/.test(text),
+      });
+      before = after.slice(following[0].length).trimStart();
+    }
+  }
+  return found;
+}
+
+/** Dotted totals are decimal hours if any fraction exceeds .59, and otherwise hours and minutes. */
+export function dottedHoursIn(values: string[]): 'decimal' | 'minutes' | null {
+  const fractions = values.flatMap((value) => ONLY_HOURS.exec(value)?.[3]?.padEnd(2, '0') ?? []);
+  if (fractions.length === 0) return null;
+  return fractions.some((fraction) => Number(fraction) > 59) ? 'decimal' : 'minutes';
+}
+
+/** Reads "78:30", "78.30", "78.5", "78h30", "7830" and "78". NaN for anything else. */
+export function toMinutes(value: string, decimal: boolean): number {
+  const [, whole = '', sixtieths, dotted, ...spelled] = ONLY_HOURS.exec(value) ?? [];
+  // Spreadsheets shorten 68.10 to 68.1.
+  const fraction = sixtieths ?? dotted?.padEnd(2, '0') ?? spelled.find(Boolean);
+  if (dotted && decimal) return Math.round(Number(whole) * 60 + Number(fraction) * 0.6);
+  const [hours, minutes] =
+    !fraction && whole.length > 3 ? [whole.slice(0, -2), whole.slice(-2)] : [whole, fraction ?? 0];
+  return whole && Number(minutes) < 60 ? Number(hours) * 60 + Number(minutes) : NaN;
+}

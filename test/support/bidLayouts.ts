@@ -1,0 +1,313 @@
+// Ways of printing a line package. Each draws one in a random arrangement, and returns the facts that it printed.
+import { addDays, weekdayOf } from '@/lib/time';
+import { BASE, dice, inventPackage } from './bidLines';
+import { houseStyle, openPress, printDate } from './bidPress';
+
+const TOTALS = ['lineNo', 'creditMinutes', 'daysOff'];
+const EVERYTHING = [...TOTALS, 'kind', 'layovers', 'offDates'];
+
+const chunks = (items, size) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, index) => items.slice(index * size, (index + 1) * size));
+
+/** Gives a day's rows in a grid or a calendar. */
+function dayCell({ pick, maybe }, style) {
+  const off = pick('', '', 'X', 'OFF', '*', '---', 'DO', '-', '.');
+  const [runsOn, showsBase] = [off === '-' ? '>' : pick('-', '>', 'id'), maybe()];
+  return (day) => {
+    if (day.off || day.reserve) return [day.off ? off : style.reserve];
+    return [day.first || runsOn === 'id' ? style.trip(day) : runsOn, day.to === BASE && !showsBase ? '' : day.to];
+  };
+}
+
+function listsOf({ pick, maybe }, style) {
+  const [format, ranges] = [pick('D', 'DD', 'DDMMM', 'D MMM', 'MMM D', 'MM/DD'), maybe()];
+  const wrap = (items, comma) =>
+    chunks(items, 6).map((row, index, rows) => row.join(comma) + (index < rows.length - 1 ? comma.trim() : ''));
+  const runs = ({ offDates }) =>
+    offDates.flatMap((date) => {
+      if (!ranges) return printDate(date, format);
+      if (offDates.includes(addDays(date, -1))) return [];
+      const last = offDates.find((one) => one >= date && !offDates.includes(addDays(one, 1)));
+      return [...new Set([date, last])].map((end) => printDate(end, format)).join('-');
+    });
+  return [
+    { fact: 'layovers', label: style.layovers, rows: (line) => wrap(line.layovers, style.comma) },
+    {
+      fact: 'offDates',
+      label: style.offDates,
+      rows: (line) => wrap(runs(line), format.includes(' ') ? ', ' : style.comma),
+    },
+  ].filter(() => pick(true, true, false));
+}
+
+/** Columns have rows of headings, and give each line's rows. */
+function drawTable({ pick, maybe }, press, columns, lines) {
+  const [gap, align, middle, padding, repeats] = [
+    pick(1, 1.5, 2.5),
+    pick(0, 0.5, 0.5, 1),
+    maybe(),
+    pick(0.5, 1),
+    pick(true, true, false),
+  ];
+  const cells = lines.map((line) => columns.map(({ rows }) => rows(line)));
+  const fitted = columns.map(({ head }, index) =>
+    Math.max(...[...head, ...cells.flatMap((row) => row[index])].map(press.widthOf)),
+  );
+  const dayWidth = Math.max(...fitted.filter((_, index) => columns[index].isDay));
+  const drawRow = (row) => {
+    const tallest = Math.max(...row.map((texts) => texts.length));
+    let x = 0;
+    row.forEach((texts, index) => {
+      const { isDay, fact } = columns[index];
+      const [width, drop] = [isDay ? dayWidth : fitted[index], middle && !isDay ? (tallest - texts.length) / 2 : 0];
+      texts.forEach((text, at) => press.put(text, x, press.y + (at + drop) * press.leading, width, fact ? 0 : align));
+      x += width + gap;
+    });
+    press.y += tallest * press.leading + padding;
+  };
+  cells.forEach((row, index) => {
+    if (press.need(12) && (repeats || index === 0 || columns[0].head.length === 0))
+      drawRow(columns.map(({ head }) => head));
+    drawRow(row);
+  });
+}
+
+function totalColumns({ maybe }, style) {
+  const stacked = maybe();
+  return [[style.line, (line) => line.lineNo], ...style.totals].map(([label, value]) => ({
+    head: stacked ? label.split(' ') : [label],
+    rows: (line) => [value(line)],
+  }));
+}
+
+function dayColumns(random, style, dates) {
+  const formats = random.pick(
+    ['D'],
+    ['dd', 'D'],
+    ['DD', 'ddd'],
+    ['ddd', 'DDMMM'],
+    ['ddd D'],
+    ['M/D', 'dd'],
+    ['MMM', 'D'],
+  );
+  const cell = dayCell(random, style);
+  return dates.map((date, index) => ({
+    isDay: true,
+    head: formats.map((format) => style.cased(printDate(date, format))),
+    rows: (line) => cell(line.days[index]),
+  }));
+}
+
+const labelled = (style, line) => [
+  `${style.line} ${line.lineNo}`,
+  ...style.totals.map(([label, value]) => label + style.colon + value(line)),
+];
+
+/** Draws a line's number and totals: along one row, one below another, or with the values under their labels. */
+function captioner({ pick }, press, style) {
+  const [shape, spacer] = [pick('row', 'row', 'list', 'stacked'), pick('     ', '  |  ', ' · ')];
+  return (line, x, y) => {
+    const [title, ...totals] = labelled(style, line);
+    const name = line.kind === 'reserve' ? `${title} (Reserve)` : title;
+    const rows = { row: [[name, ...totals].join(spacer)], list: [name, ...totals], stacked: [name, '', ''] }[shape];
+    rows.forEach((text, index) => press.put(text, x, y + index * press.leading));
+    for (const [index, [label, value]] of shape === 'stacked' ? style.totals.entries() : []) {
+      press.put(label, x + index * 10, y + press.leading);
+      press.put(value(line), x + index * 10, y + 2 * press.leading);
+    }
+    return y + rows.length * press.leading + 0.4;
+  };
+}
+
+/** Lines as cards, one or two abreast. `draw` gives the card's foot. */
+function drawCards(random, press, lines, room, draw) {
+  for (const abreast of chunks(lines, random.pick(1, 1, 2))) {
+    press.need(room);
+    press.y = Math.max(...abreast.map((line, index) => draw(line, index * 120, press.y))) + 1.5;
+  }
+}
+
+export const LAYOUTS = {
+  'a summary table'(random, press, style, { lines }) {
+    const lists = listsOf(random, style);
+    const type = {
+      head: [style.label('Type', 'Line type')],
+      rows: ({ kind }) => [kind === 'reserve' ? 'Reserve' : 'Regular'],
+    };
+    drawTable(
+      random,
+      press,
+      [...totalColumns(random, style), type, ...lists.map((list) => ({ ...list, head: [list.label] }))],
+      lines,
+    );
+    return [...TOTALS, 'kind', ...lists.map(({ fact }) => fact)];
+  },
+
+  'a day grid with columns of totals'(random, press, style, { lines, dates }) {
+    const columns = totalColumns(random, style);
+    columns.splice(random.pick(1, 2, columns.length), 0, ...dayColumns(random, style, dates));
+    drawTable(random, press, columns, lines);
+    return EVERYTHING;
+  },
+
+  'a day grid with labelled totals'(random, press, style, { lines, dates }) {
+    const [split, bare] = [random.pick(1, 9), random.maybe()];
+    const left = {
+      head: [],
+      fact: 'lineNo',
+      rows: (line) =>
+        labelled(style, line)
+          .with(0, bare ? line.lineNo : labelled(style, line)[0])
+          .slice(0, split),
+    };
+    const right = { head: [], fact: 'totals', rows: (line) => labelled(style, line).slice(split) };
+    drawTable(random, press, [left, ...dayColumns(random, style, dates), right], lines);
+    return EVERYTHING;
+  },
+
+  'cards with lists'(random, press, style, { lines }) {
+    const [caption, lists] = [captioner(random, press, style), listsOf(random, style)];
+    drawCards(random, press, lines, 22, (line, x, top) => {
+      const rows = lists.flatMap(({ label, rows }) => [`${label}: ${rows(line)[0] ?? 'none'}`, ...rows(line).slice(1)]);
+      const y = caption(line, x, top);
+      rows.forEach((text, index) => press.put(text, x, y + index * press.leading));
+      return y + rows.length * press.leading;
+    });
+    return [...TOTALS, 'kind', ...lists.map(({ fact }) => fact)];
+  },
+
+  'a calendar for each line'(random, press, style, { lines, dates }) {
+    const { pick, int } = random;
+    const [caption, cell, width, beside] = [
+      captioner(random, press, style),
+      dayCell(random, style),
+      int(7, 11),
+      pick(0, 0, 1),
+    ];
+    const [numberAlign, textAlign] = beside ? [0, 0.5] : pick([0, 0], [0, 0.5], [0.5, 0.5], [1, 0]);
+    const [lead, format] = [(weekdayOf(dates[0]) + int(0, 1)) % 7, pick('ddd', 'dd', 'dddd')];
+    const weekHeight = (3 - beside) * press.leading + 0.4;
+    drawCards(random, press, lines, 46, (line, x, top) => {
+      const y = caption(line, x, top);
+      const put = (text, slot, down, align) =>
+        press.put(text, x + (slot % 7) * width + 0.3, y + down, width - 0.6, align);
+      for (let slot = 0; slot < 7; slot++)
+        put(style.cased(printDate(addDays(dates[0], slot - lead), format)), slot, 0, 0.5);
+      line.days.forEach((day, index) => {
+        const down = 1.6 + Math.floor((lead + index) / 7) * weekHeight;
+        put(printDate(day.date, 'D'), lead + index, down, numberAlign);
+        cell(day).forEach((text, row) => put(text, lead + index, down + (row + 1 - beside) * press.leading, textAlign));
+      });
+      return y + 1.6 + Math.ceil((lead + dates.length) / 7) * weekHeight;
+    });
+    return EVERYTHING;
+  },
+
+  'a strip of days under each line'(random, press, style, { lines, dates }) {
+    const [caption, columns] = [captioner(random, press, style), dayColumns(random, style, dates)];
+    const strips = chunks(columns, random.pick(40, 40, 17));
+    for (const line of lines) {
+      press.need(26);
+      press.y = caption(line, 0, press.y);
+      for (const strip of strips) {
+        strip.forEach(({ head, rows }, index) =>
+          [...head, ...rows(line)].forEach((text, row) =>
+            press.put(text, index * 5, press.y + row * press.leading, 5, 0.5),
+          ),
+        );
+        press.y += 4 * press.leading + 1;
+      }
+    }
+    return EVERYTHING;
+  },
+
+  'a row for each day'(random, press, style, { lines }) {
+    const { pick } = random;
+    const caption = captioner(random, press, style);
+    const [format, off, route] = [
+      pick('DD MMM', 'ddd DD MMM', 'DDMMM ddd', 'YYYY-MM-DD', 'MM/DD', 'ddd D', 'MMM D'),
+      pick('OFF', 'Day off', ''),
+      pick('-', ' - ', '    '),
+    ];
+    for (const line of lines) {
+      press.need(14);
+      press.y = caption(line, 0, press.y + 1);
+      for (const day of line.days.filter((one) => off || !one.off)) {
+        press.need(1);
+        const stops = [day.from, ...(day.length === 1 ? ['ATL'] : []), day.to];
+        const duty = day.off ? [off] : day.reserve ? [style.reserve] : [style.trip(day), stops.join(route)];
+        [style.cased(printDate(day.date, format)), ...duty].forEach((text, index) =>
+          press.put(text, 1 + index * 9, press.y),
+        );
+        press.y += press.leading;
+      }
+    }
+    return EVERYTHING;
+  },
+
+  'a row for each trip'(random, press, style, { lines }) {
+    const [caption, format, link] = [
+      captioner(random, press, style),
+      random.pick('DD MMM', 'DDMMM', 'MM/DD'),
+      random.pick(' - ', '-', ' to '),
+    ];
+    drawCards(random, press, lines, 28, (line, x, top) => {
+      let y = caption(line, x, top);
+      line.days.forEach((day, index) => {
+        if (!day.first && !day.reserve) return;
+        const days = line.days.slice(index, index + (day.length ?? 1));
+        const span = [...new Set([day.date, days.at(-1).date])].map((date) => printDate(date, format)).join(link);
+        const nights = days
+          .slice(0, -1)
+          .map(({ to }) => to)
+          .join(style.comma);
+        [span, day.reserve ? style.reserve : style.trip(day), nights].forEach((text, column) =>
+          press.put(text, x + column * 12, y),
+        );
+        y += press.leading;
+      });
+      return y;
+    });
+    return EVERYTHING;
+  },
+
+  'a column for each line'(random, press, style, { lines, dates }) {
+    const [cell, format] = [dayCell(random, style), random.pick('DD MMM', 'ddd D', 'MM/DD')];
+    const labels = [
+      style.line,
+      ...style.totals.map(([label]) => label),
+      ...dates.map((date) => printDate(date, format)),
+    ];
+    for (const abreast of chunks(lines, Math.ceil(lines.length / 2))) {
+      press.need(Infinity);
+      labels.forEach((text, row) => press.put(text, 0, 5 + row * 1.3));
+      abreast.forEach((line, index) => {
+        const texts = [
+          line.lineNo,
+          ...style.totals.map(([, value]) => value(line)),
+          ...line.days.map((day) => cell(day).join(' ').trim()),
+        ];
+        texts.forEach((text, row) => press.put(text, 10 + index * 8, 5 + row * 1.3, 8, 0.5));
+      });
+    }
+    return EVERYTHING;
+  },
+};
+
+/** A random package as a PDF, and what a reader should find in it. */
+export async function typesetPackage(layout, seed, count = undefined) {
+  const random = dice(seed);
+  const invented = inventPackage(random, count);
+  const press = await openPress(random, invented);
+  const facts = LAYOUTS[layout](random, press, houseStyle(random), invented);
+  return {
+    bytes: await press.save(),
+    answer: {
+      base: BASE,
+      month: invented.month,
+      periodStart: invented.period.from,
+      periodEnd: invented.period.to,
+      lines: invented.lines.map((line) => Object.fromEntries(facts.map((fact) => [fact, line[fact]]))),
+    },
+  };
+}
