@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { extractPages, PdfRefusal, refuseOversize, type Page, type PdfFault, type PdfLimits } from '@/lib/pdf';
 import type { IncomingFile } from '@/services/files';
+import { createPause } from './pause';
 
 export interface ReadFile {
   name: string;
@@ -14,9 +15,6 @@ export type Reading =
   | { step: 'refused'; name: string; fault: Exclude<PdfFault, 'password'> }
   | ({ step: 'read' } & ReadFile);
 
-/** pdf.js runs on microtasks alone, so without this nothing would render and no touch would arrive. */
-const letScreenUpdate = () => new Promise((resolve) => setTimeout(resolve));
-
 /** Takes a PDF from chosen to read, with progress, a password if it needs one, and cancelling. Nothing is stored. */
 export function usePdfReading(limits: PdfLimits) {
   const [reading, setReading] = useState<Reading>({ step: 'choosing' });
@@ -27,10 +25,10 @@ export function usePdfReading(limits: PdfLimits) {
     current.current?.abort();
     const { signal } = (current.current = new AbortController());
     const report = (next: Reading) => signal.aborted || setReading(next);
-    const onPage = async (pagesRead: number, pageCount: number) => {
+    const pause = createPause(signal);
+    const onPage = (pagesRead: number, pageCount: number) => {
       report({ step: 'reading', name, pagesRead, pageCount });
-      await letScreenUpdate();
-      if (signal.aborted) throw new Error('Cancelled');
+      return pause();
     };
 
     report({ step: 'reading', name, pagesRead: 0 });

@@ -5,7 +5,7 @@ import type { DateKey, DateSpan } from '../time';
 import { settleTotal } from './blockTotals';
 import { listedCells } from './cells';
 import { listedDates } from './dates';
-import { airportTest, readDays, type Day } from './days';
+import { airportTest, readDays } from './days';
 import { datesOff, type OffRule } from './daysOff';
 import type { Draft } from './drafts';
 import { DAY_OFF, DAY_ON, DAY_UNKNOWN, type BidLine, type LineKind } from './line';

@@ -1,0 +1,1 @@
+export { BidImportScreen as default } from '@/features/bids';

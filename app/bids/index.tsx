@@ -1,0 +1,1 @@
+export { BidLinesScreen as default } from '@/features/bids';

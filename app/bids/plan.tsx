@@ -1,0 +1,1 @@
+export { BidPlanScreen as default } from '@/features/bids';

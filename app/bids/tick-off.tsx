@@ -1,0 +1,1 @@
+export { TickOffScreen as default } from '@/features/bids';
