@@ -19,7 +19,8 @@ const platformServices = Platform.OS === 'web' ? browserServices() : phoneServic
 const services: Services = {
   ...platformServices,
   api: createApi(devServerAddress()),
-  billing: localBilling(platformServices.storage),
+  // Set this key in a browser to see the Paywall of a release that has no store.
+  billing: globalThis.localStorage?.getItem('dev.noStore') ? undefined : localBilling(platformServices.storage),
 };
 
 registerRootComponent(() => <App services={services} />);

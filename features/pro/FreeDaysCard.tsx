@@ -12,7 +12,7 @@ export const PAUSED_TEXT = `Pro pauses after ${OFFLINE_DAYS} days offline. Conne
 function footnote(cache: EntitlementCache): string {
   const { awaitsCheck, freeDaysLeft, source } = entitlementOf(cache);
   if (awaitsCheck) return PAUSED_TEXT;
-  if (source === 'purchase') return 'Manage your subscription in your store account. Free days run alongside it.';
+  if (source === 'purchase') return 'Manage your subscription in your store account. Any free days run alongside it.';
   if (!cache.referral || freeDaysLeft === 0) return `Invite a colleague and you both get ${GRANT_DAYS} days.`;
   const { date, minutes } = wallTime(cache.referral.expiresAt, 'UTC');
   return `Until ${dayText(date)}, ${clockText(minutes)} UTC`;
@@ -31,20 +31,26 @@ export function FreeDaysCard() {
         </Text>
         <Tag label={awaitsCheck ? 'Paused' : STATUS[source]} tone={proActive ? 'lime' : 'plain'} />
       </Row>
-      <Row
-        accessible
-        role="group"
-        aria-label={`${counted(freeDaysLeft, 'free Pro day')} left`}
-        align="baseline"
-        gap={8}
-      >
-        <Text variant="hero" colour={freeDaysLeft > 0 ? 'accent' : 'ink'}>
-          {freeDaysLeft}
+      {source === 'purchase' && freeDaysLeft === 0 ? (
+        <Text variant="figure" colour="accent">
+          Everything is unlocked
         </Text>
-        <Text variant="compact" grow>
-          free Pro {freeDaysLeft === 1 ? 'day' : 'days'} left
-        </Text>
-      </Row>
+      ) : (
+        <Row
+          accessible
+          role="group"
+          aria-label={`${counted(freeDaysLeft, 'free Pro day')} left`}
+          align="baseline"
+          gap={8}
+        >
+          <Text variant="hero" colour={freeDaysLeft > 0 ? 'accent' : 'ink'}>
+            {freeDaysLeft}
+          </Text>
+          <Text variant="compact" grow>
+            free Pro {freeDaysLeft === 1 ? 'day' : 'days'} left
+          </Text>
+        </Row>
+      )}
       {freeDaysLeft > 0 && <Meter label="Free days" share={freeDaysLeft / (wholeWeeks * GRANT_DAYS)} />}
       <Text variant="support" colour="soft">
         {footnote(cache)}

@@ -42,7 +42,7 @@ export function InviteScreen() {
       }
     >
       <Pitch
-        title="A week of Pro for you both"
+        title="Give a week, get a week"
         text={`Each colleague who redeems your code gets ${GRANT_DAYS} free days, and ${GRANT_DAYS} more are added to yours.`}
         connected={connected}
       />

@@ -30,8 +30,8 @@ function RedeemForm({ linkedCode, onRedeemed }: { linkedCode: string; onRedeemed
   return (
     <Screen title="Redeem code" footer={<Button label="Redeem" disabled={!connected} onPress={submit} />}>
       <Pitch
-        title="Got a colleague’s code?"
-        text={`You both get ${GRANT_DAYS} days of Pro free. You can redeem one code.`}
+        title="Got an invite?"
+        text={`You and your colleague each get ${GRANT_DAYS} days of Pro free. You can redeem one code.`}
         connected={connected}
       />
       <FormText

@@ -69,7 +69,7 @@ function AskAddress({ typed, onMailed }: { typed: string; onMailed(email: string
       />
       <Notice
         icon="shield-check"
-        text="The server keeps only a fingerprint of your address, and never sees your roster."
+        text="The server keeps your address only in scrambled form, and never sees your roster."
       />
     </Screen>
   );

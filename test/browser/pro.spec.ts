@@ -141,17 +141,20 @@ test.describe('@pro', () => {
     await buyPro(app);
     await server.query('DELETE FROM grants');
     await page.reload();
-    await expectDays(app, 0);
-    await expectText(app, 'Subscribed');
+    await expectText(app, 'Everything is unlocked');
     await confirm(app, 'Delete account');
     await expect(app.button('Sign out')).toBeHidden();
     await expect.poll(() => server.query('SELECT uid FROM redemptions')).toEqual([{ uid: null }]);
     await expectText(app, 'Subscribed');
   });
 
-  test('redeeming from the Paywall closes it', async ({ app, server }) => {
+  test('with no store, the Paywall offers invites, and redeeming closes it', async ({ app, page, server }) => {
+    await page.addInitScript(() => localStorage.setItem('dev.noStore', 'yes'));
     await app.install(undefined, '/paywall');
     await app.onboard();
+    await expectText(app, 'Purchases are unavailable');
+    await expect(app.button('Subscribe')).toBeHidden();
+    await expect(app.button(/^Invite a colleague/)).toBeVisible();
     await app.press(/^Redeem code/);
     await app.field('Invite code').fill(await server.client.strangersCode());
     await app.field('Invite code').press('Enter');

@@ -1,3 +1,4 @@
+import { DAY } from '@/lib/time';
 import { expect } from '../support/app';
 import { buyPro } from '../support/pro';
 import { startTestServer } from '../support/server';
@@ -22,10 +23,16 @@ tour('paywall @pro', async (app, shoot) => {
   await shoot('pro-free');
   await app.press(/^Pro plans/);
   await shoot('paywall');
-  await centre(app.button(/^Redeem code/));
-  await shoot('paywall-end');
   await buyPro(app);
   await shoot('pro-subscribed');
+  await app.page.evaluate(() => localStorage.setItem('dev.noStore', 'yes'));
+  await app.page.goto('/');
+  await app.tab('Profile');
+  await app.page.clock.fastForward(8 * DAY);
+  await app.text('Paused').waitFor();
+  await shoot('pro-paused');
+  await app.press(/^Pro plans/);
+  await shoot('paywall-no-store');
 });
 
 onlineTour('sign in and invite @pro', async (app, shoot, server) => {
@@ -68,7 +75,7 @@ onlineTour('redeem @pro', async (app, shoot, server) => {
   await shoot('redeem-done');
   await app.press('Done');
   await app.page.context().setOffline(true);
-  await app.page.clock.fastForward('48:00:00');
+  await app.page.clock.fastForward(2 * DAY);
   await app.tab('Profile');
   await centre(app.button(/^Pro plans/));
   await shoot('pro-days');
