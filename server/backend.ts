@@ -36,7 +36,7 @@ function createApp(context: Context): Express {
         log.warn('A request came through a proxy. Until PROXY_HOPS is set, all its users share one rate limit.');
         proxyKnown = true;
       }
-      response.set({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
+      response.setHeader('Cache-Control', 'no-store').setHeader('X-Content-Type-Options', 'nosniff');
       next();
     })
     .use(createRoutes(context))

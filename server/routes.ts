@@ -21,7 +21,10 @@ const callerOf = (request: Request): Caller => ({
 
 /** The app measures the time left from the Date header, so that comes from the clock that set the expiry. */
 const sendDated = (response: Response, { reply, now }: Dated<object>) =>
-  response.set('Date', now.toUTCString()).json(reply);
+  response
+    .setHeader('Date', now.toUTCString())
+    .setHeader('Content-Type', 'application/json')
+    .end(JSON.stringify(reply));
 
 export function createRoutes(context: Context): Router {
   const { pool, limits, publicUrl } = context;
