@@ -12,21 +12,26 @@ import { MEMORY_GAMES } from './memory/rules';
 import { TileFace } from './puzzle/PuzzleTile';
 import { GOAL, PUZZLE_GAME } from './puzzle/rules';
 import { airliners, LIVES, QUIZ_GAME } from './quiz/rules';
-import { lastPlayed, loadStanding } from './store';
+import { loadStanding } from './store';
 
 const PIECE = 46;
 
 async function loadShelf(db: Reader) {
-  async function glance<State>(game: Game<State>, unit: string) {
-    const { state, best } = await loadStanding(db, game, Math.random);
-    return { isUnderWay: game.isUnderWay(state), best: best === null ? 'No best score yet' : `Best ${best} ${unit}` };
+  /** A game that comes in sizes has a best score for each. */
+  async function glance<State>(sizes: readonly (Game<State> & { label?: string })[], unit: string) {
+    const bests: string[] = [];
+    let isUnderWay = false;
+    for (const game of sizes) {
+      const { state, best } = await loadStanding(db, game, Math.random);
+      if (best !== null) bests.push(dotted(`Best ${best} ${unit}`, game.label));
+      isUnderWay ||= game.isUnderWay(state);
+    }
+    return { isUnderWay, best: bests.join('\n') || 'No best score yet' };
   }
-  const memory = await lastPlayed(db, MEMORY_GAMES);
-  const lastSize = await glance(memory, 'moves');
   return {
-    memory: { ...lastSize, best: dotted(lastSize.best, memory.label) },
-    quiz: await glance(QUIZ_GAME, 'right'),
-    puzzle: await glance(PUZZLE_GAME, 'points'),
+    memory: await glance(MEMORY_GAMES, 'moves'),
+    quiz: await glance([QUIZ_GAME], 'right'),
+    puzzle: await glance([PUZZLE_GAME], 'points'),
   };
 }
 

@@ -59,7 +59,7 @@ test.describe('@games', () => {
     for (const { name } of missed) await expect(app.page.getByText(name, { exact: true })).toBeVisible();
     await app.press('Play again');
     await reopen(app, /^Aircraft codes.*Best 4 right$/);
-    await expect(app.text('Score 0 · Best 4')).toBeVisible();
+    await expect(app.role('img', 'Score 0. Best 4.')).toBeVisible();
   });
 
   test('the puzzle is played offline to its end and a best score', async ({ app, context }) => {
@@ -81,9 +81,9 @@ test.describe('@games', () => {
     await swipe(0, 120);
     await expect(app.role('img', /^Row 4: 1024, 1024/)).toBeVisible();
     expect((await puzzleRows(app)).flat().filter(Boolean)).toHaveLength(3);
-    await app.press('Undo move');
+    await app.press('Undo');
     await expect(app.role('img', 'Row 1: 1024, 1024, empty, empty')).toBeVisible();
-    await expect(app.button('Undo move')).toBeDisabled();
+    await expect(app.button('Undo')).toBeDisabled();
 
     await swipe(120, 0);
     await expect(app.text('You made 2048')).toBeVisible();

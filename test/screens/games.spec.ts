@@ -36,7 +36,7 @@ tour('three games @games', async (app, shoot) => {
   await shoot('puzzle-new');
   await exhaustPuzzle(app);
   await shoot('puzzle-done');
-  await app.press('Undo move');
+  await app.press('Undo');
   await shoot('puzzle');
   await app.press('Back');
   await expect(app.text(/^Best \d+ points/)).toBeVisible();

@@ -14,16 +14,16 @@ import { PICTURES, type Picture } from './rules';
 
 const FLIP_MS = 260;
 
-/** A cabin window with its blind down. */
+/** A wing, seen through a cabin window. */
 export function CardBack() {
   const { hero, heroEdge, lime } = usePalette();
   const { outline, field } = PALETTES.dark;
   return (
     <View style={[styles.side, { backgroundColor: hero, borderColor: heroEdge }]}>
-      <Svg width="62%" height="62%" viewBox="0 0 40 40" aria-hidden>
+      <Svg width="72%" height="72%" viewBox="0 0 40 40" aria-hidden>
         <Rect x={6} y={1} width={28} height={38} rx={12} fill="none" stroke={outline} strokeWidth={1.5} />
         <Rect x={10} y={5} width={20} height={30} rx={8.5} fill={field} />
-        <Path d="M17 30h6" stroke={lime} strokeWidth={2} strokeLinecap="round" />
+        <Path d="M10 22l12-2.5 3.5-6h1.2l-2 7.5L10 27z" fill={lime} />
       </Svg>
     </View>
   );
@@ -72,7 +72,7 @@ export function MemoryCard({ picture, where, isTurned, isFound, iconSize, onPres
       feel="select"
       disabled={isFound}
       onPress={onPress}
-      style={{ flex: 1, aspectRatio: 1 }}
+      style={{ flex: 1, minHeight: iconSize + 20 }}
     >
       <Animated.View style={[StyleSheet.absoluteFill, flip]}>
         <Animated.View style={[StyleSheet.absoluteFill, back]}>

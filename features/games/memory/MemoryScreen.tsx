@@ -41,8 +41,8 @@ function Spread({ table: { state, play }, columns }: { table: Table<Memory>; col
   }, [turned]);
 
   return Array.from({ length: cards.length / columns }, (_, row) => (
-    <Entrance key={row} kind="rise" delay={row * 40}>
-      <Row gap={8}>
+    <Entrance key={row} kind="rise" delay={row * 40} style={{ flexGrow: 1 }}>
+      <Row gap={8} align="stretch" style={{ flexGrow: 1 }}>
         {cards.slice(row * columns, (row + 1) * columns).map((picture, column) => {
           const place = row * columns + column;
           return (
@@ -52,7 +52,7 @@ function Spread({ table: { state, play }, columns }: { table: Table<Memory>; col
               where={`Row ${row + 1}, column ${column + 1}`}
               isTurned={turned.includes(place)}
               isFound={found.includes(picture)}
-              iconSize={150 / columns}
+              iconSize={160 / columns}
               onPress={() =>
                 play(
                   (memory) => turnCard(memory, place),
@@ -74,7 +74,7 @@ function MemoryTable({ game, onResize }: { game: MemoryGame; onResize(game: Memo
   const { state, best, isRecord, restart } = table;
   return (
     <Screen title={TITLE} pinned={sizes} actions={<IconButton icon="redo" label="New game" onPress={restart} />}>
-      <Column gap={12}>
+      <Column gap={12} style={{ flexGrow: 1 }}>
         <Figures
           figures={[
             { label: 'Moves', value: state.moves },
@@ -83,7 +83,7 @@ function MemoryTable({ game, onResize }: { game: MemoryGame; onResize(game: Memo
           ]}
         />
         {/* A new deal gets new cards, or they would show their pictures while turning face down. */}
-        <Column key={state.cards.join()} gap={8} style={{ justifyContent: 'center' }}>
+        <Column key={state.cards.join()} gap={8} style={{ flexGrow: 1, justifyContent: 'center' }}>
           <Spread table={table} columns={game.columns} />
           {isCleared(state) && (
             <Entrance kind="rise" delay={300} style={{ position: 'absolute', left: 20, right: 20 }}>

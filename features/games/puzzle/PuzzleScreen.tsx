@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { Button, Column, Figures, IconButton, Row, Screen, Text, useListPadding } from '@/components/ui';
 import { dotted } from '@/lib/text';
+import { FlightPath } from '../FlightPath';
 import { useGame, type Cue } from '../useGame';
 import { Verdict } from '../Verdict';
 import { PuzzleBoard } from './PuzzleBoard';
@@ -19,6 +20,8 @@ import {
 } from './rules';
 
 const TITLE = `Climb to ${GOAL}`;
+/** On iOS a swipe to the right would otherwise leave the screen. */
+const NO_SWIPE_BACK = { gestureEnabled: false };
 const ENDINGS = { won: `You made ${GOAL}`, stuck: 'No moves left' };
 
 function cueOf(puzzle: Puzzle): Cue {
@@ -38,6 +41,8 @@ export function PuzzleScreen() {
   if (!table) return <Screen title={TITLE} />;
   const { state, best, isRecord, play, restart } = table;
   const phase = phaseOf(state);
+  const highest = Math.max(...state.tiles.map(({ value }) => value));
+  const goal = state.playsOn ? Math.max(GOAL, highest * 2) : GOAL;
   const push = (direction: Direction) => play((puzzle) => swipe(puzzle, direction, Math.random), cueOf);
   const ending = phase !== 'playing' && (
     <>
@@ -55,8 +60,7 @@ export function PuzzleScreen() {
   );
   return (
     <Screen title={TITLE} scroll={false} actions={<IconButton icon="redo" label="New game" onPress={restart} />}>
-      {/* On iOS a swipe to the right would otherwise leave the screen. */}
-      <Stack.Screen options={{ gestureEnabled: false }} />
+      <Stack.Screen options={NO_SWIPE_BACK} />
       <Column grow gap={12} style={padding}>
         <Figures
           figures={[
@@ -64,12 +68,17 @@ export function PuzzleScreen() {
             { label: 'Best', value: best ?? '–' },
           ]}
         />
+        <FlightPath
+          from={`Highest ${highest}`}
+          to={`Goal ${goal}`}
+          share={Math.log(highest / 2) / Math.log(goal / 2)}
+        />
         <PuzzleBoard puzzle={state} onSwipe={push} cover={ending} />
         <Text variant="support" colour="soft" centred>
           Swipe or use the arrows. Equal tiles merge.
         </Text>
-        <Row spread>
-          <Row gap={8}>
+        <Row spread wrap gap={6}>
+          <Row gap={6}>
             {DIRECTIONS.map((direction) => (
               <IconButton
                 key={direction}
@@ -80,9 +89,10 @@ export function PuzzleScreen() {
               />
             ))}
           </Row>
-          <IconButton
-            icon="history"
-            label="Undo move"
+          <Button
+            small
+            kind="outline"
+            label="Undo"
             disabled={!state.previous}
             onPress={() => play(takeBack, () => ({ spoken: 'Move undone.' }))}
           />

@@ -39,7 +39,7 @@ test('every question has four different options, of which one is right', () =>
   ));
 
 test.each([
-  ['Embraer E175 (short wing)', 'Embraer E175 (long wing)'],
+  ['Embraer E170', 'Embraer E175'],
   ['Boeing 777-300', 'Boeing 777-300ER'],
   ['Bombardier CRJ100', 'Bombardier CRJ200'],
   ['Airbus A320', 'Airbus A320neo'],
