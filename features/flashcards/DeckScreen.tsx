@@ -99,7 +99,8 @@ function DeckCards({ deck }: { deck: Deck }) {
     );
   const header = (
     <Column>
-      <DueToday counts={counts} />
+      {/* Results need the room above the keyboard. */}
+      {!search && <DueToday counts={counts} />}
       <Row>
         <Button small grow kind="outline" icon="plus" label="Add card" onPress={open('cards/new')} />
         <Button small grow kind="outline" icon="import" label="Import" onPress={open('import')} />

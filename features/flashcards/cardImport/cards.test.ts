@@ -97,6 +97,7 @@ test.each([
   ['not UTF-8', new TextDecoder().decode(Buffer.from('ZRH,Zürich', 'latin1'))],
   ['not UTF-8', new TextDecoder().decode(Buffer.from('A,1', 'utf16le'))],
   ['over 10,000 cards', 'A,1\n'.repeat(11_000)],
+  ['over 50,000 lines', `A,1\n${',,\n'.repeat(600_000)}`],
   ['over 2 MB', 'x'.repeat(2_000_001)],
 ])('a refusal says “%s”', (message, text) => expect(() => readTable(text)).toThrow(message));
 

@@ -8,6 +8,7 @@ const MOST_BYTES = 2_000_000;
 const TOO_LARGE = 'That is over 2 MB. Split it and import each part.';
 /** 10,000 cards, with room for a title and headings. */
 const MOST_ROWS = 10_010;
+const MOST_LINES = 50_000;
 const SAMPLE_ROWS = 50;
 
 export const SEPARATORS = [
@@ -101,6 +102,7 @@ export function readTable(source: string, chosenSeparator?: string): CardTable {
   const text = source.replace(/^\ufeff/, '').replace(/\r+\n?/g, '\n');
   const { lineCount, separator: declared, isHtml, hiddenColumns } = readPreamble(text);
   const lines = text.split('\n').fill('', 0, lineCount);
+  if (lines.length > MOST_LINES) throw new Error('That is over 50,000 lines. Remove the empty rows, or split it.');
   // Quizlet can put a whole set on one line, with a semicolon after each card.
   const runOn = text.trim().includes('\n') ? [] : text.trim().split(';').filter(Boolean);
   const body = (

@@ -15,6 +15,9 @@ import { dealRound, type Round } from './round';
 import { RoundSummary } from './RoundSummary';
 import { AnswerFace, QuestionFace } from './StudyCard';
 
+/** On iOS a swipe to the right on the card would otherwise leave the screen. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 function Rounds({ deck, first }: { deck: Deck; first: Round }) {
   const { database } = useServices();
   const today = useToday();
@@ -55,8 +58,7 @@ function Rounds({ deck, first }: { deck: Deck; first: Round }) {
         )
       }
     >
-      {/* On iOS a swipe to the right would otherwise leave the screen. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
+      <Stack.Screen options={EDGE_SWIPE_ONLY} />
       <Column key={card.id} style={{ flexGrow: 1 }}>
         {isTurned ? (
           <AnswerFace card={card} onThrow={(grade) => void attempt(() => answer(grade))} />
