@@ -1,5 +1,7 @@
-import type { AlertSource } from '@/features/reminders';
-
-export { LayoverStrip as LayoverLink } from '@/features/duties';
-export const CurrentLayover = () => null;
-export const pickupAlerts: AlertSource = async () => [];
+export { CurrentLayover } from './CurrentLayover';
+export { GuideScreen } from './GuideScreen';
+export { LayoversScreen } from './LayoversScreen';
+export { PickupScreen } from './PickupScreen';
+export { pickupAlerts } from './store';
+export { LayoverLink } from './VisitCards';
+export { VisitScreen } from './VisitScreen';

@@ -1,4 +1,4 @@
 export { reportAlerts, type AlertSource } from './plan';
 export { ReminderBanner } from './ReminderBanner';
-export { ReportReminders } from './ReportReminders';
+export { ReminderList, ReportReminders } from './ReminderList';
 export { useReminderSync } from './useReminderSync';

@@ -1,21 +1,25 @@
 import { ItemRow, ListCard, Section, Tag, Text } from '@/components/ui';
 import { useNow } from '@/hooks/useClock';
 import { fullTimeText, showTime, type DutyPeriod } from '@/lib/duty';
-import { lengthText } from '@/lib/time';
+import { lengthText, type Instant } from '@/lib/time';
 import { useSettings } from '@/stores/settings';
 import { REPORT_LEADS } from './plan';
 import { ReminderBanner } from './ReminderBanner';
 import { useReminderState } from './sync';
 
-/** A coming duty's two reminders, and whether the phone really holds each. */
-export function ReportReminders({ period: { reportAt, first } }: { period: DutyPeriod }) {
+interface ReminderListProps {
+  label: string;
+  /** Whose clock the times are shown on. */
+  iata: string | null;
+  alerts: { lead: number; fireAt: Instant }[];
+}
+
+/** Reminders, and whether the phone really holds each. */
+export function ReminderList({ label, iata, alerts }: ReminderListProps) {
   const settings = useSettings();
   const { scheduled, problem } = useReminderState();
   const now = useNow();
-  if (!reportAt || reportAt <= now) return null;
-
-  const rows = REPORT_LEADS.map((lead) => {
-    const fireAt = reportAt - lead;
+  const rows = alerts.map(({ lead, fireAt }) => {
     const state =
       fireAt <= now
         ? 'Passed'
@@ -27,14 +31,14 @@ export function ReportReminders({ period: { reportAt, first } }: { period: DutyP
     return { lead, fireAt, state };
   });
   return (
-    <Section label="Reminders">
+    <Section label={label}>
       <ReminderBanner />
       <ListCard>
         {rows.map(({ lead, fireAt, state }) => (
           <ItemRow
-            key={lead}
+            key={fireAt}
             title={`${lengthText(lead)} before`}
-            detail={fullTimeText(showTime(fireAt, first.depIata, settings))}
+            detail={fullTimeText(showTime(fireAt, iata, settings))}
           >
             <Tag label={state} tone={state === 'Scheduled' ? 'good' : state === 'Not set' ? 'warning' : 'plain'} />
           </ItemRow>
@@ -47,4 +51,12 @@ export function ReportReminders({ period: { reportAt, first } }: { period: DutyP
       </Text>
     </Section>
   );
+}
+
+/** A coming duty's two reminders. */
+export function ReportReminders({ period: { reportAt, first } }: { period: DutyPeriod }) {
+  const now = useNow();
+  if (!reportAt || reportAt <= now) return null;
+  const alerts = REPORT_LEADS.map((lead) => ({ lead, fireAt: reportAt - lead }));
+  return <ReminderList label="Reminders" iata={first.depIata} alerts={alerts} />;
 }

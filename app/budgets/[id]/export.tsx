@@ -1,0 +1,1 @@
+export { ExportTripScreen as default } from '@/features/budget';

@@ -1,0 +1,1 @@
+export { ExportDatesScreen as default } from '@/features/budget';

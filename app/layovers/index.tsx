@@ -1,0 +1,1 @@
+export { LayoversScreen as default } from '@/features/layovers';

@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { zoneOf } from '@/lib/airports';
+import { dutyName, fullTimeText, showTime, type DisplaySettings } from '@/lib/duty';
+import { distinct } from '@/lib/lists';
+import { addDays, HOUR, parseClock, placeTime, wallTime, type Instant } from '@/lib/time';
+import type { Visit } from '@/lib/visits';
+
+export const PICKUP_LEAD = HOUR;
+/** Any earlier is a slip, such as 05:30 for half past five in the afternoon. */
+const EARLIEST_BEFORE_REPORT = 10 * HOUR;
+
+/** What the user wrote about a visit. */
+export interface VisitPlan {
+  dutyId: string;
+  hotel: string;
+  pickupAt: Instant | null;
+  pickupFor: string | null;
+  pickupReportAt: Instant | null;
+}
+
+export type PlannedVisit = Visit & VisitPlan;
+
+export const wayOut = ({ iata, outbound }: Visit): string => (outbound ? dutyName(outbound.first) : iata);
+
+/** Why the pickup can no longer be trusted, if the schedule has changed since it was set. */
+export function pickupDoubt(visit: PlannedVisit, settings: DisplaySettings): string | undefined {
+  const { iata, endAt, pickupFor, pickupReportAt } = visit;
+  if (!pickupFor || (pickupFor === wayOut(visit) && pickupReportAt === endAt)) return undefined;
+  if (!endAt)
+    return pickupReportAt
+      ? `It was for ${pickupFor}, which no longer ends this layover.`
+      : `It was set for ${pickupFor}.`;
+  const time = (at: Instant) => fullTimeText(showTime(at, iata, settings));
+  if (!pickupReportAt) return `${wayOut(visit)} is now in your schedule, reporting ${time(endAt)}.`;
+  if (pickupFor !== wayOut(visit)) return `${wayOut(visit)} has replaced ${pickupFor}, and reports ${time(endAt)}.`;
+  return `Your report moved from ${time(pickupReportAt)} to ${time(endAt)}.`;
+}
+
+/** The pickup as long before the report as it was when it was set. */
+export function likelyPickup({ endAt, pickupAt, pickupReportAt }: PlannedVisit): Instant | null {
+  return pickupAt && endAt && pickupReportAt ? pickupAt + endAt - pickupReportAt : pickupAt;
+}
+
+/** Once the report has moved, the bus may come at the old time or at a new one, so both get a reminder. */
+export function pickupReminderTimes(visit: PlannedVisit): Instant[] {
+  return distinct([visit.pickupAt, likelyPickup(visit)])
+    .flatMap((at) => (at && at <= (visit.endAt ?? Infinity) ? at - PICKUP_LEAD : []))
+    .sort((a, b) => a - b);
+}
+
+/** A typed pickup as an instant: the last such time before the report or, with no report, that time on the date. */
+export function pickupFormSchema({ iata, startAt, endAt, overAt }: Visit, settings: DisplaySettings) {
+  // The same choice of clock as showTime's, whose label the form prints.
+  const zone = (settings.tz === 'local' && zoneOf(iata, settings.airportZones)) || 'UTC';
+  const shown = (at: Instant) => fullTimeText(showTime(at, iata, settings));
+  return z.object({ date: z.string(), time: z.string() }).transform(({ date, time }, context) => {
+    const refuse = (field: string, message: string) => {
+      context.addIssue({ code: 'custom', path: [field], message });
+      return z.NEVER;
+    };
+    const minutes = parseClock(time);
+    if (minutes === null) return refuse('time', 'Enter a 24-hour time, like 0815.');
+    if (!endAt && !date) return refuse('date', 'Choose a date.');
+
+    const day = endAt ? wallTime(endAt, zone).date : date;
+    const sameDay = placeTime(day, minutes, zone);
+    const placed = endAt && sameDay.at > endAt ? placeTime(addDays(day, -1), minutes, zone) : sameDay;
+    if (endAt && endAt - placed.at > EARLIEST_BEFORE_REPORT)
+      return refuse(
+        'time',
+        `Enter a time in the ${EARLIEST_BEFORE_REPORT / HOUR} hours before your report. If the duty has moved, edit it first.`,
+      );
+    if (placed.at < startAt) return refuse('time', `That is before the layover starts, ${shown(startAt)}.`);
+    if (placed.at > overAt) return refuse('date', `For a pickup after ${shown(overAt)}, add your next flight first.`);
+    return placed;
+  });
+}
