@@ -6,7 +6,7 @@ import { counted } from '@/lib/text';
 import { LibraryNotice } from './LibraryNotice';
 import { byCategory, isProManual, libraryCategory, type ManualDoc } from './manual';
 import { ManualResults } from './search/ManualResults';
-import { LONGEST_QUERY } from './search/terms';
+import { LONGEST_QUERY, queryOf } from './search/terms';
 import { useManuals } from './useManuals';
 
 const openImport = () => router.push('/manual/import');
@@ -57,7 +57,7 @@ function Shelves({ manuals }: { manuals: ManualDoc[] }) {
 export function ManualsScreen() {
   const manuals = useManuals();
   const [typed, setTyped] = useState('');
-  const query = typed.trim();
+  const query = queryOf(typed);
   return (
     <Screen
       kind="tab"

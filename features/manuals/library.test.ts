@@ -52,6 +52,12 @@ test('without Pro, a locked document’s text is nowhere in the database', async
   });
 });
 
+test('a word beside a title leads to that part of the document', async () => {
+  const database = await freshDatabase();
+  await installLibrary(database, false, 0);
+  expect((await searchManuals(database, 'infant chok'))[0].passages[0].section).toBe('Infants under one year');
+});
+
 test.each([
   ['cpr', 'CPR and the defibrillator'],
   ['infant choking', 'Choking'],

@@ -9,7 +9,7 @@ import { allManuals, deleteManual, importManuals, relabelManual } from './store'
 const count = async (database, query) => (await searchManuals(database, query)).length;
 
 async function checkIndexes(database) {
-  for (const index of ['manualTitleIndex', 'manualTextIndex'])
+  for (const index of ['manualTitleIndex', 'manualHeadingIndex', 'manualTextIndex'])
     await database.query(`INSERT INTO ${index} (${index}, rank) VALUES ('integrity-check', 1)`);
 }
 

@@ -33,6 +33,10 @@ export function packPassage(passage: Passage): PackedPassage {
   return { ...passage, heading, body, bytes: new TextEncoder().encode(heading + body).length };
 }
 
+export function unpackPassage(row: StoredPassage): StoredPassage {
+  return { ...row, heading: fromStored(row.heading), body: fromStored(row.body) };
+}
+
 const sizeOf = (items: readonly { bytes: number }[]) => sumOf(items, ({ bytes }) => bytes);
 
 /** The user's own come first, since the airline's manual takes precedence. */
@@ -46,7 +50,7 @@ export async function passagesBetween(db: Reader, firstId: number, lastId: numbe
     firstId,
     lastId,
   ]);
-  return rows.map((row) => ({ ...row, heading: fromStored(row.heading), body: fromStored(row.body) }));
+  return rows.map(unpackPassage);
 }
 
 /** The headings, or for a PDF without any, the pages. */

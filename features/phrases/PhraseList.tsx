@@ -18,6 +18,13 @@ export function PhraseList({ language, phrases }: Pack) {
       contentContainerStyle={useListPadding()}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        phrases.length > 0 ? (
+          <Text variant="support" colour="soft" centred style={{ paddingBottom: 10 }}>
+            Tap a phrase to show it full screen.
+          </Text>
+        ) : null
+      }
       ListEmptyComponent={<Empty icon="search" title="No phrase matches" text="Try one word, such as belt or pain." />}
       renderItem={({ item: phrase }) => {
         const locked = !isPro && needsPro(phrase.lang, phrase.category);

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -29,6 +29,7 @@ const editionText = ({ title, version }: ManualDoc) => `“${title}”${version 
 
 function ImportForm({ manuals, outdated }: { manuals: ManualDoc[]; outdated?: ManualDoc }) {
   const { database, files, haptic } = useServices();
+  const navigation = useNavigation();
   const { control, handleSubmit } = useForm({ defaultValues: { labels: [] }, resolver: zodResolver(formSchema) });
   const { fields, append, remove } = useFieldArray({ control, name: 'labels' });
   // In step with the form's labels, but outside it, because a form copies its values at every keystroke.
@@ -66,12 +67,31 @@ function ImportForm({ manuals, outdated }: { manuals: ManualDoc[]; outdated?: Ma
       labels[index] ? { ...labels[index], content, replacesId: outdated?.id } : [],
     );
     setSavedShare(0);
-    await importManuals(database, incoming, Date.now(), setSavedShare).finally(() => setSavedShare(undefined));
+    const onProgress = (share: number) => {
+      // Throwing rolls the import back, as the user who left and chose Discard expects.
+      if (!navigation.isFocused()) throw new Error('The import was stopped, and nothing was saved.');
+      setSavedShare(share);
+    };
+    await importManuals(database, incoming, Date.now(), onProgress).finally(() => setSavedShare(undefined));
     haptic('success');
     showToast(`${counted(incoming.length, 'manual')} saved`);
     allowLeaving();
     goBack();
   }
+
+  const screenTitle = outdated ? 'New version' : 'Import manuals';
+  if (savedShare !== undefined)
+    return (
+      <Screen kind="bare">
+        <Column grow style={{ justifyContent: 'center' }}>
+          <ProgressCard
+            name={`Saving ${counted(drafts.length, 'manual')}`}
+            share={savedShare}
+            label="Indexing every word"
+          />
+        </Column>
+      </Screen>
+    );
 
   const isFull = outdated !== undefined && drafts.length > 0;
   const buttons =
@@ -92,12 +112,8 @@ function ImportForm({ manuals, outdated }: { manuals: ManualDoc[]; outdated?: Ma
       <Button kind="outline" label="Cancel" onPress={cancel} />
     </>
   );
-  const saving = savedShare !== undefined && (
-    <ProgressCard name="Saving" share={savedShare} label="Indexing every word" />
-  );
-
   return (
-    <Screen title={outdated ? 'New version' : 'Import manuals'} footer={reading || saving || buttons}>
+    <Screen title={screenTitle} footer={reading || buttons}>
       {unread.map((one, index) => (
         <UnreadCard
           key={`${index} ${one.file.name}`}

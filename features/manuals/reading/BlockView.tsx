@@ -28,7 +28,7 @@ function ParagraphView({ block: { spans, depth, marker, quoted }, findHits }: Bl
       align="flex-start"
       style={[
         { paddingVertical: depth > 0 ? 4 : 6 },
-        quoted && { borderLeftWidth: 3, borderColor: accent, paddingLeft: 12 },
+        quoted && { borderLeftWidth: 3, borderColor: accent, paddingLeft: 12, marginVertical: depth > 0 ? 0 : 6 },
         rtl && { flexDirection: 'row-reverse' },
       ]}
     >

@@ -7,8 +7,8 @@ import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { counted, dotted } from '@/lib/text';
 import type { Reader } from '@/services/db';
 import { docNoOf, isProManual, passageIdsOf, type ManualDoc } from '../manual';
-import { placesIn } from '../search/searchManuals';
-import { hitFinder, LONGEST_QUERY } from '../search/terms';
+import { placesIn } from '../search/postings';
+import { hitFinder, LONGEST_QUERY, queryOf } from '../search/terms';
 import { WithManual } from '../WithManual';
 import { ContentsSheet } from './ContentsSheet';
 import { ManualText } from './ManualText';
@@ -56,8 +56,8 @@ function ManualReader({ manual }: { manual: ManualDoc }) {
   });
   const jumpTo = (to?: number, atHit = true) => to && setJump({ to, atHit, count: jump.count + 1 });
 
-  const places = useLiveQuery(loadPlaces, manual.docNo, query ?? '');
-  const [answered, setAnswered] = useState(query ?? '');
+  const places = useLiveQuery(loadPlaces, manual.docNo, queryOf(query ?? ''));
+  const [answered, setAnswered] = useState(queryOf(query ?? ''));
   const findHits = useMemo(() => hitFinder(answered), [answered]);
   if (places && places.query !== answered) {
     setAnswered(places.query);

@@ -1,40 +1,49 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import { Column, HeroCard, Notice, Text, useListPadding } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Column, Notice, Text, useListPadding } from '@/components/ui';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
-import { usePalette } from '@/theme';
+import { PaletteContext, PALETTES, RADIUS, usePalette } from '@/theme';
 import { LibraryNotice } from '../LibraryNotice';
 import { passageIdsOf, type ManualDoc } from '../manual';
 import type { HitFinder } from '../search/terms';
 import { passagesBetween } from '../store';
+import { blockText } from './blocks';
 import { BlockView } from './BlockView';
 import { openingIndex, pieceMaker, type Piece } from './pieces';
 
 /** How many passages are loaded on either side at first, and added at either end as the reader nears it. */
 const STEP = 10;
 
-function PieceView({ piece, findHits }: { piece: Piece; findHits: HitFinder }) {
-  const { outline } = usePalette();
-  const blocks = piece.blocks.map((block, index) => <BlockView key={index} block={block} findHits={findHits} />);
-  if (piece.panelTitle)
+function PieceView({ piece: { block, onPanel, startsPage }, findHits }: { piece: Piece; findHits: HitFinder }) {
+  const { outline, hero } = usePalette();
+  const content = <BlockView block={block} findHits={findHits} />;
+  if (onPanel)
     return (
-      <HeroCard gap={0} style={{ paddingHorizontal: 16 }}>
-        <Text variant="label" colour="accent" role="heading" aria-level={2} style={{ paddingBottom: 8 }}>
-          {piece.panelTitle}
-        </Text>
-        {blocks}
-      </HeroCard>
+      <View
+        style={[styles.panel, { backgroundColor: hero }, onPanel.isFirst && styles.top, onPanel.isLast && styles.end]}
+      >
+        <PaletteContext value={PALETTES.dark}>
+          {onPanel.isFirst ? (
+            <Text variant="label" colour="accent" role="heading" aria-level={2}>
+              {blockText(block)}
+            </Text>
+          ) : (
+            content
+          )}
+        </PaletteContext>
+      </View>
     );
   return (
     <>
-      {piece.startsPage ? (
+      {startsPage ? (
         <Column style={{ marginTop: 14, paddingTop: 6, borderTopWidth: 1, borderColor: outline }} align="flex-end">
           <Text variant="label" colour="soft">
-            Page {piece.startsPage}
+            Page {startsPage}
           </Text>
         </Column>
       ) : null}
-      {blocks}
+      {content}
     </>
   );
 }
@@ -67,7 +76,7 @@ export function ManualText({ manual: { docNo, format, source }, openAt, atHit, f
       tabIndex={0}
       data={pieces}
       keyExtractor={({ key }) => key}
-      getItemType={({ blocks }) => blocks[0]?.kind}
+      getItemType={({ block }) => block.kind}
       renderItem={({ item }) => <PieceView piece={item} findHits={findHits} />}
       initialScrollIndex={opening || undefined}
       onStartReached={() => setFrom(loadedFrom - STEP)}
@@ -84,3 +93,17 @@ export function ManualText({ manual: { docNo, format, source }, openAt, atHit, f
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The panel's pieces overlap, so that rounding leaves no hairline between them.
+  panel: { paddingHorizontal: 16, marginTop: -1, paddingTop: 1 },
+  top: {
+    marginTop: 0,
+    paddingTop: 20,
+    paddingBottom: 8,
+    paddingLeft: 19,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  end: { paddingBottom: 16, borderBottomLeftRadius: RADIUS.sheet, borderBottomRightRadius: RADIUS.sheet },
+});

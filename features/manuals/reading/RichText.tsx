@@ -25,7 +25,7 @@ export function RichText({ spans, findHits, variant, colour, ...text }: RichText
           onPress={href ? () => attempt(() => Linking.openURL(href)) : undefined}
           testID={span.isHit ? 'hit' : undefined}
           style={[
-            span.strong && { fontFamily: TYPE.heading.fontFamily },
+            span.strong && { fontFamily: TYPE.heading.fontFamily, letterSpacing: 0.2 },
             // No bundled font has italics, and an iPhone does not make them up.
             span.em && { fontFamily: 'System', fontStyle: 'italic', fontWeight: span.strong ? '700' : '400' },
             href ? { textDecorationLine: 'underline' } : null,

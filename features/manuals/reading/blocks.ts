@@ -29,8 +29,14 @@ export type Block =
 
 type Nesting = Pick<Paragraph, 'depth' | 'quoted'>;
 
-/** Markdown nested deeper than any manual's is shown as it was typed, because parsing it could take seconds. */
-const TOO_DEEP = /^(?:[ \t]*(?:>|[-*+][ \t]|\d+[.)][ \t])){13,}[ \t]*[^\s*-]|[*_[]{40}[^\s*_]/m;
+const NESTED_TOO_DEEP = /^(?:[ \t]*(?:>|[-*+][ \t]|\d+[.)][ \t])){13,}[ \t]*[^\s*-]|[*[]{40}[^\s*]/m;
+const MOST_UNCLOSED_MARKS = 100;
+
+/** Markdown unlike any manual's is shown as it was typed, because parsing it could take seconds. */
+function isTangled(body: string): boolean {
+  const unclosed = body.split(/\s[*_]+\w/).length - body.split(/[^\s*_][*_]/).length;
+  return unclosed > MOST_UNCLOSED_MARKS || NESTED_TOO_DEEP.test(body);
+}
 
 function listBlocks({ items, ordered, start }: Tokens.List, outer: Nesting): Block[] {
   const nesting = { ...outer, depth: outer.depth + 1 };
@@ -99,7 +105,7 @@ const plainBlocks = (body: string): Block[] =>
 
 export function toBlocks({ heading, level, body }: Passage, format: ManualFormat): Block[] {
   const blocks =
-    format === 'markdown' && !TOO_DEEP.test(body) ? markdownBlocks(Lexer.lex(body), { depth: 0 }) : plainBlocks(body);
+    format === 'markdown' && !isTangled(body) ? markdownBlocks(Lexer.lex(body), { depth: 0 }) : plainBlocks(body);
   return level > 0 ? [{ kind: 'heading', level, spans: headingSpans(heading, format) }, ...blocks] : blocks;
 }
 

@@ -4,12 +4,13 @@ import { bestBlock, toBlocks, type Block } from './blocks';
 
 const URGENT_HEADING = 'Immediate actions';
 
-/** One item of the reader's list: a block, or in the library the immediate actions together on a panel. */
+/** One item of the reader's list. */
 export interface Piece {
   key: string;
   passageId: number;
-  blocks: Block[];
-  panelTitle?: string;
+  block: Block;
+  /** Its place on the dark panel that holds a library document's immediate actions. */
+  onPanel?: { isFirst: boolean; isLast: boolean };
   /** The number of the PDF page that begins here. */
   startsPage?: number | null;
 }
@@ -21,12 +22,12 @@ export function pieceMaker({ format, source }: Pick<ManualDoc, 'format' | 'sourc
   function piecesOf(passage: StoredPassage, before?: StoredPassage): Piece[] {
     const { id: passageId, heading, page } = passage;
     const blocks = toBlocks(passage, format);
-    if (source === 'library' && heading === URGENT_HEADING)
-      return [{ key: `${passageId}`, passageId, blocks: blocks.slice(1), panelTitle: heading }];
+    const isUrgent = source === 'library' && heading === URGENT_HEADING;
     return blocks.map((block, index) => ({
       key: `${passageId}.${index}`,
       passageId,
-      blocks: [block],
+      block,
+      onPanel: isUrgent ? { isFirst: index === 0, isLast: index === blocks.length - 1 } : undefined,
       startsPage: index === 0 && page !== before?.page ? page : null,
     }));
   }
@@ -42,9 +43,9 @@ export function pieceMaker({ format, source }: Pick<ManualDoc, 'format' | 'sourc
 
 /** The piece with a passage's best hit, or its first if it has none. */
 export function openingIndex(pieces: readonly Piece[], passageId: number, findHits: HitFinder): number {
-  const blocks = pieces.flatMap((piece) => (piece.passageId === passageId ? piece.blocks : []));
+  const blocks = pieces.flatMap((piece) => (piece.passageId === passageId ? piece.block : []));
   const best = bestBlock(blocks, findHits);
   // A hit just under a heading is shown with it.
   const opening = blocks[best - 1]?.kind === 'heading' ? blocks[best - 1] : blocks[best];
-  return opening ? pieces.findIndex((piece) => piece.blocks.includes(opening)) : 0;
+  return opening ? pieces.findIndex((piece) => piece.block === opening) : 0;
 }

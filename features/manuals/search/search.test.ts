@@ -3,7 +3,8 @@ import { expect, test } from 'vitest';
 import { freshDatabase } from '@/test/support/database';
 import { storeManuals } from '@/test/support/manuals';
 import { fromStored, toStored } from '../storedText';
-import { placesIn, searchManuals } from './searchManuals';
+import { placesIn } from './postings';
+import { searchManuals } from './searchManuals';
 import { snippetOf } from './snippet';
 import { hitFinder } from './terms';
 
@@ -32,8 +33,10 @@ test.each([
   ['Lối thoát hiểm', 'loi hiem', 'Lối|hiểm'],
   ['Put on the life vest', 'life-vest', 'life vest'],
   ['On the captain’s order', "captain's", 'captain’s'],
-  ['See 2.5 and 5.2 below', '5.2', '5.2'],
-  ['Fire AND smoke, NOT fumes', '"not (and* ^fire:', 'Fire|AND|NOT'],
+  ['See 2.5, 5.23 and 5.2 below', '5.2', '5.2'],
+  ['Fit your mask', 'fit the mask o', 'Fit|mask'],
+  ['Type A doors are wide', 'type A', 'Type|A'],
+  ['Fire AND smoke, NOT fumes', '"NOT (AND* ^fire:', 'Fire|AND|NOT'],
   ['⚠️Warning', 'warning', 'Warning'],
   ['Έξοδος κινδύνου', 'ΚΙΝΔΥΝΟΥ εξοδ', 'Έξοδος|κινδύνου'],
   ['Покиньте самолёт', 'САМОЛЕТ', 'самолёт'],

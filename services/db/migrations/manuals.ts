@@ -11,11 +11,11 @@ function searchIndex(index: string, table: string, key: string, columns: string[
   const remove = `INSERT INTO ${index} (${index}, rowid, ${columns}) VALUES ('delete', ${values('old')});`;
   return `
 CREATE VIRTUAL TABLE ${index} USING fts5 (
-  ${columns}, content = ${table}, content_rowid = ${key}, prefix = '1 2', tokenize = ${TOKENIZER}
+  ${columns}, content = ${table}, content_rowid = ${key}, prefix = 2, tokenize = ${TOKENIZER}
 );
-CREATE TRIGGER ${table}Added AFTER INSERT ON ${table} BEGIN ${add} END;
-CREATE TRIGGER ${table}Removed AFTER DELETE ON ${table} BEGIN ${remove} END;
-CREATE TRIGGER ${table}Changed AFTER UPDATE ON ${table} BEGIN ${remove} ${add} END;`;
+CREATE TRIGGER ${index}Added AFTER INSERT ON ${table} BEGIN ${add} END;
+CREATE TRIGGER ${index}Removed AFTER DELETE ON ${table} BEGIN ${remove} END;
+CREATE TRIGGER ${index}Changed AFTER UPDATE ON ${table} BEGIN ${remove} ${add} END;`;
 }
 
 export const manuals = `
@@ -45,5 +45,6 @@ CREATE TABLE manualPassages (
 CREATE INDEX manualPassagesByPage ON manualPassages (docNo, page);
 CREATE INDEX manualHeadings ON manualPassages (docNo, id, level, heading, page) WHERE level > 0;
 ${searchIndex('manualTitleIndex', 'manualDocs', 'docNo', ['title'])}
+${searchIndex('manualHeadingIndex', 'manualPassages', 'id', ['heading'])}
 ${searchIndex('manualTextIndex', 'manualPassages', 'id', ['heading', 'body'])}
 `;
