@@ -7,8 +7,9 @@ import { UNSPACED } from '../storedText';
 /** In sizes of the body text. */
 const CHAPTER_SIZE = 1.5;
 const HEADING_SIZE = 1.15;
-/** In font sizes: lines further apart than this are separate paragraphs. */
+/** In font sizes: lines that are further apart, or start further apart, are separate paragraphs. */
 const PARAGRAPH_GAP = 1.7;
+const DEEPEST_INDENT = 3.5;
 
 const ITEM_MARK = /^([•▪■●○◦*-]|\(?(\d+(\.\d+)*|[a-z])[.)]|\d+(\.\d+)+)$/i;
 /** Word processors print bullets from symbol fonts, whose characters mean nothing elsewhere. */
@@ -30,6 +31,7 @@ function describe({ words, y }: Line) {
     isTableRow: cells.length > (hasOwnMark ? 2 : 1),
     startsItem: ITEM_MARK.test(textOf(words.slice(0, 1)).replace(SYMBOL_BULLET, '•')),
     firstWordWidth: first ? Math.min(first.right - first.left, 8 * first.size) : 0,
+    left: first?.left ?? 0,
     right: last?.right ?? 0,
   };
 }
@@ -45,6 +47,7 @@ function paragraphsOf(lines: PrintedLine[], levelOf: (line: PrintedLine) => numb
     const wrapped =
       isClose &&
       !(line.startsItem || line.isTableRow || above.isTableRow) &&
+      Math.abs(line.left - above.left) <= DEEPEST_INDENT * line.size &&
       above.right + line.firstWordWidth + 2 * line.size > rightEdge;
     const level = levelOf(line);
     if (paragraph && wrapped && (paragraph.level === 0 || level > 0)) {

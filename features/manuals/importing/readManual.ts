@@ -1,4 +1,4 @@
-import { extractPages, PdfRefusal, type PdfFault } from '@/lib/pdf';
+import { extractPages, PdfRefusal, type Page, type PdfFault } from '@/lib/pdf';
 import { counted } from '@/lib/text';
 import type { IncomingFile } from '@/services/files';
 import { MANUAL_LIMITS, MEGABYTE, type ManualFormat, type ManualLabel, type Passage } from '../manual';
@@ -8,6 +8,8 @@ import { pdfPassages } from './pdfPassages';
 import { splitFrontMatter, suggestLabel } from './suggestLabel';
 
 const PASSAGES_PER_PAUSE = 300;
+
+const ARABIC_OR_HEBREW = /[\u0590-\u06ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
 const PDF_FAULTS: Record<PdfFault, string> = {
   no_text: 'No readable text found. This PDF is a scan or is damaged; ask for a copy whose text can be selected.',
@@ -70,17 +72,28 @@ async function pack(source: Iterable<Passage>, onPause?: (characters: number) =>
   return passages;
 }
 
+function caveatOf(pages: Page[]): string {
+  const blank = pages.filter(({ words }) => words.length === 0).length;
+  const hasRightToLeft = pages.some(({ words }) => words.some(({ text }) => ARABIC_OR_HEBREW.test(text)));
+  return [
+    'Only the text is kept. Pictures are left out, and tables and columns lose their layout.',
+    blank > 0 && `No text was found on ${counted(blank, 'page')} of ${pages.length}.`,
+    hasRightToLeft && 'Arabic and Hebrew can come out of a PDF in the wrong order; a text file keeps them right.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
 async function readPdf(name: string, bytes: Uint8Array, { password, onProgress }: ReadOptions): Promise<ReadManual> {
   const pages = await extractPages(bytes, {
     limits: { megabytes: MANUAL_LIMITS.fileMegabytes, pages: MANUAL_LIMITS.pages },
     password,
     onPage: (read, count) => onProgress?.(read / count, `Page ${read} of ${count}`),
   });
-  const blank = pages.filter(({ words }) => words.length === 0).length;
   return {
     content: { format: 'pdf', passages: await pack(pdfPassages(pages), () => onProgress?.(1, 'Finding the headings')) },
     suggested: suggestLabel(name),
-    caveat: `Only the text is kept, without pictures or diagrams.${blank > 0 ? ` No text was found on ${counted(blank, 'page')} of ${pages.length}.` : ''}`,
+    caveat: caveatOf(pages),
   };
 }
 

@@ -86,7 +86,9 @@ export function ManualText({ manual: { docNo, format, source }, openAt, atHit, f
       contentContainerStyle={padding}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
-        format === 'pdf' ? <Notice text="This is the PDF’s text only. For pictures and diagrams, use the PDF." /> : null
+        format === 'pdf' ? (
+          <Notice text="This is the PDF’s text only. For pictures, tables and columns, check the PDF." />
+        ) : null
       }
       ListFooterComponent={source === 'library' ? <LibraryNotice /> : null}
       ListFooterComponentStyle={{ paddingTop: 20 }}
