@@ -5,6 +5,7 @@ import { ProLock } from '@/features/pro';
 import { counted } from '@/lib/text';
 import { LibraryNotice } from './LibraryNotice';
 import { byCategory, isProManual, libraryCategory, type ManualDoc } from './manual';
+import { Preparing } from './Preparing';
 import { ManualResults } from './search/ManualResults';
 import { LONGEST_QUERY, queryOf } from './search/terms';
 import { useManuals } from './useManuals';
@@ -66,7 +67,7 @@ export function ManualsScreen() {
       actions={<IconButton icon="plus" label="Add manuals" onPress={openImport} />}
       pinned={<SearchField label="Search manuals" maxLength={LONGEST_QUERY} value={typed} onChangeText={setTyped} />}
     >
-      {manuals && (query ? <ManualResults query={query} /> : <Shelves manuals={manuals} />)}
+      {!manuals ? <Preparing /> : query ? <ManualResults query={query} /> : <Shelves manuals={manuals} />}
     </Screen>
   );
 }

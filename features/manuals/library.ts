@@ -2,7 +2,7 @@ import type { Instant } from '@/lib/time';
 import type { Database, Reader } from '@/services/db';
 import { isProManual, type LibraryText } from './manual';
 import { markdownPassages } from './passages';
-import { allManuals, packPassage, writeManual } from './store';
+import { allManuals, packPassage, writeManuals } from './store';
 
 /** Without Pro, a Pro document is installed as its title alone, so no search, link or backup can show its text. */
 function libraryFor(isPro: boolean) {
@@ -23,9 +23,10 @@ export function installLibrary(database: Database, isPro: boolean, updatedAt: In
   return database.transaction(async (tx) => {
     if (await isLibraryCurrent(tx, isPro)) return;
     await tx.query("DELETE FROM manualDocs WHERE source = 'library'");
-    for (const text of libraryFor(isPro)) {
-      const passages = Array.from(markdownPassages(text.body), packPassage);
-      await writeManual(tx, { ...text, updatedAt }, { format: 'markdown', passages });
-    }
+    const manuals = libraryFor(isPro).map(({ body, ...label }) => ({
+      ...label,
+      content: { format: 'markdown' as const, passages: Array.from(markdownPassages(body), packPassage) },
+    }));
+    await writeManuals(tx, manuals, { source: 'library', updatedAt });
   });
 }

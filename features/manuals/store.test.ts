@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { upsertRows } from '@/services/db';
+import { loadTables, readTables } from '@/features/backup/tables';
+import { MIGRATIONS } from '@/services/db/migrations';
 import { freshDatabase } from '@/test/support/database';
 import { storeManuals } from '@/test/support/manuals';
 import { MEGABYTE } from './manual';
@@ -56,15 +57,13 @@ test('more than 60 MB of text is refused, not counting the version that is repla
   expect(await allManuals(database)).toHaveLength(2);
 });
 
-test('copying the two tables, as a restore does, rebuilds the search', async () => {
+test('a restored backup is searchable, and holds each text once', async () => {
   const [source, target] = [await freshDatabase(), await freshDatabase()];
-  await storeManuals(source, { 'Doors.md': 'Pull the lever.' });
+  await storeManuals(source, { 'Doors.md': 'Pull the lever at the 紧急出口.' });
   await storeManuals(target, { 'Galley.md': 'Latch the carts.' });
-  await target.transaction(async (tx) => {
-    await tx.script('PRAGMA defer_foreign_keys = ON; DELETE FROM manualPassages; DELETE FROM manualDocs');
-    for (const table of ['manualPassages', 'manualDocs'])
-      await upsertRows(tx, table, await source.query(`SELECT * FROM ${table}`));
-  });
-  expect([await count(target, 'doors lever'), await count(target, 'carts')]).toEqual([1, 0]);
+  const json = JSON.stringify(await readTables(source));
+  expect(json.match(/lever/g)).toHaveLength(1);
+  await target.transaction((tx) => loadTables(tx, { schemaVersion: MIGRATIONS.length, tables: JSON.parse(json) }));
+  expect([await count(target, 'doors lever 出口'), await count(target, 'carts')]).toEqual([1, 0]);
   await checkIndexes(target);
 });

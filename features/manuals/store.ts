@@ -1,6 +1,6 @@
 import { sumOf } from '@/lib/lists';
 import type { Instant } from '@/lib/time';
-import { upsertRows, type Database, type Reader, type Transaction } from '@/services/db';
+import { IN_LIST, upsertRows, type Database, type Reader, type Transaction } from '@/services/db';
 import {
   importedAs,
   MANUAL_LIMITS,
@@ -67,25 +67,31 @@ export async function contentsOf(db: Reader, docNo: number): Promise<ContentsEnt
   );
 }
 
-/** Writes a manual, in place of any with the same id. */
-export async function writeManual(
+/** Writes manuals in place of any with the same ids, in few statements, since each adds a segment to the indexes. */
+export async function writeManuals(
   tx: Transaction,
-  { id, title, category, version, source, updatedAt }: Omit<ManualDoc, 'docNo' | 'bytes' | 'format'>,
-  { format, passages }: ManualContent,
-  onWritten?: (bytes: number) => void,
+  manuals: readonly (ManualLabel & { id: string; content: ManualContent })[],
+  origin: Pick<ManualDoc, 'source' | 'updatedAt'>,
+  onProgress?: (share: number) => void,
 ): Promise<void> {
   const [next] = await tx.query<{ docNo: number | null }>('SELECT max(docNo) + 1 AS docNo FROM manualDocs');
-  const docNo = next?.docNo ?? 1;
-  await tx.query('DELETE FROM manualDocs WHERE id = ?', [id]);
-  await upsertRows(tx, 'manualDocs', [
-    { docNo, id, title: toStored(title), category, version, format, source, bytes: sizeOf(passages), updatedAt },
-  ]);
-  const [firstId] = passageIdsOf(docNo);
-  for (let start = 0; start < passages.length; start += PASSAGES_PER_WRITE) {
-    const batch = passages.slice(start, start + PASSAGES_PER_WRITE);
-    const rows = batch.map(({ bytes, ...passage }, index) => ({ id: firstId + start + index, docNo, ...passage }));
-    await upsertRows(tx, 'manualPassages', rows);
-    onWritten?.(sizeOf(batch));
+  const numbered = manuals.map((manual, index) => ({
+    ...manual,
+    ...manual.content,
+    docNo: (next?.docNo ?? 1) + index,
+  }));
+  await tx.query(`DELETE FROM manualDocs WHERE id ${IN_LIST}`, [JSON.stringify(manuals.map(({ id }) => id))]);
+  const docs = numbered.map(({ docNo, id, title, category, version, format, passages }) => {
+    return { docNo, id, title: toStored(title), category, version, format, bytes: sizeOf(passages), ...origin };
+  });
+  await upsertRows(tx, 'manualDocs', docs);
+
+  const rows = numbered.flatMap(({ docNo, passages }) =>
+    passages.map(({ bytes, ...passage }, index) => ({ id: passageIdsOf(docNo)[0] + index, docNo, ...passage })),
+  );
+  for (let start = 0; start < rows.length; start += PASSAGES_PER_WRITE) {
+    await upsertRows(tx, 'manualPassages', rows.slice(start, start + PASSAGES_PER_WRITE));
+    onProgress?.(Math.min(1, (start + PASSAGES_PER_WRITE) / rows.length));
   }
 }
 
@@ -126,13 +132,8 @@ export function importManuals(
         `Your manuals would hold ${megabytes} MB of text, and the limit is ${MANUAL_LIMITS.libraryMegabytes} MB. Delete one that you no longer need, or import fewer.`,
       );
 
-    let written = 0;
-    for (const manual of placed) {
-      refuseTakenTitle(existing, manual.title, manual.id);
-      await writeManual(tx, { ...manual, source: 'import', updatedAt }, manual.content, (bytes) =>
-        onProgress?.((written += bytes) / added),
-      );
-    }
+    for (const { title, id } of placed) refuseTakenTitle(existing, title, id);
+    await writeManuals(tx, placed, { source: 'import', updatedAt }, onProgress);
   });
 }
 

@@ -22,15 +22,14 @@ export function useManuals(): ManualDoc[] | undefined {
   const [failed, setFailed] = useState(false);
   const latest = useLiveQuery(loadManuals, isPro);
   const loaded = latest?.isPro === isPro ? latest : undefined;
-  const isOutdated = loaded?.isCurrent === false;
 
   useEffect(() => {
-    if (!isOutdated) return;
-    const installing = installLibrary(database, isPro, Date.now());
+    if (!loaded || loaded.isCurrent) return;
+    const installing = installLibrary(database, loaded.isPro, Date.now());
     // A full disk must not hide the manuals that are already there.
     installing.catch(() => setFailed(true));
     void attempt(() => installing);
-  }, [database, isOutdated, isPro]);
+  }, [database, loaded]);
 
-  return isOutdated && !failed ? undefined : loaded?.manuals;
+  return loaded?.isCurrent || failed ? loaded?.manuals : undefined;
 }

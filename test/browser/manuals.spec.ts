@@ -150,6 +150,21 @@ test.describe('@manuals', () => {
     await expect(app.field('Title')).toBeHidden();
   });
 
+  test('start-up loads neither the manuals nor any phrases', async ({ app, page }) => {
+    const marks = ['manualTextIndex(?)', 'Heimlich manoeuvre', 'Please fasten your seat belt.', 'Sinugboanon'];
+    await page.coverage.startJSCoverage();
+    await app.start();
+    const [{ source, functions }] = (await page.coverage.stopJSCoverage()).filter((script) =>
+      script.source.includes(marks[0]),
+    );
+    const neverRun = functions.map(({ ranges }) => ranges[0]).filter(({ count }) => count === 0);
+    const isLoaded = (mark) => {
+      const moduleStart = source.lastIndexOf('__d(function', source.indexOf(mark)) + '__d('.length;
+      return !neverRun.some(({ startOffset }) => startOffset === moduleStart);
+    };
+    expect([...marks, 'No duties yet'].filter(isLoaded)).toEqual(['No duties yet']);
+  });
+
   test('emergency and first aid are free, and the rest shows no text until Pro', async ({ app, page }) => {
     await app.start();
     await page.goto('/manual/choking');

@@ -30,6 +30,7 @@ tour('the user’s manuals @manuals', async (app, shoot) => {
   await app.start();
   await app.tab('Manuals');
   await app.press('Add manuals');
+  await expect(app.button('Choose files')).toBeVisible();
   await shoot('manuals-import');
   const pdf = await manualPdf([
     [['Survival', 18], 'Each raft carries one kit.', '', 'Item\tCount', 'Flares\t4', 'Heliograph\t1'],

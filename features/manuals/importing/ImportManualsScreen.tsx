@@ -10,6 +10,7 @@ import { counted } from '@/lib/text';
 import { ask, showToast } from '@/stores/feedback';
 import { DEFAULT_CATEGORY, LabelFields } from '../LabelFields';
 import { importedAs, labelSchema, MANUAL_LIMITS, sameName, type ManualDoc } from '../manual';
+import { Preparing } from '../Preparing';
 import { importManuals } from '../store';
 import { useManuals } from '../useManuals';
 import { ImportIntro, ProgressCard, UnreadCard } from './FileCards';
@@ -76,7 +77,7 @@ function ImportForm({ manuals, outdated }: { manuals: ManualDoc[]; outdated?: Ma
     haptic('success');
     showToast(`${counted(incoming.length, 'manual')} saved`);
     allowLeaving();
-    goBack();
+    if (navigation.isFocused()) goBack();
   }
 
   const screenTitle = outdated ? 'New version' : 'Import manuals';
@@ -150,7 +151,12 @@ export function ImportManualsScreen() {
   // The form and its files outlast a reinstall of the library, as when Pro lapses meanwhile.
   const [manuals, setManuals] = useState(latest);
   if (latest && !manuals) setManuals(latest);
-  if (!manuals) return <Screen title="Import manuals" />;
+  if (!manuals)
+    return (
+      <Screen title="Import manuals">
+        <Preparing />
+      </Screen>
+    );
   return (
     <ImportForm manuals={manuals} outdated={manuals.find(({ id, source }) => id === replaces && source === 'import')} />
   );

@@ -66,9 +66,7 @@ export function ManualText({ manual: { docNo, format, source }, openAt, atHit, f
   const passages = useLiveQuery(passagesBetween, Math.max(from, firstId), Math.min(to, lastId));
   const toPieces = useMemo(() => pieceMaker({ format, source }), [format, source]);
   const pieces = useMemo(() => passages && toPieces(passages), [passages, toPieces]);
-  const [opening, setOpening] = useState<number>();
-  if (pieces && opening === undefined) setOpening(openingIndex(pieces, openAt, atHit ? findHits : () => []));
-  if (!passages || opening === undefined) return null;
+  if (!passages || !pieces) return null;
 
   const [loadedFrom = openAt, loadedTo = openAt] = [passages[0]?.id, passages.at(-1)?.id];
   return (
@@ -78,7 +76,7 @@ export function ManualText({ manual: { docNo, format, source }, openAt, atHit, f
       keyExtractor={({ key }) => key}
       getItemType={({ block }) => block.kind}
       renderItem={({ item }) => <PieceView piece={item} findHits={findHits} />}
-      initialScrollIndex={opening || undefined}
+      initialScrollIndex={openingIndex(pieces, openAt, atHit ? findHits : () => []) || undefined}
       onStartReached={() => setFrom(loadedFrom - STEP)}
       onEndReached={() => setTo(loadedTo + STEP)}
       onStartReachedThreshold={0.5}
