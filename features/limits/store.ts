@@ -1,4 +1,4 @@
-import { findingsOf, findingsReach, TOTALS, type Finding } from '@/lib/limits';
+import { findingsOf, findingsReach, limitedTotals, TOTALS, type Finding, type Stretch } from '@/lib/limits';
 import type { Settings } from '@/lib/settings';
 import type { DateKey, DateSpan } from '@/lib/time';
 import type { Reader } from '@/services/db';
@@ -7,8 +7,13 @@ import { standingOf, standingSpan } from './standing';
 
 /** The findings for the periods dated in the span, by the id of each one's first duty. */
 export async function loadFindings(db: Reader, span: DateSpan, settings: Settings): Promise<Map<string, Finding[]>> {
-  const periods = await periodsAround(db, findingsReach(span, settings));
-  const findings = findingsOf(periods, settings);
+  const dutyTotals = limitedTotals(settings).filter(({ kind }) => kind === 'duty');
+  const periods = await periodsAround(db, findingsReach(span, settings, dutyTotals));
+  const earlierBlock = await db.query<Stretch>(
+    "SELECT depAt AS startAt, arrAt AS endAt FROM duties WHERE date >= ? AND date < ? AND type = 'flight' AND arrAt > depAt",
+    [findingsReach(span, settings).from, periods[0]?.date ?? span.from],
+  );
+  const findings = findingsOf(periods, settings, earlierBlock);
   return new Map(periods.map((period) => [period.first.id, findings.get(period) ?? []]));
 }
 

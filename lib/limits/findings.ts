@@ -5,7 +5,7 @@ import { LONGEST_BLANK_DAYS } from './coverage';
 import { recoveriesOf } from './recovery';
 import { restsOf, restText } from './rest';
 import { flies, type Period } from './stints';
-import { lengthOfHours, ruleOf } from './terms';
+import { lengthOfHours, ruleOf, type Stretch } from './terms';
 import { ledgersOf, TOTALS, type Total } from './totals';
 
 /** A short rest or an exceeded limit. */
@@ -21,7 +21,8 @@ type Found = Finding & { period: Period };
 const DATE_SLACK = 3;
 const RECOVERY_HISTORY_DAYS = 28;
 
-const limitedTotals = (settings: Settings): Total[] => TOTALS.filter(({ name }) => ruleOf(settings).figures[name]);
+export const limitedTotals = (settings: Settings): Total[] =>
+  TOTALS.filter(({ name }) => ruleOf(settings).figures[name]);
 
 /** The dates whose duties bear on the rest before those in the span. */
 export const restReach = ({ from, to }: DateSpan): DateSpan => ({
@@ -57,15 +58,16 @@ function longPeriods(periods: readonly Period[], settings: Settings): Found[] {
 }
 
 /** Marks each period that adds to a total on a day when it is over its limit. */
-function exceededTotals(periods: readonly Period[], settings: Settings): Found[] {
+function exceededTotals(periods: readonly Period[], settings: Settings, earlierBlock: Stretch[]): Found[] {
   const totals = limitedTotals(settings);
   if (totals.length === 0) return [];
   const { name, figures } = ruleOf(settings);
-  const ledgers = ledgersOf(periods, settings);
+  const ledgers = ledgersOf(periods, settings, earlierBlock);
   return totals.flatMap((total) => {
     const { entries, totalOn } = ledgers[total.kind];
     const limit = lengthOfHours(figures[total.name] ?? Infinity);
     return [...groupBy(entries, ({ period }) => period)].flatMap(([period, days]) => {
+      if (!period) return [];
       const highest = Math.max(...days.map(({ date }) => totalOn(total, date)));
       if (highest <= limit) return [];
       const text = `${lengthText(highest)} in ${total.within}, limit ${lengthText(limit)}`;
@@ -74,11 +76,18 @@ function exceededTotals(periods: readonly Period[], settings: Settings): Found[]
   });
 }
 
-/** Only what the known times prove. A period with nothing to report is not in the map. */
-export function findingsOf(periods: readonly Period[], settings: Settings): Map<Period, Finding[]> {
+/**
+ * Only what the known times prove. A period with nothing to report is not in the map. Flights before the first period
+ * can be given as bare block times, which is all that the yearly totals need.
+ */
+export function findingsOf(
+  periods: readonly Period[],
+  settings: Settings,
+  earlierBlock: Stretch[] = [],
+): Map<Period, Finding[]> {
   const missedRecoveries = recoveriesOf(periods, settings)
     .filter(({ margin }) => margin < 0)
     .map((recovery) => ({ ...recovery, title: 'Recovery rest overdue' }));
-  const found = [shortRests, longPeriods, exceededTotals].flatMap((check) => check(periods, settings));
+  const found = [shortRests, longPeriods, exceededTotals].flatMap((check) => check(periods, settings, earlierBlock));
   return groupBy([...found, ...missedRecoveries], ({ period }) => period);
 }

@@ -3,5 +3,5 @@ export * from './findings';
 export * from './presets';
 export * from './recovery';
 export * from './rest';
-export { dayClock, lengthOfHours, ruleOf } from './terms';
+export { dayClock, lengthOfHours, ruleOf, type Stretch } from './terms';
 export * from './totals';

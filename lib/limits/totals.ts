@@ -2,7 +2,7 @@ import type { Settings } from '../settings';
 import { addDays, addMonths, DAY, MINUTE, monthOf, utcMidnight, type DateKey } from '../time';
 import type { FigureName } from './presets';
 import { dutyShare, stintsOf, type Period, type Shift } from './stints';
-import { datesTouched, dayClock, overlapOf, ruleOf, wholeDays } from './terms';
+import { datesTouched, dayClock, overlapOf, ruleOf, wholeDays, type Stretch } from './terms';
 
 export interface Total {
   name: FigureName;
@@ -49,14 +49,14 @@ function blockShifts(periods: readonly Period[]): Shift[] {
 
 const dayNumber = (date: DateKey) => utcMidnight(date) / DAY;
 
-function ledgerOf(shifts: Shift[], settings: Settings) {
+function ledgerOf(shifts: (Stretch & { period?: Period })[], settings: Settings) {
   const { zone } = dayClock(settings);
   const rule = ruleOf(settings);
   const entries = shifts
-    .flatMap((shift) =>
-      datesTouched(shift, zone).map((date) => {
-        const length = overlapOf(shift, wholeDays({ from: date, to: date }, zone)) * dutyShare(shift.period, rule);
-        return { period: shift.period, date, day: dayNumber(date), length };
+    .flatMap(({ period, ...worked }) =>
+      datesTouched(worked, zone).map((date, _index, dates) => {
+        const length = overlapOf(worked, dates.length > 1 ? wholeDays({ from: date, to: date }, zone) : worked);
+        return { period, date, day: dayNumber(date), length: length * (period ? dutyShare(period, rule) : 1) };
       }),
     )
     .filter(({ length }) => length > 0)
@@ -81,6 +81,9 @@ function ledgerOf(shifts: Shift[], settings: Settings) {
 }
 
 /** Duty and block time, split at the base's midnights. Deadheads are duty and not block. */
-export function ledgersOf(periods: readonly Period[], settings: Settings) {
-  return { duty: ledgerOf(dutyShifts(periods), settings), block: ledgerOf(blockShifts(periods), settings) };
+export function ledgersOf(periods: readonly Period[], settings: Settings, earlierBlock: Stretch[] = []) {
+  return {
+    duty: ledgerOf(dutyShifts(periods), settings),
+    block: ledgerOf([...earlierBlock, ...blockShifts(periods)], settings),
+  };
 }
