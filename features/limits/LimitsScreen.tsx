@@ -7,6 +7,7 @@ import { useToday } from '@/hooks/useClock';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { dayClock, ruleOf, type Total } from '@/lib/limits';
 import { lowest } from '@/lib/lists';
+import { counted } from '@/lib/text';
 import { useSettings } from '@/stores/settings';
 import { FindingNotices } from './FindingNotices';
 import { RestRuleRow } from './RestRuleRow';
@@ -26,6 +27,12 @@ function Outlook({ standing: { trends, recovery, marked }, onPick }: { standing:
   return (
     <>
       {shown && <TrendCard trend={shown} />}
+      {marked.length > 0 && (
+        <Notice
+          tone="warning"
+          text={`${counted(marked.length, 'duty ahead is', 'duties ahead are')} short of rest or over a limit. See below the totals.`}
+        />
+      )}
       <Section label="Rolling totals · Tap to chart">
         <ListCard>
           {trends.map((trend, index) => (

@@ -39,6 +39,8 @@ export function standingOf(periods: DutyPeriod[], today: DateKey, settings: Sett
   const soonestEnd = addDays(today, DAYS_AHEAD.least);
   const lastWorked = ledgers.duty.entries.findLast(isAhead)?.date ?? today;
   const dates = datesIn({ ...span, to: lastWorked > soonestEnd ? lastWorked : soonestEnd });
+  // Any duty ahead that lacks a time could be the real peak.
+  const lastRostered = periods.findLast(isAhead)?.date ?? today;
 
   const trends = TOTALS.map((total): Trend => {
     const readingOn = (date: DateKey) => ({ date, length: ledgers[total.kind].totalOn(total, date) });
@@ -46,7 +48,7 @@ export function standingOf(periods: DutyPeriod[], today: DateKey, settings: Sett
     const current = readingOn(today);
     const peak = lowest(readings.filter(isAhead), ({ length }) => -length) ?? current;
     const hours = ruleOf(settings).figures[total.name];
-    const gaps = gapsIn(periods, { from: total.opens(today), to: peak.date }, total.kind);
+    const gaps = gapsIn(periods, { from: total.opens(today), to: lastRostered }, total.kind);
     return { total, limit: hours && lengthOfHours(hours), readings, current, peak, gaps };
   });
 

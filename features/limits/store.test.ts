@@ -4,7 +4,7 @@ import { findingsOf, PRESETS } from '@/lib/limits';
 import { HOUR } from '@/lib/time';
 import { freshDatabase } from '@/test/support/database';
 import { allPeriods, storeDuties } from '@/test/support/duties';
-import { daily, under } from '@/test/support/work';
+import { daily, flight, under } from '@/test/support/work';
 import { ruleFormSchema, ruleValues } from './ruleForm';
 import { loadFindings, loadStanding } from './store';
 
@@ -23,6 +23,18 @@ test('a total is given at today and at its coming peak', async () => {
   // Block passes 100 hours on the 12th. February's duties are over their limits too, but are behind.
   expect(marked.map(({ period }) => period.date.slice(5))).toEqual(['03-12', '03-13', '03-14', '03-15']);
   expect(recovery.figures).toBe('131 h without a recovery rest, limit 168 h');
+});
+
+test('a peak after the last roster date is complete, and one before a duty with no release is not', async () => {
+  const database = await freshDatabase();
+  const week = async () => (await loadStanding(database, '2027-03-08', under('easa'))).trends[0];
+  await storeDuties(database, [
+    ...daily('03-01', 1, '08:00', '12:00'),
+    flight('JFK-LHR', '03-09 18:00', '03-10 08:00'),
+  ]);
+  expect(await week()).toMatchObject({ peak: { date: '2027-03-10' }, gaps: [] });
+  await storeDuties(database, [flight('LHR-AMS', '03-17 08:00', '03-17 12:00', { releaseAt: null })]);
+  expect(await week()).toMatchObject({ peak: { date: '2027-03-10' }, gaps: ['1 duty with no release time'] });
 });
 
 test('one day’s findings are the same as those from the whole history', async () => {

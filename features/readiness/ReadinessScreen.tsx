@@ -5,13 +5,13 @@ import { useNow, useToday } from '@/hooks/useClock';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { periodName } from '@/lib/duty';
 import type { Settings } from '@/lib/settings';
-import { counted } from '@/lib/text';
+import { counted, dotted } from '@/lib/text';
 import { daysBetween, dayText, type Instant } from '@/lib/time';
 import type { Reader } from '@/services/db';
 import { useSettings } from '@/stores/settings';
 import type { Checklist, OwnItem } from './checklist';
 import { openChecklist, Progress } from './ChecklistRow';
-import { documentName, isDue, type CrewDocument } from './documents';
+import { DOCUMENT_KINDS, isDue, type CrewDocument } from './documents';
 import { DocumentSheet, NEW_DOCUMENT, NEW_ITEM, OwnItemSheet } from './sheets';
 import { loadDocuments, loadOwnItems, loadUpcoming } from './store';
 
@@ -58,8 +58,8 @@ function Documents({ documents }: { documents: CrewDocument[] }) {
           {documents.map((document) => (
             <ItemRow
               key={document.id}
-              title={documentName(document)}
-              detail={dayText(document.expiresOn, 'dated')}
+              title={DOCUMENT_KINDS[document.kind].label}
+              detail={dotted(document.name, dayText(document.expiresOn, 'dated'))}
               onPress={() => setEditing(document)}
             >
               {isDue(document, today) && <Tag tone="warning" label={timeLeft(document)} />}

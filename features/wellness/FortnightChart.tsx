@@ -58,7 +58,13 @@ export function FortnightChart({ days }: { days: WellnessDay[] }) {
                       transform={`translate(${-BAR / 2} 0)`}
                       {...paint(entry.level)}
                     />
-                    <SvgText {...label} x={x} y={top - 6} fill={palette.ink}>
+                    <SvgText
+                      {...label}
+                      x={x}
+                      y={top - 6}
+                      fontSize={entry.fatigueScore < 100 ? 10.5 : 9}
+                      fill={palette.ink}
+                    >
                       {String(entry.fatigueScore)}
                     </SvgText>
                   </>
