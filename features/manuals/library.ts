@@ -2,7 +2,7 @@ import type { Instant } from '@/lib/time';
 import type { Database, Reader } from '@/services/db';
 import { isProManual, type LibraryText } from './manual';
 import { markdownPassages } from './passages';
-import { allManuals, packPassage, writeManuals } from './store';
+import { allManuals, bulkWrite, packPassage, writeManuals } from './store';
 
 /** Without Pro, a Pro document is installed as its title alone, so no search, link or backup can show its text. */
 function libraryFor(isPro: boolean) {
@@ -20,7 +20,7 @@ export async function isLibraryCurrent(db: Reader, isPro: boolean): Promise<bool
 }
 
 export function installLibrary(database: Database, isPro: boolean, updatedAt: Instant): Promise<void> {
-  return database.transaction(async (tx) => {
+  return bulkWrite(database, async (tx) => {
     if (await isLibraryCurrent(tx, isPro)) return;
     await tx.query("DELETE FROM manualDocs WHERE source = 'library'");
     const manuals = libraryFor(isPro).map(({ body, ...label }) => ({

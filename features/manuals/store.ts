@@ -67,6 +67,13 @@ export async function contentsOf(db: Reader, docNo: number): Promise<ContentsEnt
   );
 }
 
+/** A transaction that leaves no large write-ahead log behind, which the next launch would have to read through. */
+export async function bulkWrite(database: Database, work: (tx: Transaction) => Promise<unknown>): Promise<void> {
+  await database.transaction(work);
+  // The work is saved whether or not this succeeds.
+  await database.query('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => undefined);
+}
+
 /** Writes manuals in place of any with the same ids, in few statements, since each adds a segment to the indexes. */
 export async function writeManuals(
   tx: Transaction,
@@ -117,7 +124,7 @@ export function importManuals(
   updatedAt: Instant,
   onProgress?: (share: number) => void,
 ): Promise<void> {
-  return database.transaction(async (tx) => {
+  return bulkWrite(database, async (tx) => {
     const existing = await allManuals(tx);
     const placed = incoming.map((manual) => ({
       ...manual,
@@ -150,6 +157,6 @@ export function relabelManual(database: Database, id: string, { title, category,
   });
 }
 
-export async function deleteManual(database: Database, id: string): Promise<void> {
-  await database.transaction((tx) => tx.query('DELETE FROM manualDocs WHERE id = ?', [id]));
+export function deleteManual(database: Database, id: string): Promise<void> {
+  return bulkWrite(database, (tx) => tx.query('DELETE FROM manualDocs WHERE id = ?', [id]));
 }
