@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { PaletteContext, PALETTES, usePalette, WIDEST, type Palette } from '@/theme';
 import { BrandMark } from './BrandMark';
@@ -53,21 +53,27 @@ export function Coverable({ children }: { children: ReactNode }) {
   );
 }
 
+/** What is asked for behind the cover mounts after it, so that it cannot speak, act or take the keyboard till then. */
+export function OnceUncovered({ children }: { children: ReactNode }) {
+  const { covered } = useCover();
+  const [released, setReleased] = useState(!covered);
+  if (!released && !covered) setReleased(true);
+  return released && children;
+}
+
 /** Covers the whole app, with its open sheets, and loses nothing that was typed. */
 export function AppCover({ covered, screen, children }: CoverState & { children: ReactNode }) {
   const palette = usePalette();
   const hasScreen = covered && Boolean(screen);
   useEffect(() => {
-    if (!hasScreen) return;
-    Keyboard.dismiss();
-    // A link can open a form behind the cover, whose first field takes the keyboard.
-    const subscription = Keyboard.addListener('keyboardDidShow', () => Keyboard.dismiss());
-    return () => subscription.remove();
+    if (hasScreen) Keyboard.dismiss();
   }, [hasScreen]);
 
   return (
     <CoverContext value={{ covered, screen, palette }}>
-      <Coverable>{children}</Coverable>
+      <Coverable>
+        <OnceUncovered>{children}</OnceUncovered>
+      </Coverable>
       {/* Only a window of its own keeps Android's back gesture and a plugged-in keyboard from what is behind. */}
       {hasScreen && Platform.OS === 'android' && (
         <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={() => BackHandler.exitApp()}>

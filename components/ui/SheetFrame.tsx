@@ -1,9 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADIUS, usePalette, WIDEST } from '@/theme';
 import { IconButton } from './Button';
-import { Coverable, useCover } from './Cover';
+import { Coverable, OnceUncovered, useCover } from './Cover';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
@@ -21,54 +21,52 @@ export function SheetFrame({ title, onClose, children, footer, tall, overlay }: 
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { covered } = useCover();
-  // A sheet that is asked for behind the lock opens after it.
-  const [opened, setOpened] = useState(!covered);
-  if (!opened && !covered) setOpened(true);
-  if (!opened) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={covered ? 'Crosscheck' : title}
-      onRequestClose={() => covered || onClose()}
-    >
-      <Coverable>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 24, backgroundColor: palette.scrim }}
-        >
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          <Column
-            style={[
-              styles.panel,
-              tall && { flex: 1 },
-              {
-                backgroundColor: palette.page,
-                borderColor: palette.barEdge,
-                paddingBottom: Math.max(insets.bottom, 16),
-              },
-            ]}
+    <OnceUncovered>
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        animationType="fade"
+        aria-label={covered ? 'Crosscheck' : title}
+        onRequestClose={() => covered || onClose()}
+      >
+        <Coverable>
+          <KeyboardAvoidingView
+            behavior="padding"
+            style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 24, backgroundColor: palette.scrim }}
           >
-            <Row style={styles.inset}>
-              <Text variant="figure" role="heading" grow>
-                {title}
-              </Text>
-              <IconButton icon="times" label="Close" onPress={onClose} />
-            </Row>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.inset, { gap: 12, paddingBottom: 8 }]}
+            <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+            <Column
+              style={[
+                styles.panel,
+                tall && { flex: 1 },
+                {
+                  backgroundColor: palette.page,
+                  borderColor: palette.barEdge,
+                  paddingBottom: Math.max(insets.bottom, 16),
+                },
+              ]}
             >
-              {children}
-            </ScrollView>
-            {footer ? <Column style={styles.inset}>{footer}</Column> : null}
-          </Column>
-        </KeyboardAvoidingView>
-        {overlay}
-      </Coverable>
-    </Modal>
+              <Row style={styles.inset}>
+                <Text variant="figure" role="heading" grow>
+                  {title}
+                </Text>
+                <IconButton icon="times" label="Close" onPress={onClose} />
+              </Row>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.inset, { gap: 12, paddingBottom: 8 }]}
+              >
+                {children}
+              </ScrollView>
+              {footer ? <Column style={styles.inset}>{footer}</Column> : null}
+            </Column>
+          </KeyboardAvoidingView>
+          {overlay}
+        </Coverable>
+      </Modal>
+    </OnceUncovered>
   );
 }
 

@@ -46,8 +46,6 @@ export function LockGate({ children }: { children: ReactNode }) {
   const locked = useLock((state) => state.locked);
   const relocks = useLock((state) => state.relocks);
   const hiding = useLock(({ away, record }) => away && record?.lockEnabled === true);
-  const [everOpen, setEverOpen] = useState(!locked);
-  if (!locked && !everOpen) setEverOpen(true);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
@@ -62,7 +60,7 @@ export function LockGate({ children }: { children: ReactNode }) {
 
   return (
     <AppCover covered={locked || hiding} screen={locked && <LockScreen key={relocks} />}>
-      {everOpen && children}
+      {children}
     </AppCover>
   );
 }

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { FeedbackHost } from '@/components/ui';
+import { FeedbackHost, OnceUncovered } from '@/components/ui';
 import { pickupAlerts } from '@/features/layovers';
 import { LockGate } from '@/features/lock';
 import { useEntitlementSync } from '@/features/pro';
@@ -16,7 +16,12 @@ const ALERT_SOURCES: AlertSource[] = [reportAlerts, pickupAlerts];
 function Routes() {
   useReminderSync(ALERT_SOURCES);
   useEntitlementSync();
-  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: usePalette().page } }} />;
+  return (
+    <Stack
+      screenLayout={({ children }) => <OnceUncovered>{children}</OnceUncovered>}
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: usePalette().page } }}
+    />
+  );
 }
 
 /** Onboarding stands in front of the routes and is not one of them, so a link that opened the app continues after it. */

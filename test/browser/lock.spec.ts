@@ -177,6 +177,7 @@ test.describe('@lock', () => {
     );
     await expect(page).toHaveURL(/import/);
     await expectOnlyTheLock(app);
+    await expect(page.getByText('Choose your roster PDF')).not.toBeAttached();
     await typePin(app, '1234');
     await expect(app.field('PDF password')).toBeVisible();
   });
