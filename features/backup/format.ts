@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { settingsSchema } from '@/lib/settings';
 
 export const BACKUP_FORMAT = 'crosscheck-backup';
-export const MOST_MEGABYTES = 200;
+const MOST_MEGABYTES = 200;
 const MOST_BYTES = MOST_MEGABYTES * 1_000_000;
 
 /** The file is at fault, and not the phone. The message names the cause. */

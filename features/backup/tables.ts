@@ -39,8 +39,17 @@ export async function readTables(db: Reader): Promise<Record<string, SqlRow[]>> 
   return tables;
 }
 
+/** Bundled and downloaded content, and the pieces of a manual, would swamp a count of what the user has made. */
+const COUNTED_ROWS: Record<string, string> = {
+  manualDocs: "source = 'import'",
+  manualPassages: 'false',
+  guides: 'false',
+};
+
 export async function countRows(db: Reader): Promise<RowCounts> {
-  const counts = (await backedUpTables(db)).map(({ name }) => `(SELECT count(*) FROM "${name}") AS "${name}"`);
+  const counts = (await backedUpTables(db)).map(
+    ({ name }) => `(SELECT count(*) FROM "${name}" WHERE ${COUNTED_ROWS[name] ?? 'true'}) AS "${name}"`,
+  );
   const [row = {}] = await db.query<RowCounts>(`SELECT ${counts}`);
   return row;
 }

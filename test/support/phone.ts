@@ -29,7 +29,7 @@ export async function newPhone() {
 export async function dump(database) {
   const schema = await database.query('SELECT name, sql FROM sqlite_schema ORDER BY name');
   const names = await database.query(
-    "SELECT name FROM pragma_table_list WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
+    "SELECT name FROM pragma_table_list WHERE type = 'table' AND name NOT LIKE 'sqlite%' ORDER BY name",
   );
   const tables = {};
   for (const { name } of names) tables[name] = await database.query(`SELECT * FROM ${name}`);
