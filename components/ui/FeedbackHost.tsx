@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, useFeedback } from '@/stores/feedback';
-import { GUTTER, RADIUS, WIDEST } from '@/theme';
+import { GUTTER, PALETTES, RADIUS, WIDEST } from '@/theme';
 import { Button } from './Button';
 import { HeroCard } from './Card';
 import { useCover } from './Cover';
@@ -48,6 +48,8 @@ function Toast() {
           alignItems: 'center',
           minHeight: 52,
           borderRadius: RADIUS.field,
+          // In the dark it has the colour of the cards beneath it.
+          borderColor: PALETTES.dark.outline,
           paddingVertical: 4,
           paddingLeft: 16,
           paddingRight: 4,

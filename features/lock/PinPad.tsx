@@ -101,7 +101,7 @@ export function PinPad({ title, hint, blocked, onEnter, onFace }: PinPadProps) {
         <Text variant="title" role="heading" centred>
           {title}
         </Text>
-        <Text colour={(blocked ?? problem) ? 'danger' : 'soft'} centred style={{ minHeight: 44 }}>
+        <Text colour={(blocked ?? problem) ? 'danger' : 'soft'} centred style={{ minHeight: 52 }}>
           {blocked ?? problem ?? hint}
         </Text>
         <PinDots filled={filled} />
