@@ -105,8 +105,16 @@ describe('leaving the app', () => {
   test.each([
     ['just under 60 s', [at('background', 0), at('active', 59_999)], false],
     ['60 s', [at('background', 0), at('active', 60_000)], true],
-    ['60 s, back through the switcher', [at('background', 0), at('inactive', 59_000), at('background', 59_500), at('active', 60_000)], true],
-    ['two short absences', [at('background', 0), at('active', 40_000), at('background', 50_000), at('active', 90_000)], false],
+    [
+      '60 s, back through the switcher',
+      [at('background', 0), at('inactive', 59_000), at('background', 59_500), at('active', 60_000)],
+      true,
+    ],
+    [
+      'two short absences',
+      [at('background', 0), at('active', 40_000), at('background', 50_000), at('active', 90_000)],
+      false,
+    ],
     ['a long system prompt', [at('inactive', 0), at('active', 600_000)], false],
     ['a sleeping phone', [at('background', 0), at('active', 600_000, 10)], true],
     ['a clock set backwards', [at('background', 5000), at('active', 0, 5010)], true],
@@ -122,7 +130,9 @@ describe('leaving the app', () => {
 
   test('never opens a closed lock', () => {
     const event = fc.tuple(fc.constantFrom('active', 'inactive', 'background'), fc.nat(200_000), fc.nat(200_000));
-    fc.assert(fc.property(fc.array(event.map((parts) => at(...parts))), (events) => after(events, true, atLaunch(true)).locked));
+    fc.assert(
+      fc.property(fc.array(event.map((parts) => at(...parts))), (events) => after(events, true, atLaunch(true)).locked),
+    );
   });
 });
 

@@ -4,7 +4,10 @@ import { upsertRows } from '@/services/db';
 const AT = Date.parse('2027-03-01T08:00Z');
 const dutyId = 'duty-0';
 
-/** At least one row for each table, parents first. The round-trip test fails for any table that is not here. */
+/**
+ * At least one row for each table, parents first. The round-trip test fails for any table that is not here.
+ * Each column with a search index holds the word "halon".
+ */
 export const EVERY_TABLE = {
   importBatches: [{ id: 'batch', month: '2027-03', fileName: 'March.pdf', importedAt: AT, rowCount: 9, errorCount: 0 }],
   duties: sampleDuties('2027-03-01', 7).map((duty, index) => ({
@@ -28,7 +31,9 @@ export const EVERY_TABLE = {
       updatedAt: AT,
     },
   ],
-  manualPassages: [{ id: 1_000_000, docNo: 1, heading: 'Ovens', level: 1, body: 'Fetch the halon extinguisher' }],
+  manualPassages: [
+    { id: 1_000_000, docNo: 1, heading: 'Ovens and halon', level: 1, body: 'Fetch the halon extinguisher' },
+  ],
   recentLanguages: [{ tag: 'pt-BR', openedAt: AT }],
   destinations: [{ id: 'tokyo', iata: 'HND', city: 'Tokyo', notes: 'Ramen by the hotel', added: true }],
   guides: [
