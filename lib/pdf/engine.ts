@@ -64,7 +64,8 @@ export async function withDocument<T>(
     verbosity: 0,
     isEvalSupported: false,
     disableFontFace: true,
-    useSystemFonts: false,
+    // Nothing is drawn, so this only spares pdf.js the search for its own copies of the standard fonts.
+    useSystemFonts: true,
     useWorkerFetch: false,
     CMapReaderFactory: BundledCharacterMaps,
   });

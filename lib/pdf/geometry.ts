@@ -24,7 +24,8 @@ export interface Line {
 }
 
 /** In font sizes: how far baselines may differ within a line, and how wide a gap parts two cells. */
-const BASELINE_SLACK = 0.4;
+const BASELINE_SLACK = 0.3;
+const RAISED_SLACK = 0.4;
 const CELL_GAP = 0.9;
 
 export const centreOf = ({ left, right }: Extent): number => (left + right) / 2;
@@ -32,11 +33,18 @@ export const centreOf = ({ left, right }: Extent): number => (left + right) / 2;
 /** The space between two extents; negative when they overlap. */
 export const gapBetween = (a: Extent, b: Extent): number => Math.max(a.left, b.left) - Math.min(a.right, b.right);
 
+/** Words come top to bottom. Small type may be raised further, and a line is never cut between two level words. */
+function sharesBaseline({ y, size, words }: Line, word: Word): boolean {
+  const slack = (Math.abs(size - word.size) < 0.5 ? BASELINE_SLACK : RAISED_SLACK) * Math.max(size, word.size);
+  const drop = word.y - y;
+  return drop <= slack || (drop <= 2 * slack && word.y - (words[words.length - 1]?.y ?? y) < slack / 4);
+}
+
 export function toLines(words: readonly Word[]): Line[] {
   const lines: Line[] = [];
   for (const word of [...words].sort((a, b) => a.y - b.y)) {
-    const line = lines.at(-1);
-    if (line && word.y - line.y <= BASELINE_SLACK * Math.max(line.size, word.size)) line.words.push(word);
+    const line = lines[lines.length - 1];
+    if (line && sharesBaseline(line, word)) line.words.push(word);
     else lines.push({ y: word.y, size: word.size, words: [word] });
   }
   for (const line of lines) line.words.sort((a, b) => a.left - b.left);

@@ -35,6 +35,7 @@ function plainCharacters(text: string): string {
 
 /** Slanted text, such as a watermark, counts as -1. */
 function quarterTurns({ transform }: TextRun): number {
+  if (transform[1] === 0 && (transform[0] ?? 0) > 0) return 0;
   const turns = Math.atan2(transform[1] ?? 0, transform[0] ?? 1) / (Math.PI / 2);
   return Math.abs(turns - Math.round(turns)) > 0.1 ? -1 : (Math.round(turns) + 4) % 4;
 }
@@ -85,8 +86,10 @@ export function toWords(runs: TextRun[], fonts: Record<string, { fontFamily: str
   // Joining fragments in the order of printing first keeps a word whole where other text is printed over it.
   const inPrintOrder: Word[] = [];
   for (const { str, width, transform, fontName } of upright) {
-    const [, , c = 0, d = 0, x = 0, y = 0] = transform;
-    const [text, left, size] = [plainCharacters(str), x * cos + y * sin, Math.sqrt(c * c + d * d)];
+    const { 2: c = 0, 3: d = 0, 4: x = 0, 5: y = 0 } = transform;
+    const text = plainCharacters(str);
+    const left = x * cos + y * sin;
+    const size = Math.sqrt(c * c + d * d);
     const monospaced =
       fonts[fontName]?.fontFamily === 'monospace' || Math.abs(width / size / text.length - TYPEWRITER_WIDTH) < 0.003;
     if (text) appendRun(inPrintOrder, { text, left, right: left + width, y: x * sin - y * cos, size }, monospaced);

@@ -2,6 +2,7 @@ import { distinct } from '../lists';
 import type { TimeSettings } from './clocks';
 import { crossCheck, type CheckedReading } from './crossCheck';
 import { TIME_BASES, type Entry, type TimeBasis } from './entry';
+import { countOf } from './tokens';
 
 export interface BasedReading extends CheckedReading {
   timesAre: TimeBasis;
@@ -21,8 +22,14 @@ function statedBases(entries: Entry[], noted: TimeBasis[]): { bases: TimeBasis[]
   );
   const sideBySide = clocks.some((clock) => clock?.twin);
   const agreed = noted.filter((basis) => own.includes(basis === 'base' ? 'station' : basis));
-  return { bases: own.length === 0 ? noted : agreed.length === 1 ? agreed : own, sideBySide };
+  return {
+    bases: own.length === 0 ? noted : agreed.length === 1 && !sideBySide ? agreed : distinct([...agreed, ...own]),
+    sideBySide,
+  };
 }
+
+const startsWithDayMark = ({ report, undated }: Entry, basis: TimeBasis) =>
+  !undated && (report?.twin?.basis === basis ? report.twin : report)?.dayMark;
 
 /** Reads the entries on the clock that the roster names, or else on the one whose block times fit best. */
 export function chooseBasis(entries: Entry[], noted: TimeBasis[], settings: TimeSettings): BasedReading | undefined {
@@ -34,22 +41,14 @@ export function chooseBasis(entries: Entry[], noted: TimeBasis[], settings: Time
     if (bases.length === 0 && station && base && base.doubt > station.doubt + 10 * CLEAR_LEAD) break;
     const reading = { timesAre, ...crossCheck(entries, timesAre, settings) };
     // Dates go by the clock on which no duty starts with a day mark.
-    if (sideBySide)
-      reading.doubt +=
-        reading.duties.filter(
-          ({ date, entryIndex }, index) =>
-            reading.duties[index - 1]?.date !== date &&
-            !entries[entryIndex]?.undated &&
-            entries[entryIndex]?.date !== date,
-        ).length *
-        CLEAR_LEAD *
-        2;
+    if (sideBySide) reading.doubt += 2 * CLEAR_LEAD * countOf(entries, (entry) => startsWithDayMark(entry, timesAre));
     readings.push(reading);
   }
   const least = Math.min(...readings.map(({ doubt }) => doubt));
   const [best, ...rivals] = readings.filter(({ doubt }) => doubt < least + CLEAR_LEAD);
   if (!best) return undefined;
-  const disputed = best.duties.filter(({ reportAt }, index) =>
+  const settled = noted.length === 1 && noted[0] === best.timesAre;
+  const disputed = (settled ? [] : best.duties).filter(({ reportAt }, index) =>
     rivals.some(({ duties }) => duties[index]?.reportAt !== reportAt),
   );
   if (sideBySide)

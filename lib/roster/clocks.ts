@@ -5,6 +5,7 @@ import {
   DAY,
   HOUR,
   MINUTE,
+  offsetMinutes,
   placeTime,
   rollForward,
   utcMidnight,
@@ -31,6 +32,8 @@ export interface Moment {
 
 /** Reads wall times on one time basis. */
 export class Clocks {
+  private readonly midnights: Midnights = new Map();
+
   constructor(
     private readonly basis: TimeBasis,
     private readonly settings: TimeSettings,
@@ -50,7 +53,7 @@ export class Clocks {
     const clock = this.leading(printed);
     const { date, minutes, dayMark, twin } = clock;
     const { airport, zone } = this.zoneOf(clock, iata);
-    const asPrinted = placeIn(dayMark ? addDays(date, dayMark) : date, minutes, zone);
+    const asPrinted = placeIn(this.midnights, dayMark ? addDays(date, dayMark) : date, minutes, zone);
     const wait = after ? asPrinted.at - after.at : 0;
     const stands =
       !asPrinted.clockChange && ((dayMark !== undefined && !clock.signLost) || (wait >= 0 && wait < DAY - HOUR));
@@ -75,5 +78,17 @@ export class Clocks {
   }
 }
 
-const placeIn = (date: DateKey, minutes: number, zone: string): PlacedTime =>
-  zone === 'UTC' ? { at: utcMidnight(date) + minutes * MINUTE } : placeTime(date, minutes, zone);
+/** When each date begins in each zone; null around a clock change. A roster asks for the same few many times over. */
+type Midnights = Map<string, Map<DateKey, Instant | null>>;
+
+function placeIn(midnights: Midnights, date: DateKey, minutes: number, zone: string): PlacedTime {
+  const known = midnights.get(zone) ?? new Map<DateKey, Instant | null>();
+  let midnight = known.get(date);
+  if (midnight === undefined) {
+    const inUtc = utcMidnight(date);
+    const offset = offsetMinutes(inUtc - DAY, zone);
+    midnight = offset === offsetMinutes(inUtc + 2 * DAY, zone) ? inUtc - offset * MINUTE : null;
+    midnights.set(zone, known.set(date, midnight));
+  }
+  return midnight === null ? placeTime(date, minutes, zone) : { at: midnight + minutes * MINUTE };
+}

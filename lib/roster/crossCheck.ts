@@ -17,7 +17,7 @@ export interface CheckedReading {
 const LONGEST_WAIT_TO_DEPART = 5 * HOUR;
 const LONGEST_TURNAROUND = 8 * HOUR;
 const LONGEST_DEBRIEF = 3 * HOUR;
-const LONGEST_GROUND_DUTY = 24 * HOUR;
+const LONGEST_DUTY = 24 * HOUR;
 
 const misfitOf = ({ depIata, arrIata, depAt, arrAt }: ReadDuty) =>
   depAt && arrAt ? blockMisfit(depIata, arrIata, (arrAt - depAt) / MINUTE) : 0;
@@ -49,8 +49,7 @@ function checkPeriod(
   const calledOut = overlaps && isSector(first) && (before.first.type === 'standby' || before.first.type === 'reserve');
   if (overlaps && !calledOut) warnAll('It overlaps the duty before it.');
   if (!first.depAt) {
-    if (endAt < reportAt || endAt - reportAt > LONGEST_GROUND_DUTY)
-      warnAll('Its start and end times do not fit together.');
+    if (endAt < reportAt || endAt - reportAt > LONGEST_DUTY) warnAll('Its start and end times do not fit together.');
     return;
   }
   if (first.depAt < reportAt) warnAll('The report time is after the departure.');
@@ -58,6 +57,7 @@ function checkPeriod(
     warnAll(`The report time is ${lengthText(first.depAt - reportAt)} before the departure.`);
   if (last.arrAt && (endAt < last.arrAt || endAt - last.arrAt > LONGEST_DEBRIEF))
     warnAll('The release time does not fit the last arrival.');
+  if (duties.length > 1 && endAt - reportAt > LONGEST_DUTY) warnAll('The duty lasts more than a day.');
   duties.forEach(({ depAt, depIata }, index) => {
     const landed = duties[index - 1]?.arrAt;
     if (!depAt || !landed) return;

@@ -45,12 +45,14 @@ const inOrder = (printed: PrintedDate, monthFirst: boolean): PrintedDate =>
 
 /** Roughly how many days one printed date is after another, taking the likelier order of day and month. */
 export function daysAfter(earlier: PrintedDate, later: PrintedDate): number {
-  const gaps = [false, true].map((monthFirst) => {
-    const [from, to] = [inOrder(earlier, monthFirst), inOrder(later, monthFirst)];
-    const months = from.month && to.month ? (to.month - from.month + 12) % 12 : Number(to.day < from.day);
-    return to.day - from.day + months * (from.day < 28 ? 30 : from.day);
-  });
-  return Math.min(...gaps.filter((gap) => gap >= 0));
+  const dayFirst = forwardGap(earlier, later);
+  return earlier.eitherOrder ? Math.min(dayFirst, forwardGap(inOrder(earlier, true), inOrder(later, true))) : dayFirst;
+}
+
+function forwardGap(from: PrintedDate, to: PrintedDate): number {
+  const months = from.month && to.month ? (to.month - from.month + 12) % 12 : Number(to.day < from.day);
+  const gap = to.day - from.day + months * (from.day < 28 ? 30 : from.day);
+  return gap < 0 || Math.max(from.month ?? 0, to.month ?? 0) > 12 ? Infinity : gap;
 }
 
 /** Fills in a missing year or month from the date before. Days alone only run forward. */
@@ -100,6 +102,7 @@ function readInOrder(printed: PrintedDate[], hints: DateHints, monthFirst: boole
     return { days, cost, period, anchored };
   }
   const likeliest = readFrom(0);
+
   return lowest([likeliest, ...shifts.map(readFrom)], ({ cost }) => cost) ?? likeliest;
 }
 
@@ -117,6 +120,9 @@ export function settleDates(printed: PrintedDate[], hints: DateHints): { dates: 
   const { days, period, anchored } = monthFirst.cost < dayFirst.cost ? monthFirst : dayFirst;
   const monthIsGuessed = !anchored && printed.every(({ month, weekday }) => !month && weekday === undefined);
 
+  const keys = new Map<number, DateKey>();
+  const keyOf = (day: number) => keys.get(day) ?? keys.set(day, utcDate(day * DAY)).get(day) ?? null;
+
   function warningOn(day: number, index: number): string | undefined {
     const weekday = printed[index]?.weekday;
     if (monthIsGuessed) return 'The file does not say which month it is for.';
@@ -129,9 +135,7 @@ export function settleDates(printed: PrintedDate[], hints: DateHints): { dates: 
   return {
     dates: printed.map(({ text }, index) => {
       const day = days[index];
-      return day === undefined
-        ? { text, date: null }
-        : { text, date: utcDate(day * DAY), warning: warningOn(day, index) };
+      return day === undefined ? { text, date: null } : { text, date: keyOf(day), warning: warningOn(day, index) };
     }),
     period: period.printed ? { from: utcDate(period.from * DAY), to: utcDate(period.to * DAY) } : undefined,
   };

@@ -1,4 +1,5 @@
-import type { DutyType } from '../duty';
+import { isSector, type DutyType } from '../duty';
+import { distinct } from '../lists';
 import { addDays, DAY, HOUR, MINUTE, type DateKey } from '../time';
 import { Clocks, type Moment, type TimeSettings } from './clocks';
 import type { Clock, Entry, FlaggedRow, ReadDuty, TimeBasis } from './entry';
@@ -40,15 +41,29 @@ class Timeline {
 
   add(entry: Entry, entryIndex: number): void {
     const { type, date } = entry;
+    const flies = type !== 'marker' && isSector({ type });
     const unknownAirport = entry.to && [entry.from, entry.to].find((iata) => iata && !this.clocks.zoneAt(iata));
     if (entry.error || !date || unknownAirport) {
       const error = entry.error ?? `${unknownAirport} is not a known airport, so its time zone is unknown.`;
-      this.flagged.push({ entry, entryIndex, error, unknownAirport: entry.error ? undefined : unknownAirport });
+      // A report on a row of its own goes with the flagged sector, so that the user need not type it again.
+      const opening = flies && !this.waiting?.claimed ? this.waiting : undefined;
+      if (opening) opening.claimed = true;
+      this.flagged.push({
+        entry: { ...entry, report: entry.report ?? opening?.entry.report },
+        entryIndex,
+        error,
+        unknownAirport: entry.error ? undefined : unknownAirport,
+      });
       this.lastAirport = undefined;
       // The sectors after a flagged one still report when it does.
-      if (date && entry.report && (entry.dep ?? entry.to) && !this.repeatsReport(entry.report))
-        this.awaitSector(entry, entryIndex);
-      else if (this.period && !this.period.release) this.period.warnings.push(PARTLY_READ);
+      if (date && entry.report && flies && !this.repeatsReport(entry.report)) this.awaitSector(entry, entryIndex);
+      else if (
+        this.period &&
+        (!this.period.release || (flies && date === this.period.printedDate)) &&
+        !entry.code &&
+        !entry.label
+      )
+        this.period.warnings.push(PARTLY_READ);
     } else if (type === 'marker') {
       if (entry.report) this.awaitSector(entry, entryIndex);
       else if (entry.release) this.addRelease(entry.release);
@@ -72,9 +87,10 @@ class Timeline {
     if (!period) return;
     const { release, sectors, latest, warnings } = period;
     const releaseAt = release ? this.clocks.place(release, sectors.at(-1)?.arrIata, latest, warnings).at : null;
+    const shared = distinct(warnings);
     for (const sector of sectors) {
       sector.releaseAt = releaseAt;
-      if (warnings.length > 0) sector.warnings.push(...new Set(warnings.slice(0, 9)));
+      if (warnings.length > 0) sector.warnings = distinct([...sector.warnings, ...shared]);
     }
   }
 
@@ -126,27 +142,35 @@ class Timeline {
     return { at: start.at, date: clock.dayMark ? addDays(clock.date, clock.dayMark) : clock.date };
   }
 
+  /** A report that a standby or a flagged sector has used still serves the flights that follow on from it. */
+  private takeWaitingReport({ report: own }: Entry, dep: Clock): Entry | undefined {
+    const { entry, claimed } = this.waiting ?? {};
+    if (!entry?.report || (own && own.minutes !== entry.report.minutes)) return undefined;
+    const calledOut = this.ground && this.ground.duty.type !== 'training' && dep.date === addDays(entry.report.date, 1);
+    if (claimed && entry.report.date !== dep.date && !calledOut) return undefined;
+    this.waiting = undefined;
+    return entry;
+  }
+
   private openPeriod(duty: ReadDuty, entry: Entry, dep: Clock): OpenPeriod {
-    const waiting = this.waiting?.entry;
-    const isOurs =
-      waiting?.report &&
-      (!this.waiting?.claimed ||
-        waiting.report.date === dep.date ||
-        this.ground?.duty.type === 'reserve' ||
-        this.ground?.duty.type === 'standby');
-    const source = isOurs && !entry.report ? waiting : entry;
+    const opening = this.takeWaitingReport(entry, dep);
+    const source = entry.report ? entry : (opening ?? entry);
     const { report } = source;
     const warnings = source === entry ? [] : [...source.warnings];
-    if (isOurs) this.waiting = undefined;
     const start = this.placeStart(source, report ?? dep, entry, dep, warnings);
     this.finish();
     duty.date = start.date;
     duty.reportAt = start.at - (report ? 0 : this.settings.reportOffsetMin * MINUTE);
     duty.reportEstimated = !report;
     if (!report && this.printsReports) warnings.push('No report time is given for this duty, so it is estimated.');
-    else if (!report && this.flagged.at(-1)?.entryIndex === duty.entryIndex - 1) warnings.push(PARTLY_READ);
+    else if (
+      !entry.report &&
+      (!report || this.flagged.at(-1)?.entry.report) &&
+      this.flagged.at(-1)?.entryIndex === duty.entryIndex - 1
+    )
+      warnings.push(PARTLY_READ);
     const printedDate = (report ?? dep).date;
-    const release = isOurs && waiting.type === 'marker' ? waiting.release : undefined;
+    const release = opening?.type === 'marker' ? opening.release : undefined;
     return { sectors: [duty], latest: { at: start.at, date: printedDate }, printedDate, report, release, warnings };
   }
 

@@ -8,7 +8,7 @@ import { MONTHS } from './languages';
 import type { TextLine } from './sheet';
 import { isHeading } from './shapes/headings';
 import { countOf, looksLikeSector } from './tokens';
-import { APPENDIX_HEADING, BASIS_NOTES, BLOCK_TOTAL, LEGEND_HEADING, lookUp, UNNOTED_BASES } from './vocabulary';
+import { APPENDIX_HEADING, basisNoted, BLOCK_TOTAL, LEGEND_HEADING, lookUp, UNNOTED_BASES } from './vocabulary';
 
 /** What a roster says about itself, outside its days. */
 export interface RosterNotes extends DateHints {
@@ -90,9 +90,7 @@ function blockTotalOn(line: TextLine, below: TextLine | undefined): number | und
 
 /** A column's heading speaks only for its column. */
 function basisOn(line: TextLine): TimeBasis | undefined {
-  const basis = /UTC|GMT|ZULU|LO[CK]A|BASE|DOMICILE|ORTSZ| (?:LT|Z)\b/.test(line.text)
-    ? lookUp(BASIS_NOTES, line.text)
-    : undefined;
+  const basis = basisNoted(line.text);
   return basis && !isHeading(line) ? basis : undefined;
 }
 

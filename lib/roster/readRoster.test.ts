@@ -10,9 +10,14 @@ const names = readdirSync(ROSTERS)
   .map((file) => file.slice(0, -4));
 
 test.each(names)('%s reads as its answer says', async (name) => {
-  const { error, duties, timesAre, flagged } = answerTo(name);
+  const { error, duties, timesAre, flagged, printedBlockMinutes: total } = answerTo(name);
   const result = await readFixture(name).then(rosterJson, ({ reason }) => ({ error: reason }));
-  expect(result).toMatchObject(error ? { error } : { timesAre, duties, flagged: { length: flagged } });
+  expect(result).toMatchObject(
+    error
+      ? { error }
+      : { timesAre, duties: duties.map((duty) => ({ ...duty, warnings: [] })), flagged: { length: flagged } },
+  );
+  expect(result.blockTotal).toEqual(total && { printed: total, read: total });
 });
 
 test('the development sample reads back exactly', async () => {

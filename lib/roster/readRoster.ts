@@ -43,6 +43,7 @@ type Candidate = BasedReading & { entries: Entry[]; span: DateSpan };
 const SHAPES: Shape[] = [columnPerDay, rowPerDay];
 /** A later reading must be this much better than an earlier one, which is likelier. */
 const CLEAR_LEAD = 0.5;
+const LONG_SHOT_LEAD = 25;
 const FEWEST_FLAWS_TO_DISTRUST = 6;
 
 function spanOf(dates: DateKey[], period: DateSpan | undefined, titleMonth: string | undefined): DateSpan | undefined {
@@ -100,7 +101,8 @@ export function readRoster(pages: Page[], options: RosterOptions): Roster | unde
   search: for (const shape of SHAPES) {
     for (const layout of shape(sheets, { codes, weekdays })) {
       const candidate = readLayout(layout, notes, codes, options);
-      if (candidate && (!best || candidate.doubt < best.doubt - CLEAR_LEAD)) best = candidate;
+      if (candidate && (!best || candidate.doubt < best.doubt - (layout.longShot ? LONG_SHOT_LEAD : CLEAR_LEAD)))
+        best = candidate;
       if (best && isFlawless(best)) break search;
     }
   }

@@ -2,12 +2,15 @@ import { textOf, toLines, type Line, type Word } from '../pdf';
 import { fold } from '../text';
 import { tokenize, type Token } from './tokens';
 
-/** No roster has a line this long. Cutting there bounds the work that a hostile page can cause. */
+/** No roster has a line or a word this long. Cutting there bounds the work that a hostile page can cause. */
 const MOST_WORDS_ON_A_LINE = 400;
+const LONGEST_WORD = 200;
 
 export class TextLine implements Line {
   /** In capitals without accents. */
   readonly text: string;
+  /** Remembered once it has been asked. */
+  isHeading: boolean | undefined;
   private read: Token[] | undefined;
 
   constructor(
@@ -20,7 +23,7 @@ export class TextLine implements Line {
 
   /** Read on demand, because most of a roster is appendices that are never needed. */
   get tokens(): Token[] {
-    return (this.read ??= tokenize(this.words.slice(0, MOST_WORDS_ON_A_LINE)));
+    return (this.read ??= tokenize(this.words));
   }
 }
 
@@ -28,4 +31,6 @@ export class TextLine implements Line {
 export type Sheet = TextLine[];
 
 export const toSheet = (words: Word[]): Sheet =>
-  toLines(words).map((line) => new TextLine(line.y, line.size, line.words));
+  toLines(words.filter(({ text }) => text.length <= LONGEST_WORD)).map(
+    (line) => new TextLine(line.y, line.size, line.words.slice(0, MOST_WORDS_ON_A_LINE)),
+  );

@@ -141,7 +141,7 @@ const FROM_DIGIT = compile([
 
 const FROM_LETTER = compile([
   [
-    `(?:${TIME_LABELS.map(([, words]) => `(${words})`).join('|')})(?![A-Z_]|\\d(?!\\d?:|\\d{3}))`,
+    `(?:${TIME_LABELS.map(([, words]) => `(${words})`).join('|')})(?: TIME)?(?![A-Z_]|\\d(?!\\d?:|\\d{3}))`,
     (match) => {
       const role = TIME_LABELS.find((_, index) => match[index + 1])?.[0];
       return role === 'deadhead' ? means('deadhead') : means('label', undefined, undefined, role);

@@ -29,7 +29,8 @@ export function tokenize(words: readonly Word[]): Token[] {
     previous = word;
   }
 
-  let [index, wordStart] = [0, 1];
+  let index = 0;
+  let wordStart = 1;
   function edgeAt(position: number): number {
     for (let word = words[index]; word; word = words[++index]) {
       if (position <= wordStart + word.text.length)

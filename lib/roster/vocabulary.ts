@@ -58,7 +58,7 @@ export const TIME_LABELS: [Role, string][] = [
 
 /** Column headings. The first match decides. */
 export const HEADINGS: [Role, RegExp][] = [
-  ['ignored', containing(`${LODGING}|REST|A/C|AC|ACFT|AIRCRAFT|EQP|EQUIP(?:MENT)?|FLEET|REG|TAIL|GATE`)],
+  ['ignored', containing(`${LODGING}|REST|A/C|AC|ACFT|AIRCRAFT|EQP|EQUIP(?:MENT)?|FLEET|REG|TAIL|GATE|^C$`)],
   ['release', containing(`${RELEASE}|CO`)],
   ['report', containing(`${REPORT}|CI`)],
   ['dep', containing(`${DEPARTURE}|OUT|AB`)],
@@ -84,8 +84,7 @@ export const HEADINGS: [Role, RegExp][] = [
 ];
 
 /** Words that finish a heading and never begin one. */
-export const HEADING_TAIL =
-  /^(?:\W.*|TIMES?\b.*|HOURS|HRS|IN|OUT|ON|OFF|UP|BLOCKS|NO\.?|NUMBER|STN.*|UTC|LT|LOCAL|[LZ])$/;
+export const HEADING_TAIL = /^(?:\W.*|TIMES?\b.*|HOURS|HRS|NO\.?|NUMBER|STN.*|UTC|LT|LOCAL|[LZ])$/;
 
 /** The clock that a column's heading names. */
 export const HEADING_BASES: [TimeBasis, RegExp][] = [
@@ -102,6 +101,7 @@ export const GROUND_TRANSFER = containing(`${TRANSFER}|^TAXI|^LIMO`);
 export const TICK = oneOf('[*✓✔●•XYPD]|YES|JA|OUI|SIM?');
 export const NO_TICK = oneOf('N|NO|NEIN|NON|NAO|NEE|FALSE|OPR?|OPERATING');
 
+export const CANCELLED = oneOf('CANCELL?ED|CNLD?|CXLD?|CANX|ANNULE|CANCELADO|CANCELLATO|GESTRICHEN');
 export const FLIGHT_WORDS = oneOf('FLIGHT|FLT|FLY|FLUG|VUELO|VOLO|VLUCHT');
 /** A row of only these words and two times spans the flights under it. */
 export const DUTY_SPAN = oneOf('DUTY|PERIOD|FLIGHT|FLYING|PAIRING|TRIP');
@@ -167,9 +167,12 @@ const ARE_IN = ':? (?:(?:ARE|SHOWN|GIVEN|DISPLAYED|EXPRESSED|SIND|SONT|SON|IN|EN
 const UTC = '(?:UTC|GMT|ZULU)(?! ?[+-] ?\\d)';
 
 /** The first match decides: "local base" is base time. */
-export const BASIS_NOTES: [TimeBasis, RegExp][] = [
+const BASIS_NOTES: [TimeBasis, RegExp][] = [
   ['base', containing(`LOCAL BASE|(?:BASE|DOMICILE) (?:LOCAL|TIMES?)(?! ?ZONE)|${TIMES}${ARE_IN}(?:HOME ?)?BASE`)],
-  ['utc', new RegExp(`\\b${TIMES}${ARE_IN}(?:${UTC}|Z)\\b|\\(${UTC}\\)|\\b${UTC} TIMES?\\b|(?:^|[,|-] )${UTC}$`)],
+  [
+    'utc',
+    new RegExp(`\\b${TIMES}${ARE_IN}(?:${UTC}|Z)\\b|^(?!.*\\(L).*\\(${UTC}\\)|\\b${UTC} TIMES?\\b|(?:^|[,|-] )${UTC}$`),
+  ],
   [
     'station',
     containing(
@@ -185,3 +188,8 @@ export function lookUp<T>(table: [T, RegExp][], text: string): T | undefined {
   for (const row of table) if (row[1].test(text)) return row[0];
   return undefined;
 }
+
+const NAMES_A_CLOCK = /UTC|GMT|ZULU|LO[CK]A|BASE|DOMICILE|ORTSZ| (?:LT|Z)\b/;
+
+export const basisNoted = (text: string): TimeBasis | undefined =>
+  NAMES_A_CLOCK.test(text) ? lookUp(BASIS_NOTES, text) : undefined;

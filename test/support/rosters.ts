@@ -27,3 +27,23 @@ export const rosterPdf = (rows, titles = ['March 2027', 'All times local']) =>
 
 export const readRows = async (rows, { titles = undefined, ...options } = {}) =>
   readPdf(await rosterPdf(rows, titles), options);
+
+/** A roster as short lines, with instants as "day hour:minute" in UTC and a question mark on what must be checked. */
+export function summaryOf({ duties, flagged }) {
+  const time = (at) => at && new Date(at).toISOString().slice(8, 16).replace('T', ' ');
+  return [
+    ...duties.map(({ date, type, flightNo, depIata, arrIata, reportAt, depAt, arrAt, releaseAt, warnings }) =>
+      [
+        date.slice(5),
+        type,
+        flightNo,
+        arrIata && `${depIata}-${arrIata}`,
+        [reportAt, depAt, arrAt, releaseAt].filter(Boolean).map(time).join(', '),
+        warnings.length > 0 && '?',
+      ]
+        .filter(Boolean)
+        .join(' '),
+    ),
+    ...flagged.map(({ entry }) => `flagged: ${entry.text}`),
+  ];
+}

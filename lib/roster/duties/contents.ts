@@ -140,8 +140,11 @@ const isNamed = ({ times }: Parts) =>
 /** Names the columns that no heading names by what they hold, and reads the rows' parts again. */
 export function nameColumns(rows: Parts[], dates: SettledDate[], codes: CodeBook): Parts[] {
   const sectors = rows.filter(
-    ({ places: [from, to], row }) =>
-      from && to && from.text !== to.text && !codes(from.text).known && countOf(row.tokens, ({ time }) => time) >= 2,
+    ({ places: [from, ...others], row }) =>
+      from &&
+      others.some(({ text }) => text !== from.text) &&
+      !codes(from.text).known &&
+      countOf(row.tokens, ({ time }) => time) >= 2,
   );
   if (sectors.length < FEWEST_SECTORS || sectors.every(isNamed)) return rows;
   const findings = readContents(sectors, dates);

@@ -1,3 +1,4 @@
+import { textOf } from '../../pdf';
 import { daysBetween } from '../../time';
 import type { CodeBook } from '../codes';
 import type { SettledDate } from '../dates';
@@ -54,11 +55,7 @@ function finishes(first: Parts, second: Parts, daysApart: number, codes: CodeBoo
   if (flies && !codes(code?.text ?? '').known) {
     if (second.times.length > 0 && second.times.every(({ role }) => role === 'release' || role === 'report'))
       return false;
-    const repeated =
-      daysApart > 0 &&
-      second.flightNo &&
-      routeOf(first) === routeOf(second) &&
-      first.times.length + second.times.length <= 6;
+    const repeated = daysApart > 0 && second.flightNo && routeOf(first) === routeOf(second);
     return (
       Boolean(repeated) ||
       (second.times.length > 0 && !hasEnd(first)) ||
@@ -80,53 +77,61 @@ function finishes(first: Parts, second: Parts, daysApart: number, codes: CodeBoo
   );
 }
 
+/** A hotel, a pick-up or a note on a duty, unless the row holds a sector, a report or a release as well. */
+function isAside({ row: { tokens }, flightNo, places, times }: Parts, codes: CodeBook): boolean {
+  if (flightNo && places.length > 1 && times.length > 1) return false;
+  if (
+    times.some(({ role, labelled }) => (labelled || tokens.length === 1) && (role === 'report' || role === 'release'))
+  )
+    return false;
+  const own = tokens.filter((token) => !isRemark(token));
+  return (
+    NOT_A_DUTY.test(textOf(own.length > 0 ? own : tokens)) &&
+    !codes(own[0]?.text ?? '').type &&
+    !/^(?:standby|reserve)$/.test(codes(own[1]?.text ?? '').type ?? '')
+  );
+}
+
+/** How many days after the first row the second stands, if the two could be one duty at all. */
+function daysApartOf(first: Parts, second: Parts, dates: SettledDate[]): number | undefined {
+  if (first.row.tokens.length > MOST_TOKENS || (second.flightNo && !sharesNumber(first, second))) return undefined;
+  const from = dates[first.row.tokens[0]?.day ?? -1]?.date;
+  const to = dates[second.row.tokens[0]?.day ?? -1]?.date;
+  if (!from || !to || to < from || second.times.length + second.places.length === 0) return undefined;
+  const days = from === to ? 0 : daysBetween(from, to);
+  return days <= 2 ? days : undefined;
+}
+
+/** A calendar may print a night flight in full on both of its days. */
+const isReprint = (first: Parts, second: Parts) =>
+  second.flightNo &&
+  second.places[1] &&
+  second.places[0]?.text !== second.places[1].text &&
+  routeOf(first) === routeOf(second) &&
+  clocksOf(first) === clocksOf(second) &&
+  second.times.length > 1;
+
+function joinedTokens(first: Parts, second: Parts): Token[] {
+  // Where each half names one airport, the same one twice is a return to the origin.
+  const mayRepeatWords = first.places.length > 1 || second.places.length > 1 || !first.flightNo;
+  const isNew = (token: Token) =>
+    !second.number.includes(token) &&
+    !(mayRepeatWords && token.kind === 'word' && first.row.tokens.some(({ text }) => text === token.text));
+  return [...first.row.tokens, ...second.row.tokens.filter(isNew)];
+}
+
 /** Reads each row's parts, joining the two halves of a duty that is printed on two rows. */
 export function joinHalves(rows: Row[], dates: SettledDate[], codes: CodeBook): Parts[] {
   const joined: Parts[] = [];
   for (const row of rows) {
     const parts = partsOf(row, dates, codes);
-    const lead = row.tokens.findIndex((token) => !isRemark(token));
-    const isAside = NOT_A_DUTY.test(
-      row.tokens
-        .slice(Math.max(lead, 0), lead + 4)
-        .map(({ text }) => text)
-        .join(' '),
-    );
-    const holdsDuty =
-      (parts.flightNo && parts.places.length > 1 && parts.times.length > 1) ||
-      parts.times.some(({ role, labelled }) => labelled && (role === 'report' || role === 'release'));
-    if (isAside && !holdsDuty && !codes(row.tokens[lead]?.text ?? '').type) continue;
-
+    if (isAside(parts, codes)) continue;
     const first = joined.at(-1);
-    const unrelated =
-      !first ||
-      first.row.tokens.length > MOST_TOKENS ||
-      (parts.flightNo && !sharesNumber(first, parts)) ||
-      parts.times.length + parts.places.length === 0;
-    const [from, to] = [first?.row, row].map((one) => dates[one?.tokens[0]?.day ?? -1]?.date);
-    const daysApart = unrelated || !from || !to ? -1 : from === to ? 0 : daysBetween(from, to);
-    // A calendar may print a night flight in full on both of its days.
-    if (
-      first &&
-      daysApart === 1 &&
-      parts.flightNo &&
-      parts.places[0]?.text !== parts.places[1]?.text &&
-      parts.places.length > 1 &&
-      routeOf(first) === routeOf(parts) &&
-      clocksOf(first) === clocksOf(parts)
-    )
-      continue;
-    if (!first || daysApart < 0 || daysApart > 2 || !finishes(first, parts, daysApart, codes)) {
-      joined.push(parts);
-      continue;
-    }
-    const repeats = (token: Token) =>
-      parts.number.includes(token) ||
-      (token.kind === 'word' &&
-        (first.places.length > 1 || parts.places.length > 1 || !first.flightNo) &&
-        first.row.tokens.some(({ text }) => text === token.text));
-    const tokens = [...first.row.tokens, ...row.tokens.filter((token) => !repeats(token))];
-    joined[joined.length - 1] = partsOf({ ...first.row, tokens }, dates, codes);
+    const daysApart = first && daysApartOf(first, parts, dates);
+    if (first && daysApart === 1 && isReprint(first, parts)) continue;
+    if (first && daysApart !== undefined && finishes(first, parts, daysApart, codes))
+      joined[joined.length - 1] = partsOf({ ...first.row, tokens: joinedTokens(first, parts) }, dates, codes);
+    else joined.push(parts);
   }
   return joined;
 }

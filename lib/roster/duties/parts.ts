@@ -16,6 +16,8 @@ export interface Parts {
   /** The likeliest airports, origin first. */
   places: Token[];
   times: RowTime[];
+  /** A range among the remarks of a row that has no other times. */
+  remarkedTimes?: RowTime[];
 }
 
 const CARRIER = /^(?:[A-Z][A-Z\d]|\d[A-Z])$/;
@@ -52,14 +54,9 @@ function findFlightNumber(tokens: Token[], codes: CodeBook): Token[] {
       return;
     const carrier = carrierBefore(tokens, index, codes);
     const column = carrier && role !== 'flight' ? carrier.role : role;
-    if (column === 'ignored' || column === 'block') return;
+    if (column === 'ignored' || column === 'block' || (time && tokens[index - 1]?.kind === 'label')) return;
     const bare = kind === 'number' && !carrier;
-    if (
-      bare &&
-      column !== 'flight' &&
-      (isTimeRole(column) || (time && !spareDigits) || tokens[index - 1]?.kind === 'label')
-    )
-      return;
+    if (bare && column !== 'flight' && (isTimeRole(column) || (time && !spareDigits))) return;
     const next = tokens[index + 1];
     const suffix =
       next?.before === ' ' && /^[A-Z]$/.test(next.printed) && next.role !== 'deadhead' && !codes(next.text).deadhead;
@@ -79,15 +76,18 @@ function findFlightNumber(tokens: Token[], codes: CodeBook): Token[] {
 function findPlaces(tokens: Token[], codes: CodeBook): Token[] {
   let candidates = tokens.filter((token) => isThreeLetters(token) && token.role !== 'ignored' && token.text !== 'FLT');
   if (candidates.length < 2) return splitJoinedRoute(tokens) ?? candidates;
+  const capitals = candidates.filter(({ text, printed }) => text === printed);
+  if (capitals.length >= 2) candidates = capitals;
+  // "NEW YORK (JFK)".
+  const bracketed = candidates.filter(({ before }) => before.endsWith('('));
+  if (bracketed.length >= 2) candidates = bracketed;
   const from = candidates.find(({ role }) => role === 'dep' || role === 'start');
   const to = candidates.find(({ role }) => role === 'arr' || role === 'end');
   if (from && to) return [from, to];
-  // With a column for each end, a hotel's city in the remarks cannot stand in for a missing one.
-  const printed = candidates.filter((token) => !isRemark(token));
-  if (from || to) candidates = printed;
+  if (from || to) candidates = candidates.filter((token) => !isRemark(token) || token.text === token.printed);
   const tests = [
     (token: Token) => !isRemark(token),
-    ({ text, printed }: Token) => text === printed,
+
     (token: Token) =>
       [token, tokens[tokens.indexOf(token) + 1]].some((end) => end && isThreeLetters(end) && /[-/]/.test(end.before)),
     ({ text }: Token) => airportZone(text),
@@ -97,7 +97,8 @@ function findPlaces(tokens: Token[], codes: CodeBook): Token[] {
     const likely = candidates.length > 2 ? candidates.filter(isLikely) : candidates;
     if (likely.length >= 2) candidates = likely;
   }
-  return candidates;
+  const others = candidates.filter((token) => token !== from && token !== to);
+  return from ? [from, ...others] : to && others[0] ? [others[0], to] : candidates;
 }
 
 /** "LHRJFK". */
@@ -113,11 +114,20 @@ function splitJoinedRoute(tokens: Token[]): Token[] | undefined {
 export function partsOf(row: Row, dates: SettledDate[], codes: CodeBook): Parts {
   const number = findFlightNumber(row.tokens, codes);
   const rest = number.length > 0 ? row.tokens.filter((token) => !number.includes(token)) : row.tokens;
+  const times = readTimes(rest, dates);
+  const rangeEnd = times.length > 0 ? -1 : rest.findIndex(({ time }, index) => time && rest[index - 1]?.time);
   return {
     row,
     number,
     flightNo: number.map(({ text }) => text).join('') || undefined,
     places: findPlaces(rest, codes),
-    times: readTimes(rest, dates),
+    times,
+    remarkedTimes:
+      rangeEnd > 0
+        ? readTimes(
+            rest.slice(rangeEnd - 1, rangeEnd + 1).map((token) => ({ ...token, role: undefined })),
+            dates,
+          )
+        : undefined,
   };
 }

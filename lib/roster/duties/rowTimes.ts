@@ -131,7 +131,12 @@ export function sectorTimes(times: RowTime[], from?: string, to?: string): Times
   const [dep, arr] = [named.dep ?? named.start, named.arr ?? named.end];
   if (dep || arr || report || open.length <= 2) {
     const times = { report, dep: dep ?? open.shift(), arr: arr ?? open.shift(), release, block };
-    return open.length > 0 && !(report && dep && arr) ? { ...times, warning: UNCLEAR } : times;
+    // Actual times may stand beside the scheduled ones.
+    const isSecondPair =
+      open.every(({ role }) => role) && countOf(open, ({ role }) => isEnding(role)) * 2 === open.length;
+    return !isSecondPair && !(report && dep && arr && open.every(({ role }) => !role))
+      ? { ...times, warning: UNCLEAR }
+      : times;
   }
   const starts = open.length > 3 || release ? [1] : possibleDepartures(open, from, to);
   const [start = 1] = starts;
@@ -147,18 +152,12 @@ export function sectorTimes(times: RowTime[], from?: string, to?: string): Times
 
 /** A ground duty runs from its report, or else its first time, to its release, or else its last. */
 export function groundTimes(times: RowTime[]): Times {
+  const [first, second, third] = times;
+  if (!third && second?.token.before.includes('-')) return { report: first, release: second };
   const { named, open } = byRole(times);
   const start = named.start ?? named.dep ?? (named.report && open.length < 2 ? undefined : open.shift());
-  const end = named.release ?? named.end ?? named.arr;
-  // A range is one cell, whichever column it starts in.
-  const first =
-    start && end && !named.report && times.indexOf(end) < times.indexOf(start) && start.token.before.includes('-');
-  if (first) return { report: end, release: start };
   return {
     report: named.report ?? start,
-    release:
-      end ??
-      open.at(open.length === 3 ? -1 : 0) ??
-      (named.report && start?.token.before.includes('-') ? start : undefined),
+    release: named.release ?? named.end ?? named.arr ?? open.at(open.length === 3 ? -1 : 0),
   };
 }

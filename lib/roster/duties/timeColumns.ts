@@ -25,6 +25,8 @@ export interface TimeColumn extends Naming {
 
 const MOST_ROWS = 0.8;
 const SHORTEST_BRIEFING = 15;
+/** In sectors. */
+const LONGEST_DUTY = 7;
 const WORST_FIT = 0.9;
 /** In the units of a block time's misfit: what it is worth that a reading explains one more column. */
 const EXPLAINED = 0.5;
@@ -98,13 +100,13 @@ function suppose(dep: TimeColumn, arr: TimeColumn, local: boolean, columns: Time
     {
       role: 'report',
       skip: -1,
-      beside: dep,
+      beside: [dep, utcArr && utcDep],
       holds: (own: number, off: number) => minutesFrom(own + SHORTEST_BRIEFING, off) <= LONGEST_BRIEFING,
     },
     {
       role: 'release',
       skip: 1,
-      beside: arr,
+      beside: [arr, utcDep && utcArr],
       holds: (own: number, on: number) => minutesFrom(on, own) <= LONGEST_DEBRIEF,
     },
   ] as const;
@@ -112,9 +114,10 @@ function suppose(dep: TimeColumn, arr: TimeColumn, local: boolean, columns: Time
     const headed = columns.some((column) => column.role === role);
     const fitting = free(role).filter(
       (column) =>
-        (column.role || !headed) &&
-        (column.basis ?? beside.basis) === beside.basis &&
-        mostly(column, beside, skip, holds),
+        (column.role ?? (!headed && filled(column) > legs.length / LONGEST_DUTY)) &&
+        beside.some(
+          (other) => other && (column.basis ?? other.basis) === other.basis && mostly(column, other, skip, holds),
+        ),
     );
     const paired = utcDep && utcArr ? fitting.find((column) => twinOf(column, role, skip)) : undefined;
     const best = paired ?? lowest(fitting, (column) => -filled(column));

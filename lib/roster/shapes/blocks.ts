@@ -1,14 +1,20 @@
 import { lowest } from '../../lists';
-import { centreOf } from '../../pdf';
+import { centreOf, type Word } from '../../pdf';
 import { daysAfter } from '../dates';
+import { airportZone } from '../flightTime';
 import type { Weekdays } from '../languages';
 import { toSheet, type Sheet, type TextLine } from '../sheet';
+import { countOf, looksLikeSector } from '../tokens';
+import { DUTY_CODES, lookUp } from '../vocabulary';
 import { dayMarksIn } from './dayMarks';
 import { isHeading } from './headings';
 import { toStacks } from './stacks';
 
 const LINES_TO_SEARCH = 20;
 const FEWEST_DAYS_APART = 4;
+const FEWEST_LISTED_DAYS = 28;
+
+const moved = (word: Word, by: number): Word => ({ ...word, left: word.left + by, right: word.right + by });
 
 /** Where a heading row starts over. */
 function repeatsOf({ words }: TextLine): number[] {
@@ -32,8 +38,49 @@ function laterDateColumns(lines: TextLine[], weekdays: Weekdays): number[] {
   return toStacks(later, (mark) => mark).flatMap(({ left, items }) => (items.length >= lines.length / 3 ? left : []));
 }
 
+/**
+ * Trip sheets may have a list of the month's days down the side, out of step with the trips. Only its ground duties say
+ * anything new, and each is put before the first trip that starts after it.
+ */
+function mergeSideList([page = [], ...laterPages]: Sheet[], weekdays: Weekdays): Sheet[] | undefined {
+  const opensHeading = (line: TextLine) =>
+    line.words.find(
+      (word, index) =>
+        index < 6 && /^(?:DY|DAY|DATE)$/i.test(word.text) && toSheet(line.words.slice(index)).some(isHeading),
+    );
+  const heading = page.slice(0, LINES_TO_SEARCH).map(opensHeading).find(Boolean);
+  const edge = heading ? heading.left - heading.size : 0;
+  if (!heading || countOf(page, ({ words }) => (words[1]?.right ?? edge) < edge) < FEWEST_LISTED_DAYS) return undefined;
+  const words = page.flatMap((line) => line.words);
+  const shift = edge + heading.size - (lowest(words, ({ left }) => left)?.left ?? 0);
+  const dayOn = ({ tokens }: TextLine) => dayMarksIn(tokens, weekdays).find(({ sure }) => sure)?.date.day ?? 0;
+  const list = toSheet(words.filter(({ left }) => left < edge).map((word) => moved(word, shift))).filter(dayOn);
+  const top = (list[0]?.y ?? 0) - heading.size / 2;
+  const trips = toSheet(words.filter(({ left, y }) => left >= edge || y < top));
+  if (list.length < FEWEST_LISTED_DAYS || !trips.some((line) => dayOn(line) && looksLikeSector(line.tokens)))
+    return undefined;
+
+  const isGround = ({ tokens }: TextLine) => {
+    const code = tokens.find(({ text, date }) => !date && !weekdays.has(text));
+    return code?.kind === 'word' && (!airportZone(code.text) || lookUp(DUTY_CODES, code.text));
+  };
+  const waiting = list.filter(isGround);
+  const sheets: Sheet[] = [];
+  for (const sheet of [trips, ...laterPages]) {
+    sheets.push([]);
+    for (const line of sheet) {
+      const day = sheet === trips && line.y < top ? 0 : dayOn(line);
+      while (waiting[0] && dayOn(waiting[0]) < day) sheets.push(waiting.splice(0, 1), []);
+      sheets.at(-1)?.push(line);
+    }
+  }
+  return [...sheets, waiting];
+}
+
 /** Cuts pages that are set like a newspaper into their blocks, in reading order. */
 export function unfoldBlocks(pages: Sheet[], weekdays: Weekdays): Sheet[] {
+  const merged = mergeSideList(pages, weekdays);
+  if (merged) return merged;
   let starts: number[] | undefined;
   return pages.flatMap((page) => {
     const top = page.slice(0, LINES_TO_SEARCH);
@@ -51,7 +98,7 @@ export function unfoldBlocks(pages: Sheet[], weekdays: Weekdays): Sheet[] {
     const blocks = [-Infinity, ...edges].map((edge, index) => {
       const shift = (starts?.[index - 1] ?? origin) - origin;
       const own = words.filter((word) => centreOf(word) >= edge && centreOf(word) < (edges[index] ?? Infinity));
-      return toSheet(own.map((word) => ({ ...word, left: word.left - shift, right: word.right - shift })));
+      return toSheet(own.map((word) => moved(word, -shift)));
     });
     return [[...page.slice(0, Math.max(first, 0)), ...(blocks[0] ?? [])], ...blocks.slice(1)];
   });

@@ -40,13 +40,13 @@ function findDateColumn(all: Dated[]): Stack<Dated> | undefined {
 }
 
 /** Each dated line's weekday: beside the date, or in a column of its own. */
-function findWeekdays(dated: Dated[], lines: TableLine[], weekdays: Weekdays): Set<Token> {
+function findWeekdays(dated: Dated[], weekdays: Weekdays): Set<Token> {
   const isWeekday = (token: Token | undefined): token is Token => weekdays.has(token?.text ?? '');
   const beside = [-1, 1].map((side) =>
     dated.map(({ line: { tokens }, mark }) => tokens[tokens.indexOf(mark.token) + side]).filter(isWeekday),
   );
   const stacks = toStacks(
-    lines.flatMap(({ tokens }) => tokens.filter(isWeekday)),
+    dated.flatMap(({ line }) => line.tokens.filter(isWeekday)),
     (token) => token,
   );
   return new Set(
@@ -55,81 +55,103 @@ function findWeekdays(dated: Dated[], lines: TableLine[], weekdays: Weekdays): S
 }
 
 /** A date beside a time, as in "02 Mar 06:10", is that time's own. */
-function takeOwnDates(tokens: Token[], dates: PrintedDate[]): Token[] {
+function takeOwnDates(tokens: Token[], dates: PrintedDate[], weekdays: Weekdays): Token[] {
   const dateOf = (token: Token | undefined) =>
     token?.kind === 'date' && token.role !== 'words' && token.role !== 'ignored' ? token.date : undefined;
   return tokens.flatMap((token, index) => {
-    if (token.kind === 'date') return [];
     const next = tokens[index + 1];
+    if (token.kind === 'date' || (weekdays.has(token.text) && next?.kind === 'date' && !opensCell(next))) return [];
     const dateAfter = next && !opensCell(next) && opensCell(token) ? dateOf(next) : undefined;
     const date = token.time && (dateAfter ?? dateOf(tokens[index - 1]));
     return date ? { ...token, day: dates.push(date) - 1 } : token;
   });
 }
 
+/** A line's date or range of dates ("1 Mar - 5 Mar", "1-5 Mar"), and the tokens that spell it. */
+function rangeAt({ token, date }: DayMark, tokens: Token[], weekdays: Weekdays) {
+  const at = tokens.indexOf(token);
+  const before = tokens[at - 1];
+  if (before?.kind === 'number' && before.date && before.date.day < date.day && token.before.includes('-'))
+    return { date: { ...date, day: before.date.day }, until: date, spelling: [before, token] };
+  const next = tokens.findIndex(({ kind }, index) => index > at && kind === 'date');
+  const spelling = next < 0 ? [] : tokens.slice(at, next + 1);
+  const until = periodOn({ tokens: spelling.filter(({ text }) => !weekdays.has(text)) })?.[1];
+  return { date, until, spelling: until ? spelling : [token] };
+}
+
+/** Undated lines with something in the date column, where that is rare enough to be a spoilt date. */
+function findSpoilt(lines: TableLine[], marks: Map<TableLine, DayMark>): Set<TableLine> {
+  const usual = [...marks.values()][Math.floor(marks.size / 2)];
+  const intrudes = (token: Token) =>
+    usual &&
+    gapBetween(token, usual) < 0 &&
+    token.kind !== 'reference' &&
+    (/^\d|\d$/.test(token.text) || MONTHS.has(token.text));
+  const spoilt = lines.filter((line) => !marks.has(line) && line.tokens.some(intrudes));
+  const datesStandAlone = countOf([...marks.keys()], ({ tokens }) => tokens.some(({ time }) => time)) === 0;
+  return new Set(
+    !datesStandAlone && spoilt.length <= Math.max(1, marks.size / 8)
+      ? spoilt.filter(({ tokens }) => tokens.every(({ names }) => names !== 'report'))
+      : [],
+  );
+}
+
+const isDayCount = ({ role, kind, date }: Token) => role === 'date' && kind === 'number' && date !== undefined;
+
+function withoutIds(tokens: Token[]): Token[] {
+  // In tight columns a short flight number can stray under the date's heading.
+  const isNumbered = tokens.some(
+    ({ kind, role }) => (kind === 'flight' || kind === 'number') && (role === 'flight' || role === 'duty'),
+  );
+  return tokens.filter(
+    (token) => token.kind !== 'reference' && !(isDayCount(token) && (isNumbered || !looksLikeSector(tokens))),
+  );
+}
+
 /** Takes the dates out of a table's lines, and gives each dated line its index among them. */
 export function takeDates(source: TableLine[], weekdays: Weekdays): { lines: TableLine[]; dates: PrintedDate[] } {
   const all: Dated[] = [];
   for (const line of source) for (const mark of dayMarksIn(line.tokens, weekdays)) all.push({ line, mark });
-  const column = findDateColumn(all);
-  if (!column) return { lines: source, dates: [] };
-  const marks = new Map<TableLine, Dated>();
-  for (const item of column.items) if (!marks.has(item.line)) marks.set(item.line, item);
-  const dated = [...marks.values()];
-  const freed = trimDates(
-    dated.map(({ mark }) => mark),
-    weekdays,
-  );
-  const weekdayTokens = findWeekdays(dated, source, weekdays);
-
-  const looksLikeDate = (token: Token) =>
-    gapBetween(token, column) < 0 &&
-    token.kind !== 'reference' &&
-    (/^\d|\d$/.test(token.text) || MONTHS.has(token.text));
-  const spoilt = new Set(source.filter((line) => !marks.has(line) && line.tokens.some(looksLikeDate)));
-  const ownsColumn = spoilt.size <= Math.max(1, dated.length / 8);
+  const marks = new Map<TableLine, DayMark>();
+  const dated = findDateColumn(all)?.items.filter(({ line, mark }) => !marks.has(line) && marks.set(line, mark)) ?? [];
+  const freed = trimDates([...marks.values()], weekdays);
+  const weekdayTokens = findWeekdays(dated, weekdays);
+  const spoilt = findSpoilt(source, marks);
 
   const dates: PrintedDate[] = [];
   let tripStart: PrintedDate | undefined;
+  function impliedDate(line: TableLine): PrintedDate | undefined {
+    // A trip carried in from last month is dated only by its id.
+    if (!tripStart) return line.tokens.find(({ kind }) => kind === 'reference')?.date;
+    if (spoilt.has(line)) return { text: '', day: 0 };
+    const count = line.tokens.find(isDayCount)?.date?.day;
+    return count && count <= LONGEST_TRIP ? { ...tripStart, weekday: undefined, later: count - 1 } : undefined;
+  }
+
   const lines = source.map((line): TableLine => {
-    const mark = marks.get(line)?.mark;
-    const weekday = line.tokens.find((token) => weekdayTokens.has(token));
-    let tokens = weekday ? line.tokens.filter((token) => token !== weekday) : line.tokens;
-    let [date, until]: (PrintedDate | undefined)[] = [];
-    if (mark) {
-      const at = tokens.indexOf(mark.token);
-      const after = tokens.slice(at + 1);
-      until = after.some(({ kind }) => kind === 'date')
-        ? periodOn({ tokens: [mark.token, ...after.filter(({ text }) => !weekdays.has(text)).slice(0, 2)] })?.[1]
-        : undefined;
-      tokens = [
-        ...tokens.slice(0, at),
-        ...(freed.get(mark) ?? []),
-        ...after.slice(until ? after.findIndex((token) => token.date === until) + 1 : 0),
-      ];
-      date = tripStart = weekday ? { ...mark.date, weekday: weekdays.get(weekday.text) } : mark.date;
-    } else {
-      const tripDay = tokens.find(
-        ({ role, kind, date }) => role === 'date' && kind === 'number' && date && date.day <= LONGEST_TRIP,
+    const mark = marks.get(line);
+    const range = mark && rangeAt(mark, line.tokens, weekdays);
+    let { tokens } = line;
+    if (mark && range) {
+      const weekday = tokens.find((token) => weekdayTokens.has(token));
+      tripStart = weekday ? { ...range.date, weekday: weekdays.get(weekday.text) } : range.date;
+      tokens = (freed.get(mark) ?? []).concat(
+        tokens.filter((token) => token !== weekday && !range.spelling.includes(token)),
       );
-      if (tripStart && tripDay && !(ownsColumn && spoilt.has(line)))
-        date = { ...tripStart, weekday: undefined, later: Number(tripDay.date?.day) - 1 };
-      else if (ownsColumn && spoilt.has(line) && dates.length > 0) date = { text: '', day: 0 };
-      // A trip carried in from last month is dated only by its id.
-      else if (!tripStart) date = tokens.find(({ kind }) => kind === 'reference')?.date;
     }
+    const date = range ? tripStart : impliedDate(line);
     const day = date && dates.push(date) - 1;
-    const hasOtherNumber =
-      countOf(
-        tokens,
-        ({ kind, role }) => kind === 'flight' || (kind === 'number' && (role === 'flight' || role === 'duty')),
-      ) > 0 || !looksLikeSector(tokens);
-    tokens = tokens.filter(
-      ({ kind, role, date }) =>
-        kind !== 'reference' && !(role === 'date' && kind === 'number' && date && hasOtherNumber),
-    );
-    if (tokens.some(({ kind }) => kind === 'date')) tokens = takeOwnDates(tokens, dates);
-    return { sheet: line.sheet, y: line.y, size: line.size, tokens, day, until: until && dates.push(until) - 1 };
+    const until = range?.until && dates.push(range.until) - 1;
+    tokens = withoutIds(tokens);
+    if (tokens.some(({ kind }) => kind === 'date')) tokens = takeOwnDates(tokens, dates, weekdays);
+    return {
+      sheet: line.sheet,
+      y: line.y,
+      size: line.size,
+      tokens,
+      day: day ?? tokens.find((token) => token.day >= 0)?.day,
+      until,
+    };
   });
   return { lines, dates };
 }

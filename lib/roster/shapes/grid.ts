@@ -4,7 +4,7 @@ import { daysAfter, type PrintedDate } from '../dates';
 import type { Weekdays } from '../languages';
 import type { Sheet, TextLine } from '../sheet';
 import { countOf, tokenize, type Token } from '../tokens';
-import { BASIS_NOTES, BLOCK_TOTAL, DAILY_TOTAL, lookUp, PAGE_FURNITURE } from '../vocabulary';
+import { basisNoted, BLOCK_TOTAL, DAILY_TOTAL, PAGE_FURNITURE } from '../vocabulary';
 import { dayMarksIn, trimDates, type DayMark } from './dayMarks';
 import { isHeading } from './headings';
 import { endingOf } from './sections';
@@ -43,17 +43,13 @@ function runOfDays({ tokens }: TextLine, weekdays: Weekdays): DayMark[] {
 /** Text that runs across the grid: notes, and rows of daily totals. */
 function runsAcross({ text, tokens, words }: TextLine, isFirst: boolean): boolean {
   const labels = tokens.filter(({ time, kind }) => !time && kind !== 'badTime');
-  if (
-    labels.length > 0 &&
-    tokens.length > 2 &&
-    labels.every((label) => DAILY_TOTAL.test(label.text) || label.names === 'block')
-  )
+  if (labels.length > 0 && labels.every((label) => DAILY_TOTAL.test(label.text) || label.names === 'block'))
     return !isFirst && labels.length * 2 <= tokens.length;
   return (
     PAGE_FURNITURE.test(text) ||
     BLOCK_TOTAL.test(text) ||
     text.includes('=') ||
-    lookUp(BASIS_NOTES, text) !== undefined ||
+    basisNoted(text) !== undefined ||
     (words.length > 4 && /[a-z]\.$/.test(words.at(-1)?.text ?? ''))
   );
 }

@@ -16,14 +16,20 @@ const FEWEST_HEADINGS = 3;
 const LINE_REACH = 2.5;
 const SENTENCE = /\d\d|=|\b(?:ALL|ARE|THE|IS|FOR|AND)\b/;
 
+const ANY_HEADING = new RegExp(HEADINGS.map(([, { source }]) => source).join('|'), 'g');
+
 const roleOf = ({ text }: { text: string }) => lookUp(HEADINGS, fold(text));
 const basisOf = ({ text }: { text: string }) => lookUp(HEADING_BASES, fold(text));
 const namedIn = (parts: Word[]) => distinct(parts.filter(roleOf).map(({ text }) => text)).length;
 
-export function isHeading({ text, words }: TextLine): boolean {
-  if (words.length < FEWEST_HEADINGS || SENTENCE.test(text)) return false;
+export function isHeading(line: TextLine): boolean {
+  if (line.words.length < FEWEST_HEADINGS || SENTENCE.test(line.text)) return false;
+  return (line.isHeading ??= (line.text.match(ANY_HEADING)?.length ?? 0) >= FEWEST_HEADINGS && namesColumns(line));
+}
+
+function namesColumns({ words }: TextLine): boolean {
   return (
-    namedIn(toCells(words)) >= FEWEST_HEADINGS || namedIn(words) >= Math.max(FEWEST_HEADINGS + 1, words.length / 4)
+    namedIn(toCells(words)) >= FEWEST_HEADINGS || namedIn(words) >= Math.max(FEWEST_HEADINGS + 1, words.length / 6)
   );
 }
 
@@ -41,7 +47,7 @@ export function headingLines(sheet: Sheet, main: TextLine): TextLine[] {
 }
 
 /** Headings that stand only a space apart are told apart by the rows below: nothing there runs from one to the next. */
-function splitHeadings({ words, tokens }: TextLine, body: Token[]): Word[] {
+function splitHeadings({ words, tokens }: TextLine, isLower: boolean, body: Token[]): Word[] {
   const cells: Word[] = [];
   for (const word of words) {
     const cell = cells.at(-1);
@@ -49,7 +55,7 @@ function splitHeadings({ words, tokens }: TextLine, body: Token[]): Word[] {
     const parted =
       !gap ||
       startsCell(cell, word) ||
-      (!HEADING_TAIL.test(fold(word.text)) &&
+      ((isLower || !HEADING_TAIL.test(fold(word.text))) &&
         !tokens.some(({ left, right }) => left < gap.left && right > gap.right) &&
         countOf(body, ({ left, right }) => left < gap.left && right > gap.right) <= body.length / 200);
     if (parted) cells.push({ ...word });
@@ -79,7 +85,7 @@ function stack(lower: Word[], upper: Word[]): Word[] {
 
 /** `body` is a sample of what stands under the headings. */
 export function readColumns(lines: TextLine[], body: Token[]): Column[] {
-  const cells = lines.map((line) => splitHeadings(line, body)).reduceRight(stack);
+  const cells = lines.map((line, index) => splitHeadings(line, index > 0, body)).reduceRight(stack);
   const columns: Column[] = [];
   for (const cell of cells) {
     const basis = basisOf(cell);
@@ -98,7 +104,7 @@ export function readColumns(lines: TextLine[], body: Token[]): Column[] {
 export function applyColumns(tokens: Token[], columns: Column[]): Token[] {
   let column: Column | undefined;
   let index = 0;
-  return tokens.map((token) => {
+  return tokens.map((token, at) => {
     let nearest = columns[index];
     for (
       let next = columns[index + 1];
@@ -107,7 +113,8 @@ export function applyColumns(tokens: Token[], columns: Column[]): Token[] {
     )
       nearest = next;
     // Text that runs past its heading stays in its column.
-    if (opensCell(token) || (nearest && gapBetween(nearest, token) < 0)) column = nearest;
+    const endsRange = token.time && tokens[at - 1]?.time && token.before.includes('-');
+    if (opensCell(token) || (nearest && !endsRange && gapBetween(nearest, token) < 0)) column = nearest;
     const { time } = token;
     const basis = column?.role === 'date' ? undefined : column?.basis;
     return { ...token, role: column?.role, time: time && basis && !time.basis ? { ...time, basis } : time };

@@ -13,17 +13,41 @@ function isLoneCode({ tokens: [lead, , third], size }: TableLine, above: TableLi
   return lead.role ? lead.role === 'duty' : Math.abs(lead.left - (above?.tokens[0]?.left ?? Infinity)) < size / 2;
 }
 
+/** Where the lines under the last date end: at a wider gap than any within the days before. */
+function endOfLastDay(lines: TableLine[]): number {
+  let lastDated = lines.length - 1;
+  while (lastDated > 0 && lines[lastDated]?.day === undefined) lastDated--;
+  const firstDated = lines.findIndex(({ day }) => day !== undefined);
+  let widest = 0;
+  const end = lines.findIndex((line, index) => {
+    const above = lines[index - 1];
+    const gap = index > firstDated && above?.sheet === line.sheet && line.day === undefined ? line.y - above.y : 0;
+    if (index < lastDated) widest = Math.max(widest, gap);
+    return index > lastDated && lastDated > firstDated && gap > 1.3 * widest;
+  });
+  return end < 0 ? lines.length : end;
+}
+
 /** Each line belongs to the last date at or above it. */
 function topAligned(lines: TableLine[]): Row[] {
   const rows: Row[] = [];
+  const end = endOfLastDay(lines);
   let day = -1;
   lines.forEach((line, index) => {
     day = line.day ?? day;
     const above = lines[index - 1];
-    const undated = line.day === undefined && above?.tokens.length !== 0;
-    const until = line.until ?? (undated || line.day !== undefined ? undefined : above?.until);
+    // The first line under a date that stands alone is as good as dated.
+    const heading = line.day === undefined && above?.tokens.length === 0 ? above : undefined;
+    const undated = line.day === undefined && !heading;
+    const loose = undated && !isLoneCode(line, above);
     if (line.tokens.length > 0)
-      rows.push({ tokens: onDay(line.tokens, day), loose: undated && !isLoneCode(line, above), undated, until });
+      rows.push({
+        tokens: onDay(line.tokens, day),
+        loose,
+        trailing: index >= end,
+        undated,
+        until: (heading ?? line).until,
+      });
   });
   return rows;
 }
@@ -65,7 +89,7 @@ function splitTallRow(lines: TableLine[], day: number): Row[] {
 }
 
 /** Cells are centred on their date, so a row reaches as far below the date as it starts above it. */
-function centred(lines: TableLine[]): Row[] {
+function aroundDates(lines: TableLine[]): TableLine[][] {
   const groups: TableLine[][] = [];
   let open: TableLine[] = [];
   let dated: TableLine | undefined;
@@ -79,7 +103,26 @@ function centred(lines: TableLine[]): Row[] {
     open.push(line);
     if (line.day !== undefined) dated = line;
   }
-  return groups.flatMap((group) => {
+  return groups;
+}
+
+function isCentred(lines: TableLine[]): boolean {
+  const groups = aroundDates(lines).filter((group) =>
+    group.some(({ tokens, day }) => day !== undefined || looksLikeSector(tokens)),
+  );
+  const isBalanced = (group: TableLine[]) =>
+    group.some(
+      ({ day, y, size }) =>
+        day !== undefined && Math.abs((group[0]?.y ?? 0) + (group.at(-1)?.y ?? 0) - 2 * y) < size / 2,
+    );
+  return (
+    groups.some(({ length }) => length > 1) &&
+    countOf(groups, isBalanced) >= groups.length - countOf(groups, ({ length }) => length > 1) / 8
+  );
+}
+
+function centred(lines: TableLine[]): Row[] {
+  return aroundDates(lines).flatMap((group) => {
     const day = group.find((line) => line.day !== undefined)?.day;
     return day === undefined ? group.map(({ tokens }) => ({ tokens, loose: true })) : splitTallRow(group, day);
   });
@@ -101,15 +144,18 @@ function splitLongRows(rows: Row[], { codes }: ShapeContext): Row[] {
 /** Tables, lists and day headings: the dates run down the page. */
 export function* rowPerDay(sheets: Sheet[], context: ShapeContext): Iterable<Layout> {
   const table = readTable(sheets, context);
-  const arrangements = [
-    { source: table.levelled, group: topAligned },
-    { source: table.lines, group: centred },
-  ];
+  const level = takeDates(table.levelled, context.weekdays);
+  if (level.dates.length === 0) return;
+  const arrangements = [{ ...level, group: topAligned }];
+  if (!table.lines.some(({ tokens }) => tokens[0]?.names === 'report')) {
+    const printed = table.lines.length === table.levelled.length ? level : takeDates(table.lines, context.weekdays);
+    if (isCentred(printed.lines)) arrangements.unshift({ ...printed, group: centred });
+    else if (printed.lines.some(({ day }) => day === undefined)) arrangements.push({ ...printed, group: centred });
+  }
   for (const columns of table.headed ? (['headings', 'contents'] as const) : (['headings'] as const)) {
-    for (const { source, group } of arrangements) {
-      const { lines, dates } = takeDates(source, context.weekdays);
-      if (dates.length === 0 || (group === centred && lines.every(({ day }) => day !== undefined))) continue;
-      yield { dates, rows: splitLongRows(group(lines), context), columns };
+    for (const [index, { lines, dates, group }] of arrangements.entries()) {
+      const longShot = columns === 'contents' || (group === centred && index > 0);
+      yield { dates, rows: splitLongRows(group(lines), context), columns, longShot };
     }
   }
 }

@@ -3,7 +3,7 @@ import type { Weekdays } from '../languages';
 import { periodOn } from '../notes';
 import type { Sheet, TextLine } from '../sheet';
 import { looksLikeSector } from '../tokens';
-import { APPENDIX_HEADING, BASIS_NOTES, LEGEND_HEADING, lookUp, PAGE_FURNITURE, TOTALS_HEADING } from '../vocabulary';
+import { APPENDIX_HEADING, basisNoted, LEGEND_HEADING, PAGE_FURNITURE, TOTALS_HEADING } from '../vocabulary';
 import { dayMarksIn } from './dayMarks';
 import { headingLines, isHeading } from './headings';
 import type { ShapeContext } from './shape';
@@ -32,12 +32,16 @@ function dateOn({ tokens }: TextLine, weekdays: Weekdays): PrintedDate | undefin
 
 const hasTimes = ({ tokens }: TextLine) => tokens.some(({ time }) => time);
 
+const holdsFlying = ({ tokens }: TextLine) =>
+  looksLikeSector(tokens) ||
+  tokens.some(({ names }, index) => (names === 'release' || names === 'report') && tokens[index + 1]?.time);
+
 /** Titles, notes and page numbers. Leave may be printed as a period too, but it has a code. */
 function isFurniture(line: TextLine, { codes }: ShapeContext): boolean {
   const { text, tokens } = line;
   if (PAGE_FURNITURE.test(text)) return !looksLikeSector(tokens) || !tokens.some(({ kind }) => kind === 'flight');
   if (hasTimes(line)) return false;
-  const isNote = tokens.length > 1 && lookUp(BASIS_NOTES, text) !== undefined;
+  const isNote = tokens.length > 1 && basisNoted(text) !== undefined;
   return periodOn(line)
     ? isNote || !tokens.some((token) => codes(token.text).type)
     : isNote && !tokens.some(({ date }) => date);
@@ -67,12 +71,7 @@ function allSections(sheets: Sheet[], context: ShapeContext): Section[] {
   function takeLine(sheet: Sheet, line: TextLine): void {
     const { tokens, text } = line;
     const date = dateOn(line, context.weekdays);
-    if (held && !date)
-      return void (
-        hasTimes(line) &&
-        (looksLikeSector(tokens) || tokens.some(({ names }) => names === 'release' || names === 'report')) &&
-        held.push({ sheet, line })
-      );
+    if (held && !date) return void (holdsFlying(line) && held.push({ sheet, line }));
     if (held && date) {
       mayResume =
         lastDate !== undefined && !date.month === !lastDate.month && daysAfter(lastDate, date) <= LONGEST_BREAK;
@@ -114,5 +113,5 @@ export function daySections(sheets: Sheet[], context: ShapeContext): Section[] {
   const [top, first, second] = sections;
   const titled =
     first?.lines[0]?.sheet === second?.lines[0]?.sheet && first?.heading[0]?.text === second?.heading[0]?.text;
-  return titled || top?.lines.some(({ line }) => looksLikeSector(line.tokens)) ? sections : sections.slice(1);
+  return titled || top?.lines.some(({ line }) => holdsFlying(line)) ? sections : sections.slice(1);
 }

@@ -9,6 +9,8 @@ export interface Row {
   tokens: Token[];
   /** Loose text between the days, which counts only if it clearly is a duty. */
   loose?: boolean;
+  /** It stands apart, below the last day, where totals and notes do. */
+  trailing?: boolean;
   /** It takes its date from a row above. */
   undated?: boolean;
   /** The last day of a range, as an index into the layout's dates. */
@@ -20,6 +22,8 @@ export interface Layout {
   rows: Row[];
   /** Whether the rows stand in columns, and if so, whether their headings or their contents have the last word. */
   columns?: 'headings' | 'contents';
+  /** The page speaks against this reading, so it must fit far better to be chosen. */
+  longShot?: boolean;
 }
 
 export interface ShapeContext {

@@ -16,24 +16,26 @@ const isNumber = (token: Token | undefined) => token?.kind === 'number' || token
 const isAirport = (token: Token | undefined) => token !== undefined && isThreeLetters(token);
 
 /** Where no time has a colon, four digits are a time unless they stand where this roster puts its flight numbers. */
-function findCompactTimes(stream: Token[]): Token[] {
+function findCompactTimes(stream: Token[], codes: CodeBook): Token[] {
   if (countOf(stream, isTime) > countOf(stream, ({ kind, time }) => kind === 'number' && time)) return stream;
-  const sample = stream.findIndex(
-    ({ kind, time }, index) =>
-      kind === 'number' && !time && (isAirport(stream[index + 1]) || isAirport(stream[index + 2])),
+  const plain = stream.filter(({ kind }) => kind !== 'deadhead' && kind !== 'mark');
+  const airportAt = (index: number, day: number) => isAirport(plain[index]) && plain[index]?.day === day;
+  const sample = plain.findIndex(
+    ({ kind, time, day }, index) =>
+      kind === 'number' && !time && (airportAt(index + 1, day) || airportAt(index + 2, day)),
   );
-  const reach = isAirport(stream[sample + 1]) ? 1 : 2;
+  const reach = isAirport(plain[sample + 1]) ? 1 : 2;
+  const numbers = new Set<Token>();
   let airports = 0;
-  return stream.map((token, index) => {
-    const numbers =
-      sample >= 0 &&
-      airports % 2 === 0 &&
-      isAirport(stream[index + reach]) &&
-      !isAirport(stream[index + reach - 1]) &&
-      [1, 2, 3].some((ahead) => isAirport(stream[index + reach + ahead]));
-    airports = token.day === stream[index + 1]?.day ? airports + Number(isAirport(token)) : 0;
-    return token.time && !(numbers && token.day === stream[index + reach]?.day) ? { ...token, kind: 'time' } : token;
+  plain.forEach((token, index) => {
+    const opensRoute =
+      airports % 2 === 0 && airportAt(index + reach, token.day) && !isAirport(plain[index + reach - 1]);
+    if (sample >= 0 && opensRoute && [1, 2, 3].some((ahead) => airportAt(index + reach + ahead, token.day)))
+      numbers.add(token);
+    airports =
+      token.day === plain[index + 1]?.day ? airports + Number(isAirport(token) && !codes(token.text).known) : 0;
   });
+  return stream.map((token) => (token.time && !numbers.has(token) ? { ...token, kind: 'time' } : token));
 }
 
 /** Indicators, aircraft types and the star of an extra day off say nothing about when a duty is. */
@@ -121,7 +123,7 @@ export function splitStream(source: Token[], codes: CodeBook): Row[] {
     )
       joinedDays.add(day + 1);
   });
-  const stream = findCompactTimes(source).filter(
+  const stream = findCompactTimes(source, codes).filter(
     (token, index, all) => token.kind !== 'arrow' && !isAside(token, index, all, codes),
   );
 

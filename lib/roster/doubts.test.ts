@@ -1,0 +1,96 @@
+import { expect, test } from 'vitest';
+import { DEFAULT_SETTINGS } from '../settings';
+import { readRoster } from './readRoster';
+import { HOSTILE_PAGES } from '@/test/support/hostilePages';
+import { readRows, summaryOf } from '@/test/support/rosters';
+
+const HEADING = 'Date|Duty|From|To|Report|STD|STA|Release|Remarks';
+const OUT = '1 Mar|ZQ1|LHR|MAN|06:00|07:00|08:00|';
+const BACK = '1 Mar|ZQ2|MAN|LHR||09:00|10:00|10:30';
+
+const warningsIn = async (rows, options) => (await readRows(rows, options)).duties.flatMap(({ warnings }) => warnings);
+const afterReturn = async (...rows) => summaryOf(await readRows([HEADING, OUT, BACK, ...rows])).slice(2);
+
+test.each([
+  ['2 Mar|ZQ3|LHR|JFK|06:00|07:00|04:00|04:30', 'A block time of 2 h does not fit the distance from LHR to JFK.'],
+  ['2 Mar|ZQ3|EDI|LHR|06:00|07:00|08:20|08:50', 'It leaves from EDI, but the flight before it ends at LHR.'],
+  ['1 Mar|TRG|||10:00|||16:00', 'It overlaps the duty before it.'],
+  ['2 Mar|ZQ3|LHR|MAN|06:00|07:00|08:00|08:30|Cancelled', 'The roster marks it as cancelled.'],
+  ['2 Mar|SBY|||||||06:00-14:00', 'Its times were taken from a remark.'],
+  ['|ZQ3|LHR|MAN|05:00|06:00|07:00|07:30', 'The roster does not print which day this duty is on.'],
+])('%s is warned of', async (row, warning) => {
+  expect(await warningsIn([HEADING, OUT, BACK, row])).toEqual([warning]);
+});
+
+test('a printed block time or UTC time checks its row', async () => {
+  const rows = ['06:00|07:00|01:00', '08:00|09:00|01:00', '10:00|11:10|01:00', '12:00|13:00|01:00'].map(
+    (times, leg) => `1 Mar|ZQ${leg + 1}|${leg % 2 ? 'MAN-LHR' : 'LHR-MAN'}|${times}`,
+  );
+  expect(await warningsIn(['Date|Flight|Route|STD|STA|Block', ...rows])).toEqual([
+    'Its times do not add up to the 1 h printed beside them.',
+  ]);
+  expect(
+    await warningsIn(['Date|Flight|Route|STD LT|STD UTC|STA LT|STA UTC', '1 Mar|ZQ1|LHR-AMS|07:00|07:00|09:10|08:40']),
+  ).toEqual(['The local and UTC times 09:10 and 08:40 do not agree.']);
+});
+
+test('a printed total that differs is given with the sum that was read', async () => {
+  expect((await readRows([HEADING, OUT, BACK, 'Total block hours: 3:05'])).blockTotal).toEqual({
+    printed: 185,
+    read: 120,
+  });
+});
+
+test('what looks like a duty but cannot be read is flagged', async () => {
+  expect(await afterReturn('2 Mar|ZQ3|EGLL|EGCC|06:00|07:00|08:00', '3 Mar||||09:00|||17:00')).toEqual([
+    'flagged: 2 Mar ZQ3 EGLL EGCC 06:00 07:00 08:00',
+    'flagged: 3 Mar 09:00 17:00',
+  ]);
+  expect(summaryOf(await readRows(['1 Mar|OFF', '2 Mar|ZQ3|LHR-MAN-LHR|07:00|10:00']))).toEqual([
+    '03-01 off',
+    'flagged: 2 Mar ZQ3 LHR-MAN-LHR 07:00 10:00',
+  ]);
+});
+
+test('hotels, remarks, figures and an untitled key are not duties', async () => {
+  const rows = [
+    '2 Mar|Holiday Inn',
+    '3 Mar|OFF',
+    '|Day off',
+    '4 Mar|XQZ|||09:00|||12:00|drop off uniform',
+    '',
+    '',
+    'Standby hours 16:00',
+    'SBY - Standby',
+  ];
+  expect(await afterReturn(...rows)).toEqual(['03-03 off', '03-04 training 04 09:00, 04 12:00 ?']);
+});
+
+test('a range of dates covers each of its days', async () => {
+  expect(await afterReturn('2-3 Mar|Leave', '4 Mar to 5 Mar|TRG|||09:00|||17:00')).toEqual([
+    '03-02 off',
+    '03-03 off',
+    '03-04 training 04 09:00, 04 17:00',
+    '03-05 training 05 09:00, 05 17:00',
+  ]);
+});
+
+test('scheduled times are taken where actual ones and city names stand beside them', async () => {
+  const rows = [
+    'Date|Flight|From|To|STD|ATD|STA|ATA',
+    '1 Mar|ZQ1|NEW YORK (JFK)|LOS ANGELES (LAX)|07:00|07:12|10:00|10:09',
+  ];
+  expect(summaryOf(await readRows(rows))).toEqual(['03-01 flight ZQ1 JFK-LAX 01 11:00, 01 12:00, 01 18:00']);
+});
+
+test('day numbers with no month anywhere are warned of', async () => {
+  expect(await warningsIn(['1|OFF', '2|OFF', '3|RSV'], { titles: [] })).toEqual(
+    Array(3).fill('The file does not say which month it is for.'),
+  );
+});
+
+test.each(Object.keys(HOSTILE_PAGES))('a huge page of %s gives no flight without a warning', (name) => {
+  const roster = readRoster([HOSTILE_PAGES[name](3000)], { ...DEFAULT_SETTINGS, baseIata: 'LHR', today: '2027-03-01' });
+  const unwarned = roster?.duties.slice(1).filter(({ depAt, warnings }) => depAt && warnings.length === 0);
+  expect(unwarned ?? []).toEqual([]);
+});
