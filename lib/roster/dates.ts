@@ -40,8 +40,18 @@ const WRONG_WEEKDAY = 30;
 const SMALLEST_WRAP = 7;
 const LONGEST_GAP = 45;
 
-const inOrder = (printed: PrintedDate, monthFirst: boolean): PrintedDate =>
-  monthFirst && printed.eitherOrder ? { ...printed, day: printed.month ?? 0, month: printed.day } : printed;
+function inOrder(printed: PrintedDate, monthFirst: boolean): PrintedDate {
+  const { text, day, month = 0, year, weekday, eitherOrder, later } = printed;
+  return monthFirst && eitherOrder ? { text, day: month, month: day, year, weekday, eitherOrder, later } : printed;
+}
+
+export function withWeekday(
+  { day, month, year, eitherOrder, later }: PrintedDate,
+  weekday: number | undefined,
+  text: string,
+): PrintedDate {
+  return { text, day, month, year, weekday, eitherOrder, later };
+}
 
 /** Roughly how many days one printed date is after another, taking the likelier order of day and month. */
 export function daysAfter(earlier: PrintedDate, later: PrintedDate): number {

@@ -158,14 +158,15 @@ class Timeline {
     const { report } = source;
     const warnings = source === entry ? [] : [...source.warnings];
     const start = this.placeStart(source, report ?? dep, entry, dep, warnings);
+    if (!report && this.period?.report && !this.period.release)
+      this.period.warnings.push('It is unclear where this duty ends.');
     this.finish();
     duty.date = start.date;
     duty.reportAt = start.at - (report ? 0 : this.settings.reportOffsetMin * MINUTE);
     duty.reportEstimated = !report;
     if (!report && this.printsReports) warnings.push('No report time is given for this duty, so it is estimated.');
     else if (
-      !entry.report &&
-      (!report || this.flagged.at(-1)?.entry.report) &&
+      report?.minutes === this.flagged.at(-1)?.entry.report?.minutes &&
       this.flagged.at(-1)?.entryIndex === duty.entryIndex - 1
     )
       warnings.push(PARTLY_READ);

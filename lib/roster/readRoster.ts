@@ -86,8 +86,7 @@ const flawsIn = ({ duties, flagged }: Pick<Roster, 'duties' | 'flagged'>, entrie
   countOf(duties, ({ warnings, entryIndex }) => warnings.length > Number(Boolean(entries[entryIndex]?.unknownCode)));
 
 const isFlawless = (candidate: Candidate) =>
-  candidate.duties.some((duty) => isSector(duty) && !duty.reportEstimated) &&
-  flawsIn(candidate, candidate.entries) === 0;
+  candidate.duties.some(isSector) && flawsIn(candidate, candidate.entries) === 0;
 
 /** Reads a roster from a PDF's words. Undefined means that the pages hold no duties. */
 export function readRoster(pages: Page[], options: RosterOptions): Roster | undefined {
@@ -103,7 +102,9 @@ export function readRoster(pages: Page[], options: RosterOptions): Roster | unde
       const candidate = readLayout(layout, notes, codes, options);
       if (candidate && (!best || candidate.doubt < best.doubt - (layout.longShot ? LONG_SHOT_LEAD : CLEAR_LEAD)))
         best = candidate;
-      if (best && isFlawless(best)) break search;
+      // A calendar without report times may only sum up a table that has them.
+      if (best && isFlawless(best) && (layout.columns ?? best.duties.every(({ reportEstimated }) => !reportEstimated)))
+        break search;
     }
   }
   if (!best) return undefined;

@@ -57,6 +57,7 @@ function dateOf(match: Match, day?: string, month?: string | number, year?: stri
     year: year ? 2000 + (Number(year) % 100) : undefined,
     weekday: undefined,
     eitherOrder,
+    later: 0,
   };
 }
 
@@ -131,7 +132,7 @@ const FROM_DIGIT = compile([
   ],
   [`(\\d\\d?)() ?([AP])M${SUFFIX}${DAY_MARK}`, clock],
   [
-    `(?:(\\d\\d?)(?:ST|ND|RD|TH)?|\\d{1,4}[A-Z]?)${END}`,
+    `(?:(\\d\\d?)(?:ST|ND|RD|TH)?|\\d{2,4}[A-Z]?)${END}`,
     (match) => means('number', match[1] ? dateOf(match, match[1]) : undefined),
   ],
   FLIGHT,
@@ -178,12 +179,14 @@ const FROM_SIGN = compile([
   ['[\\u0370-\\u1fff\\u3040-\\ud7ff]+', () => means('word')],
 ]);
 
+const RULES_BY_CHARACTER = Array.from({ length: 128 }, (_, code) => {
+  const first = String.fromCharCode(code);
+  return /\d/.test(first) ? FROM_DIGIT : /[A-Z]/.test(first) ? FROM_LETTER : /[\s,:/]/.test(first) ? [] : FROM_SIGN;
+});
+
 /** What starts at this position of a line, if anything does. */
 export function meaningAt(text: string, position: number): Meaning | undefined {
-  const first = text.charAt(position);
-  if (first <= ' ') return undefined;
-  const rules = first >= '0' && first <= '9' ? FROM_DIGIT : first >= 'A' && first <= 'Z' ? FROM_LETTER : FROM_SIGN;
-  for (const { pattern, read } of rules) {
+  for (const { pattern, read } of RULES_BY_CHARACTER[text.charCodeAt(position)] ?? FROM_SIGN) {
     pattern.lastIndex = position;
     const match = pattern.exec(text);
     const meaning = match && read(match);

@@ -41,7 +41,7 @@ export function tokenize(words: readonly Word[]): Token[] {
   }
 
   // An arrow within a route is only punctuation.
-  const text = foldInPlace(printed).replace(ROUTE_ARROW, '$1-');
+  const text = /[^\t -=?-~]/.test(printed) ? foldInPlace(printed).replace(ROUTE_ARROW, '$1-') : printed.toUpperCase();
   const tokens: Token[] = [];
   for (let start = 1, lastEnd = 0; start < text.length;) {
     const meaning = meaningAt(text, start);
@@ -65,6 +65,12 @@ export function tokenize(words: readonly Word[]): Token[] {
     start = end;
   }
   return tokens;
+}
+
+/** A copy with a role and a day. It is spelled out because spreading every token is several times slower. */
+export function tagged(token: Token, role: Role | undefined, day: number, time = token.time): Token {
+  const { kind, date, names, text, printed, before, left, right } = token;
+  return { kind, date, time, names, text, printed, before, left, right, role, day };
 }
 
 /** The source text, with its punctuation. */

@@ -86,6 +86,9 @@ export const HEADINGS: [Role, RegExp][] = [
 /** Words that finish a heading and never begin one. */
 export const HEADING_TAIL = /^(?:\W.*|TIMES?\b.*|HOURS|HRS|NO\.?|NUMBER|STN.*|UTC|LT|LOCAL|[LZ])$/;
 
+/** What may be left of a heading on its second line. */
+export const WRAPPED_HEADING = oneOf('IN|OUT|ON|OFF|UP|BLOCKS|SERVICE|PORT|STATION|AIRPORT');
+
 /** The clock that a column's heading names. */
 export const HEADING_BASES: [TimeBasis, RegExp][] = [
   ['utc', containing('UTC|GMT|ZULU|Z')],

@@ -4,7 +4,7 @@ import type { CodeBook } from '../codes';
 import type { SettledDate } from '../dates';
 import { airportZone, roughOffset } from '../flightTime';
 import { toStacks, type Stack } from '../shapes/stacks';
-import { countOf, isThreeLetters, type Token } from '../tokens';
+import { countOf, isThreeLetters, tagged, type Token } from '../tokens';
 import { AIRCRAFT_TYPE } from '../vocabulary';
 import { partsOf, type Parts } from './parts';
 import { isEnding, isRemark, isTimeRole } from './rowTimes';
@@ -154,7 +154,7 @@ export function nameColumns(rows: Parts[], dates: SettledDate[], codes: CodeBook
       const finding = findings.find((column) => gapBetween(column, token) < 0 && column.covers(token));
       if (!finding) return token;
       const { role, basis } = finding;
-      return { ...token, role, time: token.time && basis ? { ...token.time, basis } : token.time };
+      return tagged(token, role, token.day, token.time && basis ? { ...token.time, basis } : token.time);
     });
     // A ground duty's start and end may stand under no column in particular.
     const roles = tokens.filter(({ time }) => time).map(({ role }) => role);

@@ -23,9 +23,10 @@ export interface Parts {
 const CARRIER = /^(?:[A-Z][A-Z\d]|\d[A-Z])$/;
 
 /** The carrier printed before a number. Three letters could be an airport, so the route must be there without them. */
-export function carrierBefore(tokens: Token[], index: number, codes: CodeBook): Token | undefined {
-  const [before, number] = [tokens[index - 1], tokens[index]];
-  if (!before || number?.kind !== 'number' || (before.kind !== 'word' && before.kind !== 'number')) return undefined;
+function carrierBefore(tokens: Token[], index: number, codes: CodeBook): Token | undefined {
+  const before = tokens[index - 1];
+  const number = tokens[index];
+  if (!before || number?.kind !== 'number' || before.kind !== 'word') return undefined;
   const { known, deadhead } = codes(before.text);
   if (known || deadhead || (opensCell(number) && NO_TICK.test(before.text)) || FLIGHT_WORDS.test(before.text))
     return undefined;
@@ -50,8 +51,7 @@ function findFlightNumber(tokens: Token[], codes: CodeBook): Token[] {
   const candidates: { number: Token[]; cost: number }[] = [];
   tokens.forEach((token, index) => {
     const { kind, role, text, time } = token;
-    if ((kind !== 'flight' && kind !== 'number') || codes(text).known || carrierBefore(tokens, index + 1, codes))
-      return;
+    if ((kind !== 'flight' && kind !== 'number') || codes(text).known) return;
     const carrier = carrierBefore(tokens, index, codes);
     const column = carrier && role !== 'flight' ? carrier.role : role;
     if (column === 'ignored' || column === 'block' || (time && tokens[index - 1]?.kind === 'label')) return;

@@ -10,7 +10,13 @@ export function isDeadhead({ row: { tokens }, places, number }: Parts, codes: Co
   return tokens.some((token, index) => {
     const { kind, role, text } = token;
     const next = tokens[index + 1];
-    if (token.time || token === places[0] || token === places[1] || number.includes(token) || role === 'ignored')
+    if (
+      token.time ||
+      token === places[0] ||
+      token === places[1] ||
+      number.includes(token) ||
+      (role === 'ignored' && next !== number[0])
+    )
       return false;
     if (kind === 'deadhead' || (role === 'deadhead' && TICK.test(text))) return true;
     if (text === '*' && next && !opensCell(next) && (next === places[0] || next === places[1])) return true;

@@ -1,6 +1,6 @@
 import { lowest } from '../../lists';
 import { gapBetween } from '../../pdf';
-import type { PrintedDate } from '../dates';
+import { withWeekday, type PrintedDate } from '../dates';
 import { MONTHS, type Weekdays } from '../languages';
 import { periodOn } from '../notes';
 import { countOf, looksLikeSector, opensCell, type Token } from '../tokens';
@@ -134,7 +134,7 @@ export function takeDates(source: TableLine[], weekdays: Weekdays): { lines: Tab
     let { tokens } = line;
     if (mark && range) {
       const weekday = tokens.find((token) => weekdayTokens.has(token));
-      tripStart = weekday ? { ...range.date, weekday: weekdays.get(weekday.text) } : range.date;
+      tripStart = weekday ? withWeekday(range.date, weekdays.get(weekday.text), range.date.text) : range.date;
       tokens = (freed.get(mark) ?? []).concat(
         tokens.filter((token) => token !== weekday && !range.spelling.includes(token)),
       );

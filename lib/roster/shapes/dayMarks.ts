@@ -1,5 +1,5 @@
 import type { Extent } from '../../pdf';
-import type { PrintedDate } from '../dates';
+import { withWeekday, type PrintedDate } from '../dates';
 import type { Weekdays } from '../languages';
 import { countOf, tokenize, type Token } from '../tokens';
 
@@ -22,7 +22,7 @@ export function dayMarksIn(tokens: Token[], weekdays: Weekdays): DayMark[] {
     const before = tokens[index - 1];
     const named = before && weekdays.has(before.text);
     const sure = kind === 'date' || glued || named || weekdays.has(tokens[index + 1]?.text ?? '');
-    marks.push({ token, date: { ...date, text: printed, weekday }, sure, left: (named ? before : token).left, right });
+    marks.push({ token, date: withWeekday(date, weekday, printed), sure, left: (named ? before : token).left, right });
   });
   return marks;
 }
@@ -38,13 +38,14 @@ export function trimDates(marks: DayMark[], weekdays: Weekdays): Map<DayMark, To
   const freed = new Map<DayMark, Token[]>();
   for (const mark of marks) {
     const { date, token } = mark;
+    const swallowedYear = date.year && rareYears ? /[^,] (\d+)$/.exec(token.printed)?.[1] : undefined;
     let tail: string | undefined;
     if (rareMonths && date.month) {
       const isTuesday = weekdays.has('MAR') && /MAR(?![A-Z])/.test(token.text) && withWeekdays;
-      tail = isTuesday ? undefined : /^\d+(?:\t(.+)| (SEP.*))/.exec(token.printed)?.slice(1).join('');
+      tail = isTuesday ? swallowedYear : /^\d+(?:\t(.+)| (SEP.*))/.exec(token.printed)?.slice(1).join('');
       if (isTuesday || tail) date.month = date.year = undefined;
     } else if (rareYears && date.year) {
-      tail = /[^,] (\d+)$/.exec(token.printed)?.[1];
+      tail = swallowedYear;
       if (tail) date.year = undefined;
     }
     if (!tail) continue;

@@ -3,7 +3,7 @@ import { centreOf, type Extent } from '../../pdf';
 import { daysAfter, type PrintedDate } from '../dates';
 import type { Weekdays } from '../languages';
 import type { Sheet, TextLine } from '../sheet';
-import { countOf, tokenize, type Token } from '../tokens';
+import { countOf, opensCell, tokenize, type Token } from '../tokens';
 import { basisNoted, BLOCK_TOTAL, DAILY_TOTAL, PAGE_FURNITURE } from '../vocabulary';
 import { dayMarksIn, trimDates, type DayMark } from './dayMarks';
 import { isHeading } from './headings';
@@ -144,7 +144,7 @@ function fillCells({ line: dateLine, marks, names, body }: Band, edges: number[]
           ? weekdays.get(own[0].text)
           : undefined;
       if (cell && weekday !== undefined) cell.date.weekday = weekday;
-      else cell?.lines.push([{ ...own[0], before: '\t' }, ...own.slice(1)]);
+      else cell?.lines.push(opensCell(own[0]) ? own : [{ ...own[0], before: '\t' }, ...own.slice(1)]);
     }
   }
   return [...cells.values()];

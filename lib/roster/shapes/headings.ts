@@ -1,10 +1,10 @@
 import { distinct, lowest } from '../../lists';
-import { centreOf, gapBetween, startsCell, toCells, type Extent, type Word } from '../../pdf';
+import { centreOf, gapBetween, startsCell, textOf, toCells, type Extent, type Word } from '../../pdf';
 import { fold } from '../../text';
 import type { TimeBasis } from '../entry';
 import type { Sheet, TextLine } from '../sheet';
-import { countOf, opensCell, type Token } from '../tokens';
-import { HEADING_BASES, HEADING_TAIL, HEADINGS, lookUp, type Role } from '../vocabulary';
+import { countOf, opensCell, tagged, type Token } from '../tokens';
+import { HEADING_BASES, HEADING_TAIL, HEADINGS, lookUp, WRAPPED_HEADING, type Role } from '../vocabulary';
 
 export interface Column extends Extent {
   role: Role | undefined;
@@ -41,8 +41,14 @@ export function headingLines(sheet: Sheet, main: TextLine): TextLine[] {
     if (Math.abs(line.y - main.y) > LINE_REACH * main.size || SENTENCE.test(line.text)) return false;
     const [first, second] = toCells(line.words);
     const isTitle = line.y < main.y && !second && first && first.left < (main.words[0]?.right ?? 0);
-    const known = countOf(line.words, (word) => roleOf(word) ?? basisOf(word) ?? HEADING_TAIL.test(fold(word.text)));
-    return !isTitle && known >= line.words.length / 2 && !/^(?:DAY )?OFF$|^D\/?HD?$/.test(line.text);
+    const known = countOf(
+      line.words,
+      (word) =>
+        roleOf(word) ?? basisOf(word) ?? [HEADING_TAIL, WRAPPED_HEADING].some((tail) => tail.test(fold(word.text))),
+    );
+    return (
+      !isTitle && known >= line.words.length / 2 && !/^(?:[Dd]ay [Oo]ff|(?:DAY )?OFF|D\/?HD?)$/.test(textOf(line.words))
+    );
   });
 }
 
@@ -100,23 +106,28 @@ export function readColumns(lines: TextLine[], body: Token[]): Column[] {
   return columns.map((column) => (column.role === 'words' && !hasTimes ? { ...column, role: undefined } : column));
 }
 
+/** The heading over the first of a cell's tokens that has one. Right-aligned text can start far from its heading. */
+function headingOverCell(tokens: Token[], start: number, candidates: (Column | undefined)[]): Column | undefined {
+  for (let at = start + 1, token = tokens[at]; token && !opensCell(token); token = tokens[++at])
+    for (const column of candidates) if (column && gapBetween(column, token) < 0) return column;
+  return undefined;
+}
+
 /** Gives each token its column's role, and each time its column's clock. */
 export function applyColumns(tokens: Token[], columns: Column[]): Token[] {
   let column: Column | undefined;
   let index = 0;
+  const gapTo = (candidate: Column | undefined, token: Token) => (candidate ? gapBetween(candidate, token) : Infinity);
   return tokens.map((token, at) => {
-    let nearest = columns[index];
-    for (
-      let next = columns[index + 1];
-      nearest && next && gapBetween(next, token) < gapBetween(nearest, token);
-      next = columns[++index + 1]
-    )
-      nearest = next;
-    // Text that runs past its heading stays in its column.
-    const endsRange = token.time && tokens[at - 1]?.time && token.before.includes('-');
-    if (opensCell(token) || (nearest && !endsRange && gapBetween(nearest, token) < 0)) column = nearest;
+    while (gapTo(columns[index + 1], token) < gapTo(columns[index], token)) index++;
+    const nearest = columns[index];
     const { time } = token;
+    const isUnder = gapTo(nearest, token) < 0;
+    // Text that runs past its heading stays in its column, and so does the end of a range.
+    if (opensCell(token))
+      column = isUnder || time ? nearest : (headingOverCell(tokens, at, [nearest, columns[index + 1]]) ?? nearest);
+    else if (isUnder && !(time && tokens[at - 1]?.time && token.before.includes('-'))) column = nearest;
     const basis = column?.role === 'date' ? undefined : column?.basis;
-    return { ...token, role: column?.role, time: time && basis && !time.basis ? { ...time, basis } : time };
+    return tagged(token, column?.role, token.day, time && basis && !time.basis ? { ...time, basis } : time);
   });
 }

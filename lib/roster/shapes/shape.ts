@@ -2,7 +2,7 @@ import type { CodeBook } from '../codes';
 import type { PrintedDate } from '../dates';
 import type { Weekdays } from '../languages';
 import type { Sheet } from '../sheet';
-import type { Token } from '../tokens';
+import { tagged, type Token } from '../tokens';
 
 /** The tokens of one sector, ground duty, report or release, in reading order. */
 export interface Row {
@@ -35,4 +35,4 @@ export interface ShapeContext {
 export type Shape = (sheets: Sheet[], context: ShapeContext) => Iterable<Layout>;
 
 export const onDay = (tokens: Token[], day: number): Token[] =>
-  tokens.map((token) => (token.day < 0 ? { ...token, day } : token));
+  tokens.map((token) => (token.day < 0 ? tagged(token, token.role, day) : token));
