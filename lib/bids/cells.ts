@@ -1,10 +1,10 @@
 import { findAirport } from '../airports';
-import { groupBy, lowest } from '../lists';
+import { groupBy } from '../lists';
 import { centreOf, startsCell, type Word } from '../pdf';
 import { datesIn, weekdayOf, type DateKey, type DateSpan } from '../time';
 import { abbreviates, findDates, isRange, placeDate } from './dates';
 import { isWeek, type DayHeader } from './dayHeaders';
-import { piecesOf, rowText } from './pieces';
+import { piecesOf, rowText, splitEach } from './pieces';
 import type { Row } from './rows';
 import { kindNamed } from './vocabulary';
 
@@ -17,6 +17,9 @@ export interface Band {
   words: Word[];
 }
 
+/** Stands for a later day of a trip that is listed by its first and last date. */
+export const RUNS_ON = '…';
+
 /** The share of words that lie across any choice of column edges, above which they are placed by clock time. */
 const TIMELINE_SHARE = 0.05;
 
@@ -25,7 +28,8 @@ const isFusedAirports = (text: string) =>
 
 /** Words that run across the columns, such as "Relief - not yet built", as opposed to one in each. */
 function isRemark(phrase: Word[], pitch: number): boolean {
-  const [first, last] = [phrase[0], phrase.at(-1)];
+  const first = phrase[0];
+  const last = phrase.at(-1);
   if (!first || !last || last.right - first.left < 1.2 * pitch) return /^[A-Z][a-z]+:$/.test(first?.text ?? '');
   if (!phrase.some(({ text }) => /^[A-Za-z]{4,}[.,:]?$/.test(text) && !isFusedAirports(text))) return false;
   if (first === last) return /[a-z]/.test(first.text) || Boolean(kindNamed(first.text));
@@ -43,31 +47,37 @@ function unfuse(word: Word, pitch: number): Word | Word[] {
   return piecesOf(word, new RegExp(`.{1,${Math.max(1, Math.round(word.text.length / columns))}}`, 'g'));
 }
 
+/** A row's words in groups that no more than a space parts. */
+function toPhrases(grid: Word[], { colons }: DayHeader): Word[][] {
+  const phrases: Word[][] = [];
+  let before: Word | undefined;
+  for (const word of splitEach(grid, (one) =>
+    colons || one.text.includes('|') ? piecesOf(one, colons ? /[^:|]+/g : /[^|]+/g) : one,
+  )) {
+    if (before && !startsCell(before, word)) phrases.at(-1)?.push(word);
+    else phrases.push([word]);
+    before = word;
+  }
+  return phrases;
+}
+
 /** Sorts the words under a block's day headers into those of single days, and remarks. */
 export function toBands(rows: Row[]): { bands: Band[]; remarks: { y: number; text: string }[] } {
+  const bands: Band[] = [];
   const remarks: { y: number; text: string }[] = [];
-  const bands = [...groupBy(rows, ({ header }) => header)].flatMap(([header, under]) => {
+  for (const [header, under] of groupBy(rows, (row) => row.header)) {
     // A row of weekdays above its day numbers still stands under the header before.
-    if (!header || (under.every(({ heads }) => heads) && !isWeek(header))) return [];
-    const words = under.flatMap(({ grid, y }) => {
-      const divider = header.colons ? /[^:|]+/g : /[^|]+/g;
-      const isLegend = grid.some(({ text }) => /\w=\w/.test(text)) || /\S = [A-Z]{3}/.test(rowText(grid));
-      const phrases: Word[][] = isLegend ? [grid] : [];
-      for (const word of isLegend
-        ? []
-        : grid.flatMap((one) => (header.colons || one.text.includes('|') ? piecesOf(one, divider) : one))) {
-        const before = phrases.at(-1)?.at(-1);
-        if (before && !startsCell(before, word)) phrases.at(-1)?.push(word);
-        else phrases.push([word]);
+    if (!header || (under.every(({ heads }) => heads) && !isWeek(header))) continue;
+    const words: Word[] = [];
+    for (const { grid, y } of under) {
+      const isLegend = grid.some(({ text }) => text.includes('=')) && /\w=\w|\S = [A-Z]{3}/.test(rowText(grid));
+      for (const phrase of isLegend ? [grid] : toPhrases(grid, header)) {
+        if (isLegend || isRemark(phrase, header.pitch)) remarks.push({ y, text: rowText(phrase) });
+        else words.push(...phrase);
       }
-      return phrases.flatMap((phrase) => {
-        if (!isLegend && !isRemark(phrase, header.pitch)) return phrase.flatMap((word) => unfuse(word, header.pitch));
-        remarks.push({ y, text: rowText(phrase) });
-        return [];
-      });
-    });
-    return { header, words };
-  });
+    }
+    bands.push({ header, words: splitEach(words, (word) => unfuse(word, header.pitch)) });
+  }
   return { bands, remarks };
 }
 
@@ -91,8 +101,7 @@ export function isTimeline(bands: Band[]): boolean {
 /** One more than the last column for the spare one. */
 function columnAt({ columns, pitch, spare }: DayHeader, x: number): number {
   if (spare && x > (columns.at(-1)?.centre ?? 0) + pitch / 2) return columns.length;
-  const nearest = lowest(columns, ({ centre }) => Math.abs(centre - x));
-  return nearest ? columns.indexOf(nearest) : 0;
+  return columns.findIndex(({ centre }, index) => 2 * x <= centre + (columns[index + 1]?.centre ?? Infinity));
 }
 
 /** "CLT-BOS" and "C12/BOS" are two tokens each, and "D/H" or "---" is one. */
@@ -162,6 +171,3 @@ export function listedCells(rows: Row[], period: DateSpan): { cells: Cells; span
   }
   return { cells: [...cells.values()].some((tokens) => tokens.length > 0) ? cells : new Map(), spanned };
 }
-
-/** Stands for a later day of a trip that is listed by its first and last date. */
-export const RUNS_ON = '…';

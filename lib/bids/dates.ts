@@ -35,9 +35,12 @@ const DAY = '(\\d\\d?)(?:ST|ND|RD|TH)?';
 export const monthNamed = (name: string): number | undefined =>
   MONTH_NAMES.findIndex((names) => names.includes(name)) + 1 || undefined;
 
-/** "T", "TU" and "TUES" can all be Tuesday. */
-export const abbreviates = (text: string, weekday: number): boolean =>
-  WEEKDAY_NAMES[weekday % 7]?.some((name) => name.startsWith(text)) ?? false;
+const ABBREVIATIONS = WEEKDAY_NAMES.map(
+  ([name = '']) => new Set([...name].flatMap((_, end) => [name.slice(0, end + 1), `${name.slice(0, end + 1)}.`])),
+);
+
+/** "T", "TU" and "TUES." can all be Tuesday. */
+export const abbreviates = (text: string, weekday: number): boolean => ABBREVIATIONS[weekday % 7]?.has(text) ?? false;
 
 type Parts = Omit<DateMention, 'start' | 'end'>;
 
@@ -71,16 +74,24 @@ const FORMS = (
   ] satisfies [string, (groups: (string | undefined)[]) => Parts][]
 ).map(([pattern, read]) => ({ pattern: new RegExp(`${pattern}(?![A-Z0-9]|[:.]\\d)`, 'y'), read }));
 
+const MAY_HOLD_A_DATE = new RegExp(`\\d[-/.]\\d|${MONTH}|${WEEKDAY}`);
+
+function dateAt(text: string, start: number): DateMention | undefined {
+  for (const { pattern, read } of FORMS) {
+    pattern.lastIndex = start;
+    const match = pattern.exec(text);
+    if (match) return { ...read(match.slice(1)), start, end: pattern.lastIndex };
+  }
+  return undefined;
+}
+
 /** The dates in folded text. With `bareDays`, a lone number counts as a day of the month. */
 export function findDates(text: string, bareDays = false): DateMention[] {
   const found: DateMention[] = [];
+  if (!bareDays && !MAY_HOLD_A_DATE.test(text)) return found;
   for (const { 0: word, index: start } of text.matchAll(/[A-Z0-9]+(?:[:.]\d+)*/g)) {
     if (start < (found.at(-1)?.end ?? 0)) continue;
-    const [mention] = FORMS.flatMap(({ pattern, read }) => {
-      pattern.lastIndex = start;
-      const match = pattern.exec(text);
-      return match ? { ...read(match.slice(1)), start, end: pattern.lastIndex } : [];
-    });
+    const mention = dateAt(text, start);
     if (mention) found.push(mention);
     else if (bareDays && /^\d\d?(ST|ND|RD|TH)?$/.test(word))
       found.push({ day: parseInt(word), start, end: start + word.length });

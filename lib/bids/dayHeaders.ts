@@ -2,7 +2,7 @@ import { lowest, sumOf } from '../lists';
 import { centreOf, gapBetween, startsCell, type Line, type Word } from '../pdf';
 import { fold } from '../text';
 import { abbreviates, findDates, monthNamed, readingsOf } from './dates';
-import { piecesOf } from './pieces';
+import { piecesOf, splitEach } from './pieces';
 
 export interface DayColumn {
   word: Word;
@@ -40,11 +40,11 @@ function divide(word: Word): Word | Word[] {
   return before && !follows(Number(before), Number(after)) ? word : piecesOf(word, /[^:|]+/g);
 }
 
-function asDays(word: Word): DayColumn | DayColumn[] {
+function asDays(word: Word): DayColumn | DayColumn[] | undefined {
+  const bare = /^\d\d?$/.test(word.text) ? word.text : /^[MTWFS]?(\d\d?)[MTWFS]?$/.exec(word.text)?.[1];
+  if (!bare && !/^(\d\d?-?[A-Za-z]{2,3}|[A-Za-z]{2,3}-?\d\d?|\d+[-/][-/\d]+)$/.test(word.text)) return undefined;
   const centre = centreOf(word);
-  const [, bare] = /^[MTWFS]?(\d\d?)[MTWFS]?$/.exec(word.text) ?? [];
-  if (bare) return Number(bare) >= 1 && Number(bare) <= 31 ? { word, centre, day: Number(bare) } : [];
-  if (!/^(\d\d?-?[A-Za-z]{2,3}|[A-Za-z]{2,3}-?\d\d?|\d+[-/][-/\d]+)$/.test(word.text)) return [];
+  if (bare) return Number(bare) >= 1 && Number(bare) <= 31 ? { word, centre, day: Number(bare) } : undefined;
   return findDates(fold(word.text))
     .flatMap(readingsOf)
     .map(({ day, month }) => ({ word, centre, day, month }));
@@ -54,7 +54,8 @@ function asDays(word: Word): DayColumn | DayColumn[] {
 function runFrom(days: DayColumn[], start: number): DayColumn[] {
   const run = days.slice(start, start + 1);
   for (const next of days.slice(start + 1)) {
-    const [first = next, last = next] = [run[0], run.at(-1)];
+    const first = run[0] ?? next;
+    const last = run[run.length - 1] ?? next;
     const month = last.month && next.day === 1 ? (last.month % 12) + 1 : last.month;
     if (!follows(last.day, next.day) || next.word === last.word || (month && next.month && month !== next.month))
       continue;
@@ -92,7 +93,7 @@ function toHeader(line: Line, words: Word[], run: DayColumn[], pitch: number): D
 }
 
 function fullHeader(line: Line, words: Word[]): DayHeader | undefined {
-  const days = words.flatMap(asDays);
+  const days = splitEach(words, asDays);
   let run: DayColumn[] = [];
   for (let start = 0; start + Math.max(run.length + 1, WEEK) <= days.length; start++) {
     const found = runFrom(days, start);
@@ -110,8 +111,8 @@ function fullHeader(line: Line, words: Word[]): DayHeader | undefined {
 
 /** The short week that comes before (-1) or after (1) a full one in a calendar. */
 function shortWeek(line: Line, full: DayHeader, step: number): DayHeader | undefined {
-  const words = line.words.flatMap(divide);
-  const days = words.flatMap(asDays);
+  const words = splitEach(line.words, divide);
+  const days = splitEach(words, asDays);
   const slots = step > 0 ? full.columns : [...full.columns].reverse();
   const run: DayColumn[] = [];
   for (const { centre } of slots) {
@@ -130,7 +131,7 @@ function shortWeek(line: Line, full: DayHeader, step: number): DayHeader | undef
 function weekdaysIn(words: Word[]): { word: Word; weekday: number }[] {
   const names = words.filter(({ text }) => /^[A-Za-z]\D{0,8}$/.test(text));
   if (names.length < WEEK) return [];
-  const texts = names.map(({ text }) => fold(text).replace('.', ''));
+  const texts = names.map(({ text }) => text.toUpperCase());
   for (let start = 0; start + WEEK <= texts.length && start < WEEK * 2; start++) {
     for (let first = 0; first < WEEK; first++) {
       let length = 0;
@@ -172,7 +173,7 @@ function centreWeeks(lines: Line[], headers: (DayHeader | undefined)[], weekdays
 
 /** For each line of a page: the day header that it is, or what is left of it if it names the weekdays or months. */
 export function findDayHeaders(lines: Line[]): { header?: DayHeader; others?: Word[] }[] {
-  const divided = lines.map(({ words }) => (words.length < 4 ? words : words.flatMap(divide)));
+  const divided = lines.map(({ words }) => (words.length < 4 ? words : splitEach(words, divide)));
   const headers = lines.map((line, index) =>
     (divided[index]?.length ?? 0) < WEEK ? undefined : fullHeader(line, divided[index] ?? []),
   );
@@ -198,10 +199,11 @@ export function findDayHeaders(lines: Line[]): { header?: DayHeader; others?: Wo
       middle.weekday = above?.weekday;
     }
     if (header) return { header, others: header.others };
-    const months =
-      dated && words.length >= dated.columns.length ? words.filter(({ text }) => monthNamed(text.toUpperCase())) : [];
-    const names = new Set(months.length >= WEEK ? months : weekdays.map(({ word }) => word));
-    return names.size > 0 ? { others: words.filter((word) => !names.has(word)) } : {};
+    const mayNameMonths = weekdays.length === 0 && dated && words.length >= dated.columns.length;
+    const names = mayNameMonths
+      ? words.filter(({ text }) => monthNamed(text.toUpperCase()))
+      : weekdays.map(({ word }) => word);
+    return names.length >= WEEK ? { others: words.filter((word) => !names.includes(word)) } : {};
   });
   centreWeeks(lines, headers, weekdayRows.find(({ length }) => length === WEEK)?.map(({ word }) => word) ?? []);
   return found;

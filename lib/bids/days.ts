@@ -3,6 +3,7 @@ import { distinct } from '../lists';
 import type { DateKey } from '../time';
 import { RUNS_ON, type Cells } from './cells';
 import type { LineKind } from './line';
+import { splitEach } from './pieces';
 import { markOf, type Mark } from './vocabulary';
 
 /** What one day of a line holds. */
@@ -30,7 +31,7 @@ const NEAR_KM = 2500;
 /** One letter doubled, dropped, changed or swapped. */
 function isTypoOf(code: string, token: string): boolean {
   const shared = [...token].filter((letter) => code.includes(letter)).length;
-  return code.length > 2 && Math.abs(code.length - token.length) < 2 && shared >= Math.max(2, token.length - 1);
+  return Math.abs(code.length - token.length) < 2 && shared >= Math.max(2, token.length - 1);
 }
 
 /** Reads "X = day off", "R1 = reserve" and "LCR is long call reserve". */
@@ -49,16 +50,18 @@ export function readLegend(texts: string[]): Map<string, Mark> {
 
 /** Tells a line's airports from its codes. SBA is standby on one line and Santa Barbara on another. */
 export function airportTest(groups: string[][], { legend, tripIds, stated }: DayContext): (token: string) => boolean {
-  const tokens = groups.flat();
+  const tokens = distinct(splitEach(groups, (group) => group));
   const coded = (token: string) => legend.get(token) ?? markOf(token);
-  const candidates = distinct(tokens).filter(
-    (token) => /^[A-Z]{3}$/.test(token) && !tripIds.has(token) && findAirport(token),
-  );
-  const reserve = tokens.filter((token) => coded(token) === 'reserve');
+  const candidates = tokens.filter((token) => /^[A-Z]{3}$/.test(token) && !tripIds.has(token) && findAirport(token));
   const plain = candidates.filter((token) => !coded(token));
-  const onCall = reserve.length > 2 * tokens.filter((token) => plain.includes(token)).length;
   if (stated === 'reserve' && plain.length < 3) return () => false;
-  const sure = plain.filter((token) => !onCall || !reserve.some((code) => isTypoOf(code, token)));
+
+  // On a line of nothing but reserve, a mistyped code may happen to be an airport's.
+  const reserve = tokens.filter((token) => /^\D{3}/.test(token) && coded(token) === 'reserve');
+  const isCode = (token: string) =>
+    (coded(token) ?? 'dash') !== 'dash' || reserve.some((code) => isTypoOf(code, token));
+  const onCall = reserve.length > 0 && groups.every((group) => group.length === 0 || group.some(isCode));
+  const sure = onCall ? plain.filter((token) => !isCode(token)) : plain;
 
   const inTrip = (token: string) =>
     groups.every((group, index) => {
@@ -83,20 +86,19 @@ export function airportTest(groups: string[][], { legend, tripIds, stated }: Day
 }
 
 export function readDays(cells: Cells, isAirport: (token: string) => boolean, { legend, tripIds }: DayContext): Day[] {
-  return [...cells]
-    .sort(([a], [b]) => (a < b ? -1 : 1))
-    .map(([date, printed]): Day => {
-      const tokens = /^(DAY OFF|(OFF|REST|FREE) DAY)$/i.test(printed.join(' ')) ? ['OFF'] : printed;
-      const airports = tokens.filter(isAirport);
-      const marks = tokens.map((token) =>
-        tripIds.has(token) ? undefined : (legend.get(token.toUpperCase()) ?? markOf(token.toUpperCase())),
-      );
-      const day = (shows: Day['shows']) => ({ date, shows, tokens, airports });
-      if (tokens.length === 0) return day('blank');
-      if (airports.length > 0 || tokens.includes(RUNS_ON)) return day('trip');
-      const duty = (['reserve', 'open', 'ground'] as const).find((mark) => marks.includes(mark));
-      if (duty) return day(duty);
-      if (tokens.some((token) => isTripId(token) || tripIds.has(token))) return day('trip');
-      return day(marks.includes('off') ? 'off' : marks.every((mark) => mark === 'dash') ? 'dash' : 'unknown');
-    });
+  return [...cells.keys()].sort().map((date): Day => {
+    const printed = cells.get(date) ?? [];
+    if (printed.length === 0) return { date, shows: 'blank', tokens: printed, airports: printed };
+    const tokens = /^(DAY OFF|(OFF|REST|FREE) DAY)$/i.test(printed.join(' ')) ? ['OFF'] : printed;
+    const airports = tokens.filter(isAirport);
+    const marks = tokens.map((token) =>
+      tripIds.has(token) ? undefined : (legend.get(token.toUpperCase()) ?? markOf(token.toUpperCase())),
+    );
+    const day = (shows: Day['shows']) => ({ date, shows, tokens, airports });
+    if (airports.length > 0 || tokens.includes(RUNS_ON)) return day('trip');
+    const duty = (['reserve', 'open', 'ground'] as const).find((mark) => marks.includes(mark));
+    if (duty) return day(duty);
+    if (tokens.some((token) => isTripId(token) || tripIds.has(token))) return day('trip');
+    return day(marks.includes('off') ? 'off' : marks.every((mark) => mark === 'dash') ? 'dash' : 'unknown');
+  });
 }

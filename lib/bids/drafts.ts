@@ -7,6 +7,7 @@ import { follows, type DayColumn } from './dayHeaders';
 import type { LineKind } from './line';
 import { readTripTimes, type TripTimes } from './pattern';
 import { dateColumns, type Calendar } from './period';
+import { splitEach } from './pieces';
 import type { Row } from './rows';
 import type { PrintedTotal } from './totals';
 import { kindNamed } from './vocabulary';
@@ -70,8 +71,8 @@ export function toDrafts(block: Block, timeline: boolean, dater: ReturnType<type
   const cells: Cells = new Map();
   const warnings: string[] = [];
   for (const strip of toStrips(bands)) {
-    const { dates, fits } = dater.datesOf(strip.flatMap(({ header }) => header.columns));
-    const tokens = strip.flatMap((band) => columnTokens(band, timeline));
+    const { dates, fits } = dater.datesOf(splitEach(strip, ({ header }) => header.columns));
+    const tokens = splitEach<Band, string[]>(strip, (band) => columnTokens(band, timeline));
     dates.forEach((date, index) => cells.set(date, [...(cells.get(date) ?? []), ...(tokens[index] ?? [])]));
     if (!fits) warnings.push('The days printed over this line don’t match the calendar. Check its dates.');
   }
@@ -93,7 +94,7 @@ export function toDrafts(block: Block, timeline: boolean, dater: ReturnType<type
     totals,
     payPeriods,
     cells,
-    spanned: timeline ? bands.flatMap(({ words }) => words.map(({ text }) => text)) : [],
+    spanned: timeline ? splitEach(bands, ({ words }) => words.map(({ text }) => text)) : [],
     dayRows,
     tripTimes: readTripTimes([...remarks, ...block.rows].map(({ text }) => text).join(' ')),
     remarks: remarks.map(({ text }) => text),

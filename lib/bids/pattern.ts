@@ -44,6 +44,7 @@ export function joinPairings(days: Day[], pairings: Map<string, Pairing[]>): Map
 
 /** The sectors that a day prints for itself. Each flight number begins one, with whichever airports and times follow. */
 function sectorsOf({ tokens, airports }: Day): Partial<PatternEntry>[] {
+  if (airports.length === 0) return [];
   const groups: string[][] = [[]];
   for (const token of tokens) {
     const starts = isTripId(token) || markOf(token) === 'deadhead';
@@ -59,16 +60,14 @@ function sectorsOf({ tokens, airports }: Day): Partial<PatternEntry>[] {
     const [depTime, arrTime] = stops.length === 2 && times.length === 2 ? times.map(toClock) : [];
     const flight = depTime && group.filter(isTripId).at(-1);
     const deadhead = group.some((token) => /^\*\d/.test(token) || markOf(token) === 'deadhead') || undefined;
-    return stops
-      .slice(1)
-      .map((arr, index) => ({
-        dep: stops[index],
-        arr,
-        flightNo: flight?.replace('*', ''),
-        depTime,
-        arrTime,
-        deadhead,
-      }));
+    return stops.slice(1).map((arr, index) => ({
+      dep: stops[index],
+      arr,
+      flightNo: flight?.replace('*', ''),
+      depTime,
+      arrTime,
+      deadhead,
+    }));
   });
 }
 

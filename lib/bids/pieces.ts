@@ -12,6 +12,20 @@ export function piecesOf(word: Word, pattern: RegExp): Word[] {
   }));
 }
 
+/** As `flatMap`, which is too slow to run over every word of a large package. */
+export function splitEach<T, Part extends object | string>(
+  items: readonly T[],
+  split: (item: T) => Part | Part[] | undefined,
+): Part[] {
+  const parts: Part[] = [];
+  for (const item of items) {
+    const part = split(item);
+    if (Array.isArray(part)) parts.push(...part);
+    else if (part) parts.push(part);
+  }
+  return parts;
+}
+
 /** Folded text, with a tab wherever a new cell starts. */
 export function rowText(words: readonly Word[]): string {
   let text = '';

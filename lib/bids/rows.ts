@@ -2,7 +2,7 @@ import { centreOf, startsCell, type Line, type Word } from '../pdf';
 import { MONTH } from './dates';
 import { findDayHeaders, isWeek, type DayHeader } from './dayHeaders';
 import { headingsOver, readHeadings, type Heading } from './headings';
-import { piecesOf, rowText } from './pieces';
+import { piecesOf, rowText, splitEach } from './pieces';
 import { LABEL, LINE_LABEL, LINE_NUMBER, markOf, PAGE_NUMBER, SENTENCE_WORD, type Total } from './vocabulary';
 
 /** A printed row, parted into what stands under day columns, what stands under headings, and the rest. */
@@ -25,6 +25,8 @@ export interface Row {
 export const LABELLED_NUMBER = new RegExp(
   `(?<=^(?:\\S+ ){0,5}|\\t(?:\\S+ )?)${LINE_LABEL}[\\s:#>=-]*(${LINE_NUMBER})(?![A-Z0-9]|[-:./]\\d| ${MONTH}(?! 20))`,
 );
+
+const MAY_START_HEADINGS = /[A-Z]{4}|\w\W+\w|^(LN|NO|#)/;
 
 /** In font sizes: how far stacked headings stand from one another, and a footer at least from the text above it. */
 const HEADING_REACH = 1.7;
@@ -70,9 +72,10 @@ function isCaption(words: Word[]): boolean {
   return labels.length > 0 && new Set(labels).size === labels.length;
 }
 
-function underColumns({ columns, pitch, spare }: DayHeader, word: Word): boolean {
-  const [first = 0, last = 0] = [columns[0]?.centre, columns.at(-1)?.centre];
-  return centreOf(word) > first - pitch * 0.55 && centreOf(word) < last + pitch * (spare ? 1.5 : 0.55);
+function underColumns({ columns, pitch, spare }: DayHeader, words: Word[]): Word[] {
+  const left = (columns[0]?.centre ?? 0) - pitch * 0.55;
+  const right = (columns.at(-1)?.centre ?? 0) + pitch * (spare ? 1.5 : 0.55);
+  return words.filter((word) => centreOf(word) > left && centreOf(word) < right);
 }
 
 function partAtGrid(lines: Line[], carried?: DayHeader): Row[] {
@@ -84,13 +87,14 @@ function partAtGrid(lines: Line[], carried?: DayHeader): Row[] {
   return lines.map(({ y, size, words: all }, index) => {
     const { header: starting, others } = found[index] ?? {};
     const words = others ?? all;
-    const current = (header = starting ?? header);
+    header = starting ?? header;
     sentence = isSentence(words, sentence && y - (lines[index - 1]?.y ?? 0) < HEADING_REACH * size);
-    let grid = current && !sentence ? words.filter((word) => underColumns(current, word)) : [];
+    let grid = header && !sentence ? underColumns(header, words) : [];
     if (grid.length > 0 && isCaption(grid)) grid = [];
-    const side = words
-      .filter((word) => grid.length === 0 || !current || !underColumns(current, word))
-      .flatMap((word) => (word.text.includes('|') ? piecesOf(word, /[^|]+/g) : word));
+    const side = splitEach(
+      words.filter((word) => !grid.includes(word)),
+      (word) => (word.text.includes('|') ? piecesOf(word, /[^|]+/g) : word),
+    );
     const text = rowText(side);
     if (!starting && !sentence && LABELLED_NUMBER.test(text)) {
       ownHeaders ||= !header;
@@ -106,7 +110,7 @@ function partAtHeadings(rows: Row[], carried?: Heading[]): void {
   let band: Row[] = [];
   rows.forEach((row, index) => {
     if (band.includes(row)) return;
-    if (row.text && mayHead(row)) {
+    if (MAY_START_HEADINGS.test(row.text) && mayHead(row)) {
       const stacked = [row];
       for (const next of rows.slice(index + 1, index + 5)) {
         const above = stacked.at(-1) ?? row;

@@ -65,7 +65,7 @@ test('import, filter by dates off, drag a line, and find the order kept after a 
   await handle(third).hover();
   const target = await handle(top).boundingBox();
   await page.mouse.down();
-  await page.clock.runFor(500);
+  await page.waitForTimeout(500);
   await page.mouse.move(target.x + target.width / 2, target.y, { steps: 20 });
   await expect.poll(async () => (await handle(top).boundingBox()).y).toBeGreaterThan(target.y + 20);
   await page.mouse.up();
