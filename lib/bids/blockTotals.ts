@@ -1,4 +1,4 @@
-import { distinct, sumOf } from '../lists';
+import { distinct, groupBy, sumOf } from '../lists';
 import { gapBetween, toCells } from '../pdf';
 import { fold } from '../text';
 import type { Block } from './blocks';
@@ -7,7 +7,7 @@ import { isWeek } from './dayHeaders';
 import { rowText } from './pieces';
 import type { Row } from './rows';
 import { isDateList, labelledTotals, type PrintedTotal } from './totals';
-import { kindNamed, LABEL, NOTHING, totalNamed, type Total } from './vocabulary';
+import { AIRPORT_LIST, kindNamed, LABEL, NOTHING, totalNamed, type Total } from './vocabulary';
 
 /** Trip bars run on invisibly under the totals, so their airports and clock times are taken out. */
 const withoutBars = (text: string) =>
@@ -39,7 +39,7 @@ function columnTotals({ columns }: Row): PrintedTotal[] {
 }
 
 function continuesList({ total }: PrintedTotal, text: string): boolean {
-  if (total === 'layovers') return /^([A-Z]{3}\b\W*)+$/.test(text);
+  if (total === 'layovers') return AIRPORT_LIST.test(text);
   const dates = total === 'offDates' ? findDates(text, true) : [];
   return dates.length > 0 && dates.every(({ end }, index) => !/\w/.test(text.slice(end, dates[index + 1]?.start)));
 }
@@ -60,8 +60,16 @@ export function readBlockTotals({ rows, anchor, anchorRow }: Block, timeline: bo
     if (row.sentence || row.side.length === 0) return;
     const free = row.headings ? rowText(row.side) : row.text;
     const unnumbered = own ? free.replace(anchor.printed, '').trim() : free;
-    const text = timeline ? withoutBars(unnumbered) : unnumbered;
-    if (list && continuesList(list, text)) return void (list.value += ` ${text}`);
+    let text = timeline ? withoutBars(unnumbered) : unnumbered;
+    // Fused with a bar's text, a label or its value takes that text's baseline.
+    if (timeline && /:\s*$/.test(text))
+      text += withoutBars(
+        rows.find((other) => other !== row && Math.abs(other.y - row.y) < row.size * 0.7)?.text ?? '',
+      );
+    if (list && continuesList(list, text)) {
+      list.value += ` ${text}`;
+      return;
+    }
 
     const dated = !timeline && (!own || row.headings) && findDates(text.split(LABEL, 1).join()).length > 0;
     const inline = dated ? [] : labelledTotals(text);
@@ -75,9 +83,14 @@ export function readBlockTotals({ rows, anchor, anchorRow }: Block, timeline: bo
     if (found.length === 0 && !timeline && (!own || row.headings)) dayRows.push(row);
   });
   if (anchorRow.headings?.some(({ holds }) => holds === 'layovers')) totals.push({ total: 'layovers', value: '' });
-  const payPeriods = distinct(
+  const strips = distinct(
     rows.flatMap(({ header, heads }) => (header && !heads && !isWeek(header) ? header : [])),
   ).length;
+  const payPeriods = [...groupBy(totals, ({ total }) => total)].some(
+    ([total, { length }]) => total !== 'other' && total !== 'layovers' && length === strips,
+  )
+    ? strips
+    : 1;
   return { totals, dayRows: dayRows.filter((row) => !valueRows.has(row)), payPeriods };
 }
 
@@ -96,8 +109,9 @@ export function settleTotal(
   const texts = (summed || overall.length === 0 ? present : overall).map(({ value }) => value);
   const values = summed ? [sumOf(texts, read)] : distinct(texts.map(read));
   const [value = null] = values;
+  const partial = value !== null && present.length < payPeriods && overall.length === 0;
   return {
     value: Number.isNaN(value) ? null : value,
-    doubt: values.length > 1 || Number.isNaN(value) ? texts.join(', ') : undefined,
+    doubt: values.length > 1 || partial || Number.isNaN(value) ? texts.join(', ') : undefined,
   };
 }

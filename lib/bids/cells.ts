@@ -32,6 +32,7 @@ function isRemark(phrase: Word[], pitch: number): boolean {
   const last = phrase.at(-1);
   if (!first || !last || last.right - first.left < 1.2 * pitch) return /^[A-Z][a-z]+:$/.test(first?.text ?? '');
   if (!phrase.some(({ text }) => /^[A-Za-z]{4,}[.,:]?$/.test(text) && !isFusedAirports(text))) return false;
+  if (new Set(rowText(phrase).match(/\b[A-Z]{5,}\b/g)).size > 1) return true;
   if (first === last) return /[a-z]/.test(first.text) || Boolean(kindNamed(first.text));
   return phrase.some(
     (word, index) => index > 0 && Math.abs(centreOf(word) - centreOf(phrase[index - 1] ?? word) - pitch) > pitch / 4,

@@ -45,6 +45,20 @@ describe('totals', () => {
     expect(await credits('70.75')).toEqual([68 * 60 + 6, 70 * 60 + 45]);
   });
 
+  test.each([
+    ['|Credit|Days off', 'Line 7|78:30|14'],
+    ['|Credit|Days off', '7|78:30|14'],
+    ['Block no|Credit|Days off', '7|78:30|14'],
+    ['Pattern|Credit|Days off', '7|78:30|14'],
+    ['Base|#|Off|Cr', 'CLT|7|14 days|78h30'],
+    ['Days off|Line credit|Line', '14|78:30|7'],
+    ['Line|Credit|Days off', 'CLT 7|78:30|14.0'],
+  ])('headings %s over %s', async (...rows) => {
+    expect((await readTable(rows)).lines).toMatchObject([
+      { lineNo: '7', creditMinutes: 4710, daysOff: 14, warnings: [] },
+    ]);
+  });
+
   test('a remark does not hide its line', async () => {
     const { lines } = await readTable([
       'Line|Credit|Off|Notes',

@@ -12,7 +12,7 @@ import { DAY_OFF, DAY_ON, DAY_UNKNOWN, type BidLine, type LineKind } from './lin
 import type { Pairing } from './pairings';
 import { joinPairings, toPattern } from './pattern';
 import { toMinutes } from './totals';
-import { kindNamed, NOTHING, type Mark, type Total } from './vocabulary';
+import { kindNamed, markOf, NOTHING, type Mark, type Total } from './vocabulary';
 
 /** What holds for every line of a package. */
 export interface Conventions {
@@ -40,7 +40,7 @@ function readTotals(draft: Draft, { decimal, dates }: Conventions) {
   );
   const daysOff = settle(
     'daysOff',
-    (value) => Number(value.replace(/ ?(DAYS?|D|\*)$/, '').replace(/.*\D.*/, 'NaN')),
+    (value) => Number(/^(\d+)(?:\.0+)? ?(?:DAYS?|D|\*)?$/.exec(value)?.[1]),
     dates.length,
   );
   return {
@@ -115,7 +115,21 @@ function kindOf(
   }
   if (shown.has('reserve')) return 'reserve';
   if (shown.has('open')) return 'other';
+  if (/^R(ES|SV)?-?\d/.test(draft.lineNo)) return 'reserve';
   return draft.section ?? (creditMinutes && blockMinutes !== 0 ? 'flying' : 'other');
+}
+
+/** Codes that may have been misread: one in the place of a layover, or those on which the line's kind depends. */
+function strangeCodes({ draft, days }: Reading, hasLayovers: boolean): string[] {
+  const unknown = days.filter(({ shows }) => shows === 'unknown' || (hasLayovers && shows === 'trip'));
+  const codes = distinct(unknown.map(({ tokens }) => tokens.at(-1) ?? ''));
+  if (hasLayovers)
+    return codes.filter(
+      (code) => /^[A-Z]{3}$/.test(code) && !findAirport(code) && !markOf(code) && !draft.tripTimes.has(code),
+    );
+  const kindShown =
+    draft.stated ?? draft.section ?? days.some(({ shows }) => ['trip', 'reserve', 'open'].includes(shows));
+  return kindShown ? [] : codes;
 }
 
 interface Settled extends Pick<Conventions, 'period' | 'dates'> {
@@ -156,25 +170,7 @@ export function toLine(reading: Reading, { period, dates, base, rule, showsAirpo
     warnings.push(`The package prints ${counted(daysOff, 'day')} off, but ${count} could be found among its dates.`);
   else if (offKnown && letters.includes(DAY_UNKNOWN)) warnings.push('Some of its days could not be found.');
 
-  const strange = distinct(
-    days.flatMap(({ shows, tokens }) => {
-      if (kind === 'flying' && showsAirports)
-        return tokens.filter(
-          (token) =>
-            /^[A-Z]{3}$/.test(token) &&
-            (shows === 'trip' || shows === 'unknown') &&
-            !findAirport(token) &&
-            !draft.tripTimes.has(token) &&
-            token === tokens.at(-1),
-        );
-      return shows === 'unknown' &&
-        !draft.stated &&
-        !draft.section &&
-        days.every((day) => !['trip', 'reserve', 'open'].includes(day.shows))
-        ? tokens
-        : [];
-    }),
-  );
+  const strange = strangeCodes(reading, kind === 'flying' && showsAirports);
   if (strange.length > 0) warnings.push(`Not a known airport or code: ${strange.join(', ')}.`);
 
   return {

@@ -1,7 +1,7 @@
 import { lowest } from '../lists';
 import { gapBetween, startsCell, toCells, type Extent, type Word } from '../pdf';
 import { rowText } from './pieces';
-import { LINE_HEADING, NUMBER_HEADING, totalNamed, type Total } from './vocabulary';
+import { LINE_HEADING, NUMBER_CELL, NUMBER_HEADING, totalNamed, type Total } from './vocabulary';
 
 export interface Heading extends Extent {
   text: string;
@@ -14,8 +14,9 @@ const LONGEST_PHRASE = 4;
 /** Narrow columns leave no more than a space between headings, so the vocabulary tells where each ends. */
 function toPhrases(words: Word[]): Heading[] {
   const phrases: Heading[] = [];
+  const cells = toCells(words);
   for (let start = 0; start < words.length;) {
-    const numbered = phrases.some(({ text }) => LINE_HEADING.test(text));
+    const numbered = [...phrases, ...cells].some(({ text }) => LINE_HEADING.test(text.toUpperCase()));
     const isPhrase = (part: Word[]) => {
       const text = rowText(part);
       return LINE_HEADING.test(text) || (totalNamed(text) && (numbered || !text.startsWith('LINE ')));
@@ -40,8 +41,11 @@ function toPhrases(words: Word[]): Heading[] {
   return phrases;
 }
 
-/** The headings of a table of lines, which may be stacked over several rows. Undefined for any other rows. */
-export function readHeadings(rows: Word[][], overGrid: boolean): Heading[] | undefined {
+/**
+ * The headings of a table of lines, which may be stacked over several rows. Undefined for any other rows. `firstCell`
+ * is the leftmost text below them, since the column of line numbers need not have a heading.
+ */
+export function readHeadings(rows: Word[][], overGrid: boolean, firstCell: Word | undefined): Heading[] | undefined {
   const headings: Heading[] = [];
   for (const phrase of rows.flatMap(toPhrases)) {
     const above = headings.find((heading) => gapBetween(heading, phrase) < 0);
@@ -59,13 +63,19 @@ export function readHeadings(rows: Word[][], overGrid: boolean): Heading[] | und
   for (const heading of headings) heading.holds = totalNamed(heading.text);
 
   const has = (...totals: Total[]) => headings.some(({ holds }) => totals.some((total) => total === holds));
-  const numbers =
-    headings.find(({ text }) => LINE_HEADING.test(text)) ??
-    (has('daysOff', 'offDates') ? headings.find(({ text }) => NUMBER_HEADING.test(text)) : undefined);
-  const dated = headings.some(({ text }) => text === 'DATE');
-  if (numbers) numbers.holds = 'lineNo';
   const totalled = has('credit', 'pay', 'daysOff', 'offDates');
-  return (numbers ? totalled || overGrid || dated : totalled && overGrid) ? headings : undefined;
+  let numbers = headings.find(({ text }) => LINE_HEADING.test(text));
+  if (!numbers && has('daysOff', 'offDates') && has('credit', 'pay', 'block')) {
+    const [first] = headings;
+    const numbered = firstCell && NUMBER_CELL.test(firstCell.text.toUpperCase());
+    if (numbered && firstCell.right < (first?.left ?? 0)) headings.unshift({ ...firstCell, text: '' });
+    numbers =
+      headings.find(({ text }) => NUMBER_HEADING.test(text)) ??
+      (numbered && !headings[0]?.holds ? headings[0] : undefined);
+  }
+  if (!numbers || !(totalled || overGrid || headings.some(({ text }) => text === 'DATE'))) return undefined;
+  numbers.holds = 'lineNo';
+  return headings;
 }
 
 /** The heading over each word. A list that runs on past its heading stays under it. */

@@ -1,10 +1,10 @@
 import { lowest } from '../lists';
 import { gapBetween, toCells, toLines, type Line, type Word } from '../pdf';
 import { fold } from '../text';
-import { LINE_HEADING, LINE_LABEL, LINE_NUMBER, totalNamed } from './vocabulary';
+import { LINE_HEADING, LINE_LABEL, LINE_NUMBER, NUMBER_CELL, totalNamed } from './vocabulary';
 
+const LABEL_START = new RegExp(`^${LINE_LABEL}`, 'i');
 const NUMBERED = new RegExp(`^(?:RESERVE )?${LINE_LABEL}[ :#]*${LINE_NUMBER}(?![\\w.])`);
-const NUMBER = new RegExp(`^(?:${LINE_LABEL} ?)?${LINE_NUMBER}$`);
 /** In font sizes: the least distance between columns that stand side by side. */
 const NARROWEST = 10;
 
@@ -35,7 +35,7 @@ export function splitAt(lines: Line[], marks: Word[]): Line[][] {
 
 /** A table with a column for each line gives one panel per line: the labels and dates at the left, and its column. */
 function turnTable(lines: Line[], cells: Word[][]): Line[][] | undefined {
-  const numbersIn = (row: Word[]) => row.filter(({ text }) => NUMBER.test(fold(text)));
+  const numbersIn = (row: Word[]) => row.filter(({ text }) => NUMBER_CELL.test(fold(text)));
   const totals = cells.find(
     ([label, ...values]) =>
       values.length > 1 &&
@@ -88,4 +88,3 @@ export function toPanels(lines: Line[]): Line[][] {
     ) ?? splitAt(lines, repeated ?? numbered.filter(({ size }) => size === numbered.at(-1)?.size))
   );
 }
-const LABEL_START = new RegExp(`^${LINE_LABEL}`, 'i');

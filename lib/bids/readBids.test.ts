@@ -3,7 +3,11 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { bidsJson } from '@/dev/commands/bidsJson';
 import { LAYOUTS, typesetPackage } from '@/test/support/bidLayouts';
-import { answerFor, readFixture, readPackage } from '@/test/support/bidFixtures';
+import { answerFor, readFixture, readPackage, reprint } from '@/test/support/bidFixtures';
+import { datesIn } from '../time';
+import { readBids } from './readBids';
+
+const SEEDS = fc.noShrink(fc.noBias(fc.nat()));
 
 const pdfsIn = (folder) =>
   readdirSync(`test/fixtures/${folder}`).flatMap((file) => /^(.*)\.pdf$/.exec(file)?.[1] ?? []);
@@ -19,6 +23,15 @@ const lineOf = async (name, number) => (await readFixture(name)).lines.find(({ l
 describe('the fixtures', () => {
   test.each(pdfsIn('bids').filter((name) => !name.endsWith('large')))('%s', async (name) => {
     expectAnswer(await readFixture(name), answerFor(name));
+  });
+
+  test.each(['day-stack-2', 'line-report-2', 'reissue-1'])('%s in other fonts, margins and spacing', async (name) => {
+    await fc.assert(
+      fc.asyncProperty(SEEDS, async (seed) =>
+        expectAnswer(await readPackage(await reprint(name, seed), answerFor(name)), answerFor(name)),
+      ),
+      { numRuns: 2 },
+    );
   });
 
   test('pay units are not credit, and totals that are not printed stay unknown', async () => {
@@ -74,10 +87,33 @@ describe('the fixtures', () => {
 
 test.each(Object.keys(LAYOUTS))('%s is read in any arrangement', async (layout) => {
   await fc.assert(
-    fc.asyncProperty(fc.noShrink(fc.noBias(fc.nat())), async (seed) => {
+    fc.asyncProperty(SEEDS, async (seed) => {
       const { bytes, answer } = await typesetPackage(layout, seed);
       expectAnswer(await readPackage(bytes, answer), answer);
     }),
     { numRuns: 12 },
+  );
+});
+
+test('any jumble of bid words is refused or read into lines that can be stored', async () => {
+  const texts =
+    'Line|7|7007-08|Credit|78:30|99999|Days|Off|14|Layovers:|BOS|X|-|31|Feb|2027|02/30|1 2 3 4 5 6 7 8 9|Mon|Date|C12'.split(
+      '|',
+    );
+  const rows = fc.array(fc.array(fc.constantFrom(...texts)), { maxLength: 20 });
+  await fc.assert(
+    fc.asyncProperty(rows, fc.constantFrom(22, 40), async (jumble, pitch) => {
+      const words = [['Line 1 Credit 70:00'], ...jumble].flatMap((row, down) =>
+        row
+          .flatMap((text) => text.split(' '))
+          .map((text, along) => ({ text, left: along * pitch, right: along * pitch + 20, y: down * 12, size: 8 })),
+      );
+      const read = await readBids([{ words }], { baseIata: 'CLT', today: '2027-03-01' });
+      for (const { days, creditMinutes, daysOff } of read?.lines ?? []) {
+        expect(days).toHaveLength(datesIn(read.period).length);
+        expect([creditMinutes ?? 0, daysOff ?? 0].every(Number.isInteger)).toBe(true);
+      }
+    }),
+    { numRuns: 300 },
   );
 });

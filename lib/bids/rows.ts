@@ -1,9 +1,19 @@
-import { centreOf, startsCell, type Line, type Word } from '../pdf';
+import { lowest } from '../lists';
+import { centreOf, startsCell, toCells, type Line, type Word } from '../pdf';
 import { MONTH } from './dates';
 import { findDayHeaders, isWeek, type DayHeader } from './dayHeaders';
 import { headingsOver, readHeadings, type Heading } from './headings';
 import { piecesOf, rowText, splitEach } from './pieces';
-import { LABEL, LINE_LABEL, LINE_NUMBER, markOf, PAGE_NUMBER, SENTENCE_WORD, type Total } from './vocabulary';
+import {
+  AIRPORT_LIST,
+  LABEL,
+  LINE_LABEL,
+  LINE_NUMBER,
+  markOf,
+  PAGE_NUMBER,
+  SENTENCE_WORD,
+  type Total,
+} from './vocabulary';
 
 /** A printed row, parted into what stands under day columns, what stands under headings, and the rest. */
 export interface Row {
@@ -26,7 +36,8 @@ export const LABELLED_NUMBER = new RegExp(
   `(?<=^(?:\\S+ ){0,5}|\\t(?:\\S+ )?)${LINE_LABEL}[\\s:#>=-]*(${LINE_NUMBER})(?![A-Z0-9]|[-:./]\\d| ${MONTH}(?! 20))`,
 );
 
-const MAY_START_HEADINGS = /[A-Z]{4}|\w\W+\w|^(LN|NO|#)/;
+const LABEL_END = new RegExp(`${LABEL.source}|^DAYS$|[:=]$`);
+const MAY_START_HEADINGS = /[A-Z]{4}|\w\W+\w|^(LN|NO|CR|OFF|BID|#)/;
 
 /** In font sizes: how far stacked headings stand from one another, and a footer at least from the text above it. */
 const HEADING_REACH = 1.7;
@@ -75,7 +86,14 @@ function isCaption(words: Word[]): boolean {
 function underColumns({ columns, pitch, spare }: DayHeader, words: Word[]): Word[] {
   const left = (columns[0]?.centre ?? 0) - pitch * 0.55;
   const right = (columns.at(-1)?.centre ?? 0) + pitch * (spare ? 1.5 : 0.55);
-  return words.filter((word) => centreOf(word) > left && centreOf(word) < right);
+  const under = words.filter((word) => centreOf(word) > left && centreOf(word) < right);
+  // A label and its value stay together where one of them strays over the grid's edge.
+  const isTotal = (label?: Word, value?: Word) =>
+    label && value && !startsCell(label, value) && /^\d/.test(value.text) && LABEL_END.test(label.text.toUpperCase());
+  const start = under[0] ? words.indexOf(under[0]) : words.length;
+  if (isTotal(under.at(-1), words[start + under.length])) under.pop();
+  if (isTotal(words[start - 1], under[0])) under.shift();
+  return under;
 }
 
 function partAtGrid(lines: Line[], carried?: DayHeader): Row[] {
@@ -104,32 +122,45 @@ function partAtGrid(lines: Line[], carried?: DayHeader): Row[] {
   });
 }
 
+const mayHead = ({ sentence, text }: Row) =>
+  !sentence &&
+  !/(^|\s)[A-Z#]{0,3}-?\d/.test(text) &&
+  (!AIRPORT_LIST.test(text) || LABEL.test(text) || /\b(BID|NUM|NBR|AVG|TOT)\b/.test(text));
+
+/** The table headings that begin at a row, and the rows that they take up. */
+function headingsAt(rows: Row[], index: number): { headings: Heading[]; band: Row[] } | undefined {
+  const band: Row[] = [];
+  for (const row of rows.slice(index, index + 5)) {
+    const above = band.at(-1);
+    if (
+      !mayHead(row) ||
+      (above ? row.grid.length > 0 || row.y - above.y > HEADING_REACH * row.size : !MAY_START_HEADINGS.test(row.text))
+    )
+      break;
+    band.push(row);
+  }
+  if (band.length === 0) return undefined;
+  const end = index + band.length;
+  const overGrid = rows
+    .slice(Math.max(0, index - 1), end + 1)
+    .some(({ heads, header }) => heads && header && !isWeek(header));
+  const withinLine = rows.slice(0, index).some(({ text, headings }) => !headings && LABELLED_NUMBER.test(text));
+  const below = withinLine ? [] : rows.slice(end, end + 3).flatMap(({ side }) => toCells(side));
+  const headings = readHeadings(
+    band.map(({ side }) => side),
+    overGrid,
+    lowest(below, ({ left }) => left),
+  );
+  return headings && { headings, band };
+}
+
 function partAtHeadings(rows: Row[], carried?: Heading[]): void {
-  const mayHead = (row: Row) => !row.sentence && !/(^|\s)[A-Z#]{0,3}-?\d/.test(row.text);
   let headings = carried;
   let band: Row[] = [];
   rows.forEach((row, index) => {
-    if (band.includes(row)) return;
-    if (MAY_START_HEADINGS.test(row.text) && mayHead(row)) {
-      const stacked = [row];
-      for (const next of rows.slice(index + 1, index + 5)) {
-        const above = stacked.at(-1) ?? row;
-        if (!mayHead(next) || next.grid.length > 0 || next.y - above.y > HEADING_REACH * next.size) break;
-        stacked.push(next);
-      }
-      const overGrid = rows
-        .slice(Math.max(0, index - 1), index + stacked.length + 1)
-        .some(({ heads, header }) => heads && header && !isWeek(header));
-      const found = readHeadings(
-        stacked.map(({ side }) => side),
-        overGrid,
-      );
-      if (found) {
-        [headings, band] = [found, stacked];
-        for (const one of band) one.heads = true;
-        return;
-      }
-    }
+    const found = band.includes(row) ? undefined : headingsAt(rows, index);
+    if (found) ({ headings, band } = found);
+    row.heads ||= band.includes(row);
     if (!headings || row.sentence || (row.heads && !/\d/.test(row.text))) return;
     const over = headingsOver(row.side, headings);
     row.headings = headings;

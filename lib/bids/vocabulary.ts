@@ -5,10 +5,11 @@ const whole = (words: string) => new RegExp(`^(?:${words})$`);
 const anywhere = (words: string) => new RegExp(`\\b(?:${words})\\b`);
 
 const NUMBER_WORD = 'NUMBER|NUM|NBR|NO|NR|ID|#';
-export const LINE_LABEL = `(?:(?:BID ?)?LINE(?: OF (?:TIME|FLYING))?|LN|LOT|ROSTER|SCHEDULE|SCHED|BID)\\.?(?: ?(?:${NUMBER_WORD})\\.?)?`;
+export const LINE_LABEL = `(?:(?:BID ?)?LINE(?: OF (?:TIME|FLYING))?|LN|LOT|ROSTER|SCHEDULE|SCHED|BID|BLOCK(?= ?(?:${NUMBER_WORD})))\\.?(?: ?(?:${NUMBER_WORD})\\.?)?`;
 /** "7007-08" is two lines. */
 export const LINE_NUMBER = '(?:[A-Z]{1,3}-?)?\\d{1,5}(?:[A-Z]|-\\d{1,5})?';
 export const LINE_HEADING = whole(`${LINE_LABEL}:?`);
+export const NUMBER_CELL = whole(`(?:${LINE_LABEL} ?)?${LINE_NUMBER}`);
 /** Heads the line numbers only where nothing better does. */
 export const NUMBER_HEADING = whole(`(?:${NUMBER_WORD})\\.?`);
 
@@ -26,7 +27,7 @@ const TOTAL_LABELS: [Total, string][] = [
   ['away', 'T\\.?A\\.?F\\.?B|TIME AWAY(?: FROM BASE)?'],
   [
     'layovers',
-    '(?:LAY-?OVERS?|OVERNIGHTS?|NIGHT[- ]?STOPS?|STOPOVERS?|L/OS?|O/NS?|RONS?|OVNTS?|LYVRS?)(?: (?:CITIES|STATIONS|AIRPORTS))?|CITIES',
+    '(?:LAY-?OVERS?|OVERNIGHTS?|NIGHT[- ]?STOPS?|STOPOVERS?|L/OS?|O/NS?|RONS?|OVNTS?|LYVRS?)(?: (?:CITIES|STATIONS|AIRPORTS))?|CITIES|STATIONS|DESTINATIONS|NIGHTS (?:IN|AT)',
   ],
   [
     'other',
@@ -83,6 +84,8 @@ const KIND_WORDS: [LineKind, RegExp][] = [
 ];
 
 export const kindNamed = (text: string): LineKind | undefined => firstMatch(KIND_WORDS, text);
+
+export const AIRPORT_LIST = /^([A-Z]{3}\b\W*)+$/;
 
 /** Stands where a total or a list would be. */
 export const NOTHING = whole('[^A-Z0-9]*|N/?A|NONE|NIL|TB[AD]');

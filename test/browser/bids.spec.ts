@@ -62,10 +62,16 @@ test('import, filter by dates off, drag a line, and find the order kept after a 
 
   const [top, second, third, ...rest] = matching;
   const handle = (lineNo) => page.getByTestId(`drag-${lineNo}`);
-  await handle(third).hover();
   const target = await handle(top).boundingBox();
-  await page.mouse.down();
-  await page.waitForTimeout(500);
+  // The list ignores a press until it has measured its rows. A lifted row grows.
+  await expect(async () => {
+    await page.mouse.up();
+    await handle(third).hover();
+    await page.mouse.down();
+    await expect
+      .poll(async () => (await handle(third).boundingBox()).width, { timeout: 2000 })
+      .toBeGreaterThan(target.width);
+  }).toPass();
   await page.mouse.move(target.x + target.width / 2, target.y, { steps: 20 });
   await expect.poll(async () => (await handle(top).boundingBox()).y).toBeGreaterThan(target.y + 20);
   await page.mouse.up();
