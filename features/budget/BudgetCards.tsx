@@ -2,20 +2,20 @@ import { router } from 'expo-router';
 import { Button, Card, Column, HeroCard, IconButton, ItemRow, Meter, Row, Text } from '@/components/ui';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { cityOf } from '@/lib/airports';
+import type { Layover } from '@/lib/duty';
 import { amountText, moneyText, subtract } from '@/lib/money';
 import { counted, dotted } from '@/lib/text';
 import { spanText } from '@/lib/time';
-import type { Visit } from '@/lib/visits';
 import { useSettings } from '@/stores/settings';
 import { balanceOf, type Budget } from './rules';
-import { budgetOfVisit } from './store';
+import { budgetOfLayover } from './store';
 import { calendarAt } from './values';
 
 const openBudget = ({ id }: Budget) => router.push(`/budgets/${id}`);
 
 export const addExpense = ({ id }: Budget) => router.push(`/budgets/${id}/expense`);
 
-const startBudget = ({ inbound }: Visit) =>
+const startBudget = ({ inbound }: Layover) =>
   router.push({ pathname: '/budgets/new', params: { duty: inbound.last.id } });
 
 /** "3 Mar – 4 Mar 2027". */
@@ -92,23 +92,23 @@ export function TripBudgetCard({ budget }: { budget: Budget }) {
   );
 }
 
-export function UnbudgetedCard({ visit }: { visit: Visit }) {
+export function UnbudgetedCard({ layover }: { layover: Layover }) {
   return (
     <Card style={{ paddingVertical: 8 }}>
-      <ItemRow title={cityOf(visit.iata)} detail={useTripDates(visit)}>
-        <Button small label="Set budget" onPress={() => startBudget(visit)} />
+      <ItemRow title={cityOf(layover.iata)} detail={useTripDates(layover)}>
+        <Button small label="Set budget" onPress={() => startBudget(layover)} />
       </ItemRow>
     </Card>
   );
 }
 
 /** A layover's budget as a row of a card, with the next expense one tap away. */
-export function VisitBudgetRow({ visit }: { visit: Visit }) {
-  const budget = useLiveQuery(budgetOfVisit, visit);
+export function LayoverBudgetRow({ layover }: { layover: Layover }) {
+  const budget = useLiveQuery(budgetOfLayover, layover);
   if (budget === undefined) return <ItemRow icon="wallet" title="Budget" />;
   if (!budget)
     return (
-      <ItemRow icon="wallet" title="Set a budget" detail="Track your per diem" onPress={() => startBudget(visit)} />
+      <ItemRow icon="wallet" title="Set a budget" detail="Track your per diem" onPress={() => startBudget(layover)} />
     );
   const { overspent, words } = standingOf(budget);
   return (

@@ -26,7 +26,7 @@ export function BudgetsScreen() {
     <Column gap={20}>
       {next && (
         <Section label={next.startAt <= now ? 'On layover now' : 'Coming up'}>
-          <UnbudgetedCard visit={next} />
+          <UnbudgetedCard layover={next} />
         </Section>
       )}
       {budgets?.length ? (

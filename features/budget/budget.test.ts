@@ -2,14 +2,14 @@ import { parse } from 'csv-parse/sync';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addUp } from '@/lib/money';
-import { visitsIn } from '@/services/layovers';
+import { layoversIn } from '@/services/layovers';
 import { freshDatabase } from '@/test/support/database';
 import { FROM_NEW_YORK, importRows, MARCH, TO_NEW_YORK, TO_TOKYO } from '@/test/support/trips';
 import { expensesCsv } from './csvFile';
 import { balanceOf, CATEGORIES } from './rules';
 import {
   budgetAfterDuty,
-  budgetOfVisit,
+  budgetOfLayover,
   budgetsSpentIn,
   deleteBudget,
   lastRate,
@@ -37,12 +37,12 @@ const budgetOf = (...expenses) => ({ iata: 'JFK', currency: 'USD', allowance: '1
 async function storedBudget(...expenses) {
   const database = await freshDatabase();
   await importRows(database, TO_NEW_YORK, FROM_NEW_YORK);
-  const visits = () => visitsIn(database, MARCH, 'LHR');
-  const draft = await budgetAfterDuty(database, (await visits())[0].inbound.last.id, 'LHR');
+  const layovers = () => layoversIn(database, MARCH, 'LHR');
+  const draft = await budgetAfterDuty(database, (await layovers())[0].inbound.last.id, 'LHR');
   const budgetId = await saveBudget(database, { ...draft, allowance: '100' });
   const load = () => loadBudget(database, budgetId, 'LHR');
   for (const one of expenses) await saveExpense(database, await load(), { ...one, budgetId });
-  return { database, budgetId, load, visits };
+  return { database, budgetId, load, layovers };
 }
 
 test('100 − 20.10 − 47.20 − 32.70 is zero, and not overspent', () => {
@@ -76,23 +76,23 @@ test('another currency needs a rate, and the budget’s own ignores one', () => 
 });
 
 test('a budget follows its layover through revisions, and outlives it', async () => {
-  const { database, budgetId, load, visits } = await storedBudget(expense('30'));
+  const { database, budgetId, load, layovers } = await storedBudget(expense('30'));
   await importRows(database, TO_NEW_YORK, FROM_NEW_YORK.replace('4 Mar', '5 Mar'));
   expect((await load()).endAt).toBe(Date.parse('2027-03-06T00:00Z'));
 
   await importRows(database, TO_NEW_YORK.replace('ZQ114|LHR-JFK', 'ZQ188|LHR-EWR'), FROM_NEW_YORK);
-  expect(await budgetOfVisit(database, (await visits())[0])).toMatchObject({ id: budgetId, dutyId: null });
+  expect(await budgetOfLayover(database, (await layovers())[0])).toMatchObject({ id: budgetId, dutyId: null });
 
   await importRows(database, '3 Mar|OFF', TO_TOKYO);
-  expect(await budgetOfVisit(database, (await visits())[0])).toBeNull();
+  expect(await budgetOfLayover(database, (await layovers())[0])).toBeNull();
   expect(balanceOf(await load()).remaining).toBe('70');
 });
 
-test('each visit has one budget, and the next to that city starts from its allowance', async () => {
-  const { database, budgetId, load, visits } = await storedBudget(expense('30'));
+test('each layover has one budget, and the next to that city starts from its allowance', async () => {
+  const { database, budgetId, load, layovers } = await storedBudget(expense('30'));
   await importRows(database, TO_NEW_YORK, FROM_NEW_YORK, `2${TO_NEW_YORK}`, `2${FROM_NEW_YORK}`);
   const drafts = await Promise.all(
-    (await visits()).map(({ inbound }) => budgetAfterDuty(database, inbound.last.id, 'LHR')),
+    (await layovers()).map(({ inbound }) => budgetAfterDuty(database, inbound.last.id, 'LHR')),
   );
   expect(drafts).toMatchObject([{ id: budgetId }, { id: '', allowance: '100', currency: 'USD', expenses: [] }]);
   await expect(saveBudget(database, { ...(await load()), id: '', dutyId: null })).rejects.toThrow('already have');

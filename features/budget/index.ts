@@ -1,4 +1,4 @@
-export { VisitBudgetRow } from './BudgetCards';
+export { LayoverBudgetRow } from './BudgetCards';
 export { EditBudgetScreen, NewBudgetScreen } from './BudgetForm';
 export { BudgetScreen } from './BudgetScreen';
 export { BudgetsScreen } from './BudgetsScreen';

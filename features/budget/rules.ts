@@ -1,7 +1,7 @@
 import { serveOneCity } from '@/lib/airports';
+import { arrivesBy, type Layover } from '@/lib/duty';
 import { addUp, exchange, subtract, type Amount } from '@/lib/money';
 import { DAY, type Instant } from '@/lib/time';
-import { arrivesBy, type Visit } from '@/lib/visits';
 
 export const CATEGORIES = ['food', 'transport', 'shopping', 'other'] as const;
 export type Category = (typeof CATEGORIES)[number];
@@ -57,18 +57,21 @@ export function balanceOf({ allowance, currency, expenses }: Budget) {
   };
 }
 
-const cameFrom = (budget: Budget, visit: Visit) =>
-  arrivesBy(visit, budget.dutyId) && serveOneCity(budget.iata, visit.iata);
+const cameFrom = (budget: Budget, layover: Layover) =>
+  arrivesBy(layover, budget.dutyId) && serveOneCity(budget.iata, layover.iata);
 
-/** A budget whose duty was replaced, or that was added by hand, still belongs to a visit at its place and time. */
-export function budgetAmong(budgets: Budget[], visit: Visit): Budget | undefined {
+/** A budget whose duty was replaced, or that was added by hand, still belongs to a layover at its place and time. */
+export function budgetAmong(budgets: Budget[], layover: Layover): Budget | undefined {
   const coincides = ({ dutyId, iata, startAt, endAt }: Budget) =>
-    !dutyId && serveOneCity(iata, visit.iata) && startAt <= visit.overAt && visit.startAt <= (endAt ?? startAt + DAY);
-  return budgets.find((budget) => cameFrom(budget, visit)) ?? budgets.findLast(coincides);
+    !dutyId &&
+    serveOneCity(iata, layover.iata) &&
+    startAt <= layover.overAt &&
+    layover.startAt <= (endAt ?? startAt + DAY);
+  return budgets.find((budget) => cameFrom(budget, layover)) ?? budgets.findLast(coincides);
 }
 
 /** While its layover is in the schedule, a budget has that layover's dates. */
-export function redated(budget: Budget, visits: Visit[]): Budget {
-  const { startAt, endAt } = visits.find((visit) => cameFrom(budget, visit)) ?? budget;
+export function redated(budget: Budget, layovers: Layover[]): Budget {
+  const { startAt, endAt } = layovers.find((layover) => cameFrom(budget, layover)) ?? budget;
   return { ...budget, startAt, endAt };
 }

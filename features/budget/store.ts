@@ -1,11 +1,11 @@
 import { cityOf } from '@/lib/airports';
 import { currenciesAt } from '@/lib/countries';
+import type { Layover } from '@/lib/duty';
 import { groupBy } from '@/lib/lists';
 import type { Amount } from '@/lib/money';
 import { DAY, utcMidnight, type DateSpan } from '@/lib/time';
-import type { Visit } from '@/lib/visits';
 import { IN_LIST, upsertRows, type Database, type Reader, type SqlValue, type Transaction } from '@/services/db';
-import { destinationAt, visitAfter, visitsIn, writeDestination } from '@/services/layovers';
+import { destinationAt, layoverAfter, layoversIn, writeDestination } from '@/services/layovers';
 import { budgetAmong, redated, type Budget, type Expense } from './rules';
 
 /** Newest first, each with its expenses. */
@@ -28,38 +28,38 @@ async function selectBudgets(db: Reader, where: string, params: SqlValue[], limi
 export async function loadBudget(db: Reader, id: string, baseIata: string): Promise<Budget | null> {
   const [budget] = await selectBudgets(db, 'id = ?', [id]);
   if (!budget) return null;
-  const visit = budget.dutyId && (await visitAfter(db, budget.dutyId, baseIata));
-  return visit ? redated(budget, [visit]) : budget;
+  const layover = budget.dutyId && (await layoverAfter(db, budget.dutyId, baseIata));
+  return layover ? redated(budget, [layover]) : budget;
 }
 
-/** The newest budgets, and the coming visits that have none. */
+/** The newest budgets, and the coming layovers that have none. */
 export async function loadBudgets(db: Reader, count: number, ahead: DateSpan, baseIata: string) {
-  const visits = await visitsIn(db, ahead, baseIata);
-  const budgets = (await selectBudgets(db, 'true', [], count)).map((budget) => redated(budget, visits));
-  return { budgets, unbudgeted: visits.filter((visit) => !budgetAmong(budgets, visit)) };
+  const layovers = await layoversIn(db, ahead, baseIata);
+  const budgets = (await selectBudgets(db, 'true', [], count)).map((budget) => redated(budget, layovers));
+  return { budgets, unbudgeted: layovers.filter((layover) => !budgetAmong(budgets, layover)) };
 }
 
-export async function budgetOfVisit(db: Reader, visit: Visit): Promise<Budget | null> {
+export async function budgetOfLayover(db: Reader, layover: Layover): Promise<Budget | null> {
   const candidates = await selectBudgets(
     db,
     `dutyId ${IN_LIST} OR (destinationId = ? AND startAt <= ? AND coalesce(endAt, startAt) >= ?)`,
     [
-      JSON.stringify(visit.inbound.duties.map(({ id }) => id)),
-      (await destinationAt(db, visit.iata))?.id ?? null,
-      visit.overAt,
-      visit.startAt - DAY,
+      JSON.stringify(layover.inbound.duties.map(({ id }) => id)),
+      (await destinationAt(db, layover.iata))?.id ?? null,
+      layover.overAt,
+      layover.startAt - DAY,
     ],
   );
-  return budgetAmong(candidates, visit) ?? null;
+  return budgetAmong(candidates, layover) ?? null;
 }
 
-/** A visit's one budget, or else a draft with the allowance of the last time in that city. */
+/** A layover's one budget, or else a draft with the allowance of the last time in that city. */
 export async function budgetAfterDuty(db: Reader, dutyId: string, baseIata: string): Promise<Budget | null> {
-  const visit = await visitAfter(db, dutyId, baseIata);
-  if (!visit) return null;
-  const stored = await budgetOfVisit(db, visit);
-  if (stored) return redated(stored, [visit]);
-  const { iata, startAt, endAt, inbound } = visit;
+  const layover = await layoverAfter(db, dutyId, baseIata);
+  if (!layover) return null;
+  const stored = await budgetOfLayover(db, layover);
+  if (stored) return redated(stored, [layover]);
+  const { iata, startAt, endAt, inbound } = layover;
   const [previous] = await selectBudgets(db, 'destinationId = ?', [(await destinationAt(db, iata))?.id ?? null], 1);
   const { currency = currenciesAt(iata)[0] ?? '', allowance = '' } = previous ?? {};
   return { id: '', iata, dutyId: inbound.last.id, currency, allowance, startAt, endAt, expenses: [] };

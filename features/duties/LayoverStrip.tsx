@@ -1,12 +1,12 @@
 import { Icon, Row, Tap, Text } from '@/components/ui';
 import { cityOf } from '@/lib/airports';
+import type { Layover } from '@/lib/duty';
 import { dotted } from '@/lib/text';
 import { lengthText } from '@/lib/time';
-import type { Visit } from '@/lib/visits';
 import { RADIUS, usePalette } from '@/theme';
 
 interface LayoverStripProps {
-  layover: Pick<Visit, 'iata' | 'startAt' | 'endAt'>;
+  layover: Pick<Layover, 'iata' | 'startAt' | 'endAt'>;
   onPress?(): unknown;
 }
 

@@ -1,24 +1,24 @@
 import { Divider, ItemRow, ListCard, Section } from '@/components/ui';
-import { VisitBudgetRow } from '@/features/budget';
+import { LayoverBudgetRow } from '@/features/budget';
 import { useNow } from '@/hooks/useClock';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { cityOf } from '@/lib/airports';
 import { datesAhead } from '@/services/layovers';
 import { useSettings } from '@/stores/settings';
 import { PickupRow, PickupWarning } from './PickupRows';
-import { loadVisits } from './store';
-import { openVisit } from './VisitCards';
+import { loadLayovers } from './store';
+import { openLayover } from './LayoverCards';
 
 /** For Home: the layover from landing to report, and a warning for any pickup that the schedule has overtaken. */
 export function CurrentLayover() {
   const baseIata = useSettings((settings) => settings.baseIata);
   const now = useNow();
-  const visits = useLiveQuery(loadVisits, datesAhead(now), baseIata)?.filter(({ overAt }) => now < overAt);
-  const current = visits?.findLast(({ inbound, startAt }) => (inbound.last.arrAt ?? startAt) <= now);
+  const layovers = useLiveQuery(loadLayovers, datesAhead(now), baseIata)?.filter(({ overAt }) => now < overAt);
+  const current = layovers?.findLast(({ inbound, startAt }) => (inbound.last.arrAt ?? startAt) <= now);
   return (
     <>
-      {visits?.map((visit) => (
-        <PickupWarning key={visit.dutyId} visit={visit} />
+      {layovers?.map((layover) => (
+        <PickupWarning key={layover.dutyId} layover={layover} />
       ))}
       {current && (
         <Section label="On layover">
@@ -27,12 +27,12 @@ export function CurrentLayover() {
               icon="bed"
               title={cityOf(current.iata)}
               detail={current.hotel.trim().split('\n')[0] || 'Hotel, guide and essentials'}
-              onPress={() => openVisit(current)}
+              onPress={() => openLayover(current)}
             />
             <Divider />
-            <PickupRow visit={current} now={now} />
+            <PickupRow layover={current} now={now} />
             <Divider />
-            <VisitBudgetRow visit={current} />
+            <LayoverBudgetRow layover={current} />
           </ListCard>
         </Section>
       )}

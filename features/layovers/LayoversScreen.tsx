@@ -26,11 +26,11 @@ import { inSpan, monthOf, monthText, utcDate, widenSpan, type Instant } from '@/
 import { datesAhead, type Destination } from '@/services/layovers';
 import { useSettings } from '@/stores/settings';
 import { ownDestinations, saveDestination } from './guides';
-import type { PlannedVisit } from './pickup';
-import { firstYear, loadVisits } from './store';
-import { VisitCard } from './VisitCards';
+import type { PlannedLayover } from './pickup';
+import { firstYear, loadLayovers } from './store';
+import { LayoverCard } from './LayoverCards';
 
-type Listed = PlannedVisit | Destination;
+type Listed = PlannedLayover | Destination;
 
 const PERIODS = [
   { value: false, label: 'Upcoming' },
@@ -60,7 +60,7 @@ function GroupedList({ groups, now, empty }: { groups: [string, Listed[]][]; now
               />
             </ListCard>
           ) : (
-            <VisitCard visit={item} past={item.overAt <= now} />
+            <LayoverCard layover={item} past={item.overAt <= now} />
           );
         return (
           <Column style={{ paddingTop: label && index > 0 ? 10 : 0, paddingBottom: 10 }}>
@@ -72,16 +72,16 @@ function GroupedList({ groups, now, empty }: { groups: [string, Listed[]][]; now
   );
 }
 
-function VisitsAhead({ now, onAdd }: { now: Instant; onAdd(): void }) {
-  const visits = useLiveQuery(loadVisits, datesAhead(now), useSettings().baseIata);
+function LayoversAhead({ now, onAdd }: { now: Instant; onAdd(): void }) {
+  const layovers = useLiveQuery(loadLayovers, datesAhead(now), useSettings().baseIata);
   const destinations = useLiveQuery(ownDestinations);
-  if (!visits || !destinations) return null;
+  if (!layovers || !destinations) return null;
   return (
     <GroupedList
       now={now}
       groups={[
-        ['Now', visits.filter(({ startAt, overAt }) => startAt <= now && now < overAt)],
-        ['From your schedule', visits.filter(({ startAt }) => now < startAt)],
+        ['Now', layovers.filter(({ startAt, overAt }) => startAt <= now && now < overAt)],
+        ['From your schedule', layovers.filter(({ startAt }) => now < startAt)],
         ['Your destinations', destinations],
       ]}
       empty={
@@ -99,17 +99,17 @@ function VisitsAhead({ now, onAdd }: { now: Instant; onAdd(): void }) {
 }
 
 /** A year at a time, so that a long career reads no more than a short one. */
-function PastVisits({ now, year }: { now: Instant; year: number }) {
+function PastLayovers({ now, year }: { now: Instant; year: number }) {
   const span = { from: `${year}-01-01`, to: `${year}-12-31` };
   const settings = useSettings();
-  const visits = useLiveQuery(loadVisits, widenSpan(span, 2), settings.baseIata);
-  if (!visits) return null;
-  const firstDay = ({ startAt, iata }: PlannedVisit) => showTime(startAt, iata, settings).date;
-  const past = visits.filter((visit) => inSpan(firstDay(visit), span) && visit.overAt <= now).reverse();
+  const layovers = useLiveQuery(loadLayovers, widenSpan(span, 2), settings.baseIata);
+  if (!layovers) return null;
+  const firstDay = ({ startAt, iata }: PlannedLayover) => showTime(startAt, iata, settings).date;
+  const past = layovers.filter((layover) => inSpan(firstDay(layover), span) && layover.overAt <= now).reverse();
   return (
     <GroupedList
       now={now}
-      groups={[...groupBy(past, (visit) => monthText(monthOf(firstDay(visit))))]}
+      groups={[...groupBy(past, (layover) => monthText(monthOf(firstDay(layover))))]}
       empty={
         <Empty icon="history" title={`No past layovers in ${year}`} text="A layover moves here once it is over." />
       }
@@ -147,7 +147,11 @@ export function LayoversScreen() {
         </>
       }
     >
-      {past ? <PastVisits key={year} now={now} year={year} /> : <VisitsAhead now={now} onAdd={() => setAdding(true)} />}
+      {past ? (
+        <PastLayovers key={year} now={now} year={year} />
+      ) : (
+        <LayoversAhead now={now} onAdd={() => setAdding(true)} />
+      )}
       {adding && <AirportSheet title="Add a destination" onPick={add} onClose={() => setAdding(false)} />}
     </Screen>
   );

@@ -10,29 +10,29 @@ import { fullTimeText, showTime } from '@/lib/duty';
 import type { Instant } from '@/lib/time';
 import { showToast } from '@/stores/feedback';
 import { useSettings } from '@/stores/settings';
-import { likelyPickup, PICKUP_LEAD, pickupDoubt, pickupFormSchema, type PlannedVisit } from './pickup';
+import { likelyPickup, PICKUP_LEAD, pickupDoubt, pickupFormSchema, type PlannedLayover } from './pickup';
 import { savePickup } from './store';
-import { WithVisit } from './WithVisit';
+import { WithLayover } from './WithLayover';
 
-function PickupForm({ visit }: { visit: PlannedVisit }) {
+function PickupForm({ layover }: { layover: PlannedLayover }) {
   const { database, haptic } = useServices();
   const settings = useSettings();
   const now = useNow();
-  const { iata, startAt, endAt, outbound, pickupAt } = visit;
+  const { iata, startAt, endAt, outbound, pickupAt } = layover;
   const shown = (at: Instant, tz = settings.tz) => fullTimeText(showTime(at, iata, { ...settings, tz }));
-  const likely = likelyPickup(visit);
+  const likely = likelyPickup(layover);
   const start = likely ? showTime(likely, iata, settings) : undefined;
-  const schema = pickupFormSchema(visit, settings);
+  const schema = pickupFormSchema(layover, settings);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { date: start?.date ?? '', time: start?.clock ?? '' },
   });
   const allowLeaving = useDiscardGuard(formState.isDirty);
   const { data: placed } = schema.safeParse(useWatch({ control }));
-  const doubt = pickupDoubt(visit, settings);
+  const doubt = pickupDoubt(layover, settings);
 
   async function save(at: Instant | null) {
-    await savePickup(database, visit, at);
+    await savePickup(database, layover, at);
     haptic('success');
     showToast(at ? 'Pickup saved' : 'Pickup removed');
     allowLeaving();
@@ -97,5 +97,5 @@ function PickupForm({ visit }: { visit: PlannedVisit }) {
 }
 
 export function PickupScreen() {
-  return <WithVisit>{(visit) => <PickupForm visit={visit} />}</WithVisit>;
+  return <WithLayover>{(layover) => <PickupForm layover={layover} />}</WithLayover>;
 }

@@ -3,5 +3,5 @@ export { GuideScreen } from './GuideScreen';
 export { LayoversScreen } from './LayoversScreen';
 export { PickupScreen } from './PickupScreen';
 export { pickupAlerts } from './store';
-export { LayoverLink } from './VisitCards';
-export { VisitScreen } from './VisitScreen';
+export { LayoverLink } from './LayoverCards';
+export { LayoverScreen } from './LayoverScreen';

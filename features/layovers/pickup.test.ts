@@ -10,21 +10,21 @@ import { freshDatabase } from '@/test/support/database';
 import { storeDuties } from '@/test/support/duties';
 import { FROM_NEW_YORK, FROM_NEW_YORK_EARLIER, importRows, MARCH, TO_NEW_YORK, TO_TOKYO } from '@/test/support/trips';
 import { pickupFormSchema } from './pickup';
-import { loadVisits, pickupAlerts, saveHotel, savePickup } from './store';
+import { loadLayovers, pickupAlerts, saveHotel, savePickup } from './store';
 
 const settings = { ...DEFAULT_SETTINGS, baseIata: 'LHR' };
 const PICKUP = Date.parse('2027-03-04T22:30Z');
 const TRUSTED = [['04T21:30', 'Pickup at 17:30 JFK time']];
 
 const short = (at) => new Date(at).toISOString().slice(8, 16);
-const firstVisit = async (database) => (await loadVisits(database, MARCH, 'LHR'))[0];
+const firstLayover = async (database) => (await loadLayovers(database, MARCH, 'LHR'))[0];
 const alertsOf = (database) => pickupAlerts(database, Date.parse('2027-03-04T00:00Z'), settings);
 const titlesOf = async (database) => (await alertsOf(database)).map(({ fireAt, title }) => [short(fireAt), title]);
 
 async function withPickup(...rows) {
   const database = await freshDatabase();
   await importRows(database, ...rows);
-  await savePickup(database, await firstVisit(database), PICKUP);
+  await savePickup(database, await firstLayover(database), PICKUP);
   return database;
 }
 
@@ -47,27 +47,27 @@ test('a pickup set before the return is known is checked once it is', async () =
   expect(await titlesOf(database)).toEqual(TRUSTED);
   await importRows(database, TO_NEW_YORK, FROM_NEW_YORK);
   expect((await alertsOf(database))[0].body).toContain('ZQ115 JFK → LHR is now in your schedule');
-  await savePickup(database, await firstVisit(database), PICKUP);
+  await savePickup(database, await firstLayover(database), PICKUP);
   await importRows(database, TO_NEW_YORK, FROM_NEW_YORK, TO_TOKYO);
   expect(await titlesOf(database)).toEqual(TRUSTED);
 });
 
 test('the hotel and the pickup are saved apart, and clearing both leaves nothing to warn about', async () => {
   const database = await withPickup(TO_NEW_YORK, FROM_NEW_YORK);
-  const visit = await firstVisit(database);
-  await saveHotel(database, visit, 'Room 1204');
-  expect(await firstVisit(database)).toMatchObject({ hotel: 'Room 1204', pickupAt: PICKUP });
-  await savePickup(database, visit, null);
-  expect(await dutiesWithAttachments(database, [visit.dutyId])).toEqual([visit.dutyId]);
-  await saveHotel(database, visit, '');
-  expect(await dutiesWithAttachments(database, [visit.dutyId])).toEqual([]);
+  const layover = await firstLayover(database);
+  await saveHotel(database, layover, 'Room 1204');
+  expect(await firstLayover(database)).toMatchObject({ hotel: 'Room 1204', pickupAt: PICKUP });
+  await savePickup(database, layover, null);
+  expect(await dutiesWithAttachments(database, [layover.dutyId])).toEqual([layover.dutyId]);
+  await saveHotel(database, layover, '');
+  expect(await dutiesWithAttachments(database, [layover.dutyId])).toEqual([]);
 });
 
 test('the edge of the dates that are read never makes a layover look open-ended', async () => {
   const database = await freshDatabase();
   await storeDuties(database, sampleDuties('2027-03-01', 14));
   const until = async (to) =>
-    (await loadVisits(database, { ...MARCH, to }, 'LHR')).map(({ iata, endAt }) => `${iata} ${short(endAt)}`);
+    (await loadLayovers(database, { ...MARCH, to }, 'LHR')).map(({ iata, endAt }) => `${iata} ${short(endAt)}`);
   expect(await until('2027-03-02')).toEqual([]);
   expect(await until('2027-03-03')).toEqual(['JFK 05T00:00']);
   expect(await until('2027-03-09')).toEqual(['JFK 05T00:00', 'SIN 11T14:00']);
@@ -75,8 +75,8 @@ test('the edge of the dates that are read never makes a layover look open-ended'
 
 function place(time, report, { iata = 'JFK', tz = 'local' } = {}) {
   const endAt = new Date(report).getTime();
-  const visit = { iata, startAt: endAt - 2 * DAY, endAt, overAt: endAt };
-  return pickupFormSchema(visit, { ...settings, tz }).safeParse({ date: '', time }).data;
+  const layover = { iata, startAt: endAt - 2 * DAY, endAt, overAt: endAt };
+  return pickupFormSchema(layover, { ...settings, tz }).safeParse({ date: '', time }).data;
 }
 
 test('a typed pickup is the last such time before the report, on the clock that the form names', () => {

@@ -8,6 +8,7 @@ export const LONGEST_TRIP_DAYS = 21;
 export function tripFinder(periods: DutyPeriod[], baseIata: string): (period: DutyPeriod) => DutyPeriod[] {
   const trips = new Map<DutyPeriod, DutyPeriod[]>();
   for (const { inbound, outbound } of findLayovers(periods, baseIata)) {
+    if (!outbound) continue;
     const trip = trips.get(inbound) ?? [inbound];
     trip.push(outbound);
     trips.set(inbound, trip).set(outbound, trip);

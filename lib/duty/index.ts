@@ -1,3 +1,4 @@
 export * from './display';
 export * from './duty';
+export * from './layovers';
 export * from './periods';

@@ -1,4 +1,3 @@
-import { serveOneCity } from '../airports';
 import { distinct, groupBy, sumOf } from '../lists';
 import { MINUTE, type DateKey, type Instant } from '../time';
 import { blockMinutes, dutyName, isSector, type Duty, type DutyFacts } from './duty';
@@ -12,14 +11,6 @@ export interface DutyPeriod<T extends DutyFacts = Duty> {
   reportAt: Instant | null;
   /** The release, or failing that the last time that is known. */
   endAt: Instant | null;
-}
-
-export interface Layover<T extends DutyFacts = Duty> {
-  iata: string;
-  startAt: Instant;
-  endAt: Instant;
-  inbound: DutyPeriod<T>;
-  outbound: DutyPeriod<T>;
 }
 
 /** Groups duties into periods, by roster date and then by report time, untimed ones last in their day. */
@@ -50,19 +41,6 @@ export function periodName({ first, duties }: DutyPeriod<DutyFacts>): string {
   return stops.join(' → ');
 }
 
-/** The gaps between duty periods that are spent away from the base's city. */
-export function findLayovers<T extends DutyFacts>(periods: readonly DutyPeriod<T>[], baseIata: string): Layover<T>[] {
-  const timed = periods.filter(({ reportAt }) => reportAt !== null);
-  return timed.flatMap((inbound, index) => {
-    const outbound = timed[index + 1];
-    const iata = inbound.last.arrIata ?? inbound.last.depIata;
-    if (!iata || !inbound.endAt || !outbound?.reportAt || outbound.reportAt <= inbound.endAt) return [];
-    // Leaving from another city means that duties are missing, and the length of the stay is unknown.
-    const staysAway = !serveOneCity(iata, baseIata) && serveOneCity(iata, outbound.first.depIata ?? baseIata);
-    return staysAway ? { iata, startAt: inbound.endAt, endAt: outbound.reportAt, inbound, outbound } : [];
-  });
-}
-
 /** Time on duty, counting once where a call-out overlaps its standby. */
 function dutyMinutes(periods: readonly DutyPeriod<DutyFacts>[]): number {
   let countedUntil = 0;
@@ -82,9 +60,4 @@ export function totalsOf(periods: readonly DutyPeriod<DutyFacts>[]) {
     sectors: duties.filter(({ type }) => type === 'flight').length,
     daysOff: distinct(duties.filter(({ type }) => type === 'off').map(({ date }) => date)).length,
   };
-}
-
-/** The layover that takes up the whole of a roster date. */
-export function layoverOver(date: DateKey, layovers: readonly Layover[]): Layover | undefined {
-  return layovers.find(({ inbound, outbound }) => inbound.date < date && date < outbound.date);
 }

@@ -1,2 +1,2 @@
 export * from './destinations';
-export * from './visits';
+export * from './store';

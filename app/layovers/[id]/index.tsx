@@ -1,1 +1,1 @@
-export { VisitScreen as default } from '@/features/layovers';
+export { LayoverScreen as default } from '@/features/layovers';

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { AutosaveField } from '@/components/forms';
 import { ListCard, Screen, Section, Segments } from '@/components/ui';
-import { VisitBudgetRow } from '@/features/budget';
+import { LayoverBudgetRow } from '@/features/budget';
 import { PeriodCard } from '@/features/duties';
 import { ReminderList } from '@/features/reminders';
 import { useNow } from '@/hooks/useClock';
@@ -12,36 +12,36 @@ import { cityOf } from '@/lib/airports';
 import { dotted } from '@/lib/text';
 import { useSettings } from '@/stores/settings';
 import { Guide } from './Guide';
-import { PICKUP_LEAD, pickupReminderTimes, type PlannedVisit } from './pickup';
+import { PICKUP_LEAD, pickupReminderTimes, type PlannedLayover } from './pickup';
 import { PickupRow, PickupWarning } from './PickupRows';
 import { saveHotel } from './store';
-import { visitDates, VisitSpan } from './VisitCards';
-import { WithVisit } from './WithVisit';
+import { layoverDates, LayoverSpan } from './LayoverCards';
+import { WithLayover } from './WithLayover';
 
 const PARTS = [
   { value: 'stay', label: 'Your stay' },
   { value: 'guide', label: 'Guide' },
 ];
 
-function YourStay({ visit }: { visit: PlannedVisit }) {
+function YourStay({ layover }: { layover: PlannedLayover }) {
   const { database } = useServices();
   const now = useNow();
-  const { iata, outbound } = visit;
-  const alerts = pickupReminderTimes(visit).map((fireAt) => ({ fireAt, lead: PICKUP_LEAD }));
+  const { iata, outbound } = layover;
+  const alerts = pickupReminderTimes(layover).map((fireAt) => ({ fireAt, lead: PICKUP_LEAD }));
   return (
     <>
-      <VisitSpan visit={visit} now={now} />
-      {now < visit.overAt && <PickupWarning visit={visit} />}
+      <LayoverSpan layover={layover} now={now} />
+      {now < layover.overAt && <PickupWarning layover={layover} />}
       <ListCard>
-        <PickupRow visit={visit} now={now} />
-        <VisitBudgetRow visit={visit} />
+        <PickupRow layover={layover} now={now} />
+        <LayoverBudgetRow layover={layover} />
       </ListCard>
       <AutosaveField
         multiline
         label="Hotel"
         placeholder="Name, room, where to meet"
-        saved={visit.hotel}
-        onSave={(hotel) => saveHotel(database, visit, hotel)}
+        saved={layover.hotel}
+        onSave={(hotel) => saveHotel(database, layover, hotel)}
       />
       {alerts.some(({ fireAt, lead }) => now < fireAt + lead) && (
         <ReminderList label="Pickup reminder" iata={iata} alerts={alerts} />
@@ -55,7 +55,7 @@ function YourStay({ visit }: { visit: PlannedVisit }) {
   );
 }
 
-function VisitDetail({ visit }: { visit: PlannedVisit }) {
+function LayoverDetail({ layover }: { layover: PlannedLayover }) {
   const [part, setPart] = useState('stay');
   const scroller = useRef<ScrollView>(null);
   const showPart = (chosen: string) => {
@@ -64,16 +64,16 @@ function VisitDetail({ visit }: { visit: PlannedVisit }) {
   };
   return (
     <Screen
-      title={cityOf(visit.iata)}
-      subtitle={dotted(visit.iata, visitDates(visit, useSettings()))}
+      title={cityOf(layover.iata)}
+      subtitle={dotted(layover.iata, layoverDates(layover, useSettings()))}
       scrollRef={scroller}
       pinned={<Segments label="Show" options={PARTS} value={part} onChange={showPart} />}
     >
-      {part === 'stay' ? <YourStay visit={visit} /> : <Guide iata={visit.iata} arrivalAt={visit.startAt} />}
+      {part === 'stay' ? <YourStay layover={layover} /> : <Guide iata={layover.iata} arrivalAt={layover.startAt} />}
     </Screen>
   );
 }
 
-export function VisitScreen() {
-  return <WithVisit>{(visit) => <VisitDetail visit={visit} />}</WithVisit>;
+export function LayoverScreen() {
+  return <WithLayover>{(layover) => <LayoverDetail layover={layover} />}</WithLayover>;
 }

@@ -2,37 +2,36 @@ import { router } from 'expo-router';
 import { Card, Column, Divider, HeroCard, Meter, Row, Tag, Text } from '@/components/ui';
 import { LayoverStrip } from '@/features/duties';
 import { cityOf } from '@/lib/airports';
-import { showTime, type DisplaySettings } from '@/lib/duty';
+import { showTime, type DisplaySettings, type Layover } from '@/lib/duty';
 import { dotted } from '@/lib/text';
 import { dayText, lengthText, spanText, type Instant } from '@/lib/time';
-import type { Visit } from '@/lib/visits';
 import { useSettings } from '@/stores/settings';
-import { pickupDoubt, type PlannedVisit } from './pickup';
+import { pickupDoubt, type PlannedLayover } from './pickup';
 import { differenceFromBase } from './timeDifference';
 
-export const openVisit = ({ inbound }: Pick<Visit, 'inbound'>) => router.push(`/layovers/${inbound.last.id}`);
+export const openLayover = ({ inbound }: Layover) => router.push(`/layovers/${inbound.last.id}`);
 
 /** "3 Mar – 4 Mar", or "From 30 Mar". */
-export function visitDates({ iata, startAt, endAt }: Visit, settings: DisplaySettings): string {
+export function layoverDates({ iata, startAt, endAt }: Layover, settings: DisplaySettings): string {
   const from = showTime(startAt, iata, settings).date;
   return endAt ? spanText({ from, to: showTime(endAt, iata, settings).date }) : `From ${dayText(from, 'brief')}`;
 }
 
-export function LayoverLink({ layover }: { layover: Omit<Visit, 'overAt'> }) {
-  return <LayoverStrip layover={layover} onPress={() => openVisit(layover)} />;
+export function LayoverLink({ layover }: { layover: Layover }) {
+  return <LayoverStrip layover={layover} onPress={() => openLayover(layover)} />;
 }
 
-export function VisitCard({ visit, past }: { visit: PlannedVisit; past: boolean }) {
+export function LayoverCard({ layover, past }: { layover: PlannedLayover; past: boolean }) {
   const settings = useSettings();
-  const { iata, startAt, endAt, pickupAt } = visit;
+  const { iata, startAt, endAt, pickupAt } = layover;
   const pickup = pickupAt && !past && showTime(pickupAt, iata, settings);
   return (
-    <Card onPress={() => openVisit(visit)} gap={10}>
+    <Card onPress={() => openLayover(layover)} gap={10}>
       <Row>
         <Column grow gap={2}>
           <Text variant="heading">{cityOf(iata)}</Text>
           <Text variant="support" colour="soft">
-            {dotted(iata, visitDates(visit, settings))}
+            {dotted(iata, layoverDates(layover, settings))}
           </Text>
         </Column>
         {endAt ? (
@@ -50,7 +49,7 @@ export function VisitCard({ visit, past }: { visit: PlannedVisit; past: boolean 
             <Text variant="support" colour="soft">
               {differenceFromBase(startAt, iata, settings)}
             </Text>
-            {pickupDoubt(visit, settings) ? (
+            {pickupDoubt(layover, settings) ? (
               <Tag tone="warning" label="Check pickup" />
             ) : pickup ? (
               <Text variant="compact" colour="accent">
@@ -65,12 +64,12 @@ export function VisitCard({ visit, past }: { visit: PlannedVisit; past: boolean 
 }
 
 /** How long the layover is, or how much of it is left, between its release and its report. */
-export function VisitSpan({ visit, now }: { visit: PlannedVisit; now: Instant }) {
+export function LayoverSpan({ layover, now }: { layover: PlannedLayover; now: Instant }) {
   const settings = useSettings();
-  const { iata, startAt, endAt, outbound, pickupAt } = visit;
-  const underWay = startAt <= now && now < visit.overAt;
+  const { iata, startAt, endAt, outbound, pickupAt } = layover;
+  const underWay = startAt <= now && now < layover.overAt;
   const [length, phrase] =
-    underWay && pickupAt && now < pickupAt && !pickupDoubt(visit, settings)
+    underWay && pickupAt && now < pickupAt && !pickupDoubt(layover, settings)
       ? [pickupAt - now, 'until pickup']
       : underWay
         ? [endAt && endAt - now, 'until report']

@@ -3,17 +3,17 @@ import type { ReactNode } from 'react';
 import { Button, Empty, Screen } from '@/components/ui';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useSettings } from '@/stores/settings';
-import type { PlannedVisit } from './pickup';
-import { loadVisit } from './store';
+import type { PlannedLayover } from './pickup';
+import { loadLayover } from './store';
 
 /** For a route under layovers/[id], where the id is the arriving duty's. */
-export function WithVisit({ children }: { children(visit: PlannedVisit): ReactNode }) {
+export function WithLayover({ children }: { children(layover: PlannedLayover): ReactNode }) {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const visit = useLiveQuery(loadVisit, id, useSettings().baseIata);
-  if (visit) return children(visit);
+  const layover = useLiveQuery(loadLayover, id, useSettings().baseIata);
+  if (layover) return children(layover);
   return (
     <Screen title="Layover">
-      {visit === null && (
+      {layover === null && (
         <Empty
           icon="bed"
           title="This layover is gone"
