@@ -1,1 +1,1 @@
-export { routeIncomingLink as redirectSystemPath } from '@/features/rosterImport';
+export { routeIncomingLink as redirectSystemPath } from '@/stores/incomingFiles';

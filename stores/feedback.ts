@@ -50,7 +50,11 @@ export function dismissFeedback(): void {
   useFeedback.getState().dialog?.answer(false);
 }
 
-export const failureText = (error: unknown): string => (error instanceof Error ? error.message : String(error));
+/** The cause alone: Expo wraps a phone's errors in the name of the call that failed, and a code. */
+export function failureText(error: unknown): string {
+  const message = error instanceof Error ? error.message : String(error);
+  return message.replace(/^[^]*Caused by: /, '').replace(/^.*?Error code [^:]*: /, '');
+}
 
 /** Runs an action and shows its failure. Every control runs its handler through this. */
 export async function attempt(action: () => unknown): Promise<void> {

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { failureText } from '@/stores/feedback';
 import { TextField, type TextFieldProps } from '../ui';
 
 /** Saves on every keystroke, so there is nothing to lose. `saved` is read once: give it a `key` to start afresh. */
@@ -13,7 +14,7 @@ export function AutosaveField({
     setText(typed);
     onSave(typed).then(
       () => setFailure(undefined),
-      (error: Error) => setFailure(`Not saved. ${error.message}`),
+      (error: unknown) => setFailure(`Not saved. ${failureText(error)}`),
     );
   };
   return <TextField value={text} onChangeText={change} error={failure} {...rest} />;

@@ -58,6 +58,7 @@ export function Chips<Value>({ label, options, value, onChange, scroll }: Choice
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={{ flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER }}
       contentContainerStyle={{ paddingHorizontal: GUTTER }}

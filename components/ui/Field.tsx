@@ -4,6 +4,7 @@ import { RADIUS, TARGET, TYPE, usePalette } from '@/theme';
 import { Icon, type IconName } from '../icons/Icon';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
+import { InputError } from './Problem';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -37,14 +38,10 @@ function Frame({
       >
         {children}
       </Row>
-      {error || hint ? (
-        <Text
-          variant="support"
-          colour={error ? 'danger' : 'soft'}
-          role={error ? 'alert' : undefined}
-          style={{ paddingLeft: 4 }}
-        >
-          {error || hint}
+      {error ? <InputError text={error} /> : null}
+      {hint && !error ? (
+        <Text variant="support" colour="soft" style={{ paddingLeft: 4 }}>
+          {hint}
         </Text>
       ) : null}
     </Column>
@@ -86,6 +83,8 @@ export function TextField({ label, hint, error, grow, accessory, onFocus, onBlur
             setFocused(false);
             onBlur?.(event);
           }}
+          // On iOS, only a field that grows with its text keeps the caret above the keyboard.
+          scrollEnabled={!input.multiline || input.numberOfLines !== undefined}
           // It reaches up behind its label, so that a tap anywhere in the box lands on it.
           style={[
             { marginTop: -23, paddingTop: 25, paddingBottom: 10, paddingHorizontal: 12 },

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADIUS, usePalette, WIDEST } from '@/theme';
 import { IconButton } from './Button';
 import { Coverable, OnceUncovered, useCover } from './Cover';
 import { Column, Row } from './Layout';
+import { SheetWindow } from './SheetWindow';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -23,14 +24,7 @@ export function SheetFrame({ title, onClose, children, footer, tall, overlay }: 
   const { covered } = useCover();
   return (
     <OnceUncovered>
-      <Modal
-        transparent
-        statusBarTranslucent
-        navigationBarTranslucent
-        animationType="fade"
-        aria-label={covered ? 'Crosscheck' : title}
-        onRequestClose={() => covered || onClose()}
-      >
+      <SheetWindow label={covered ? 'Crosscheck' : title} onRequestClose={() => covered || onClose()}>
         <Coverable>
           <KeyboardAvoidingView
             behavior="padding"
@@ -65,7 +59,7 @@ export function SheetFrame({ title, onClose, children, footer, tall, overlay }: 
           </KeyboardAvoidingView>
           {overlay}
         </Coverable>
-      </Modal>
+      </SheetWindow>
     </OnceUncovered>
   );
 }

@@ -11,6 +11,7 @@ export * from './Figures';
 export * from './Layout';
 export * from './MonthGrid';
 export * from './Notice';
+export * from './Problem';
 export * from './Rows';
 export * from './Screen';
 export * from './Sheet';

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { router } from 'expo-router';
-import { routeIncomingLink } from '@/features/rosterImport';
+import { routeIncomingLink } from '@/stores/incomingFiles';
 import type { Files, IncomingFile } from '@/services/files';
 
 let dropped: File | undefined;

@@ -36,7 +36,7 @@ async function start() {
   console.log(`
 Crosscheck
   In a browser   http://localhost:${port}
-  On a phone     exp://${lan?.address ?? 'localhost'}:${port} (Expo Go or a development build, on the same network)
+  On a phone     exp://${lan?.address ?? 'localhost'}:${port} (Expo Go, on the same network)
   Server         ${await startServer()}
   Sample roster  ${samplePath} (base LHR)
 `);

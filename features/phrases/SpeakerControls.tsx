@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { Column, IconTile, Notice, Tap, Text } from '@/components/ui';
+import { IconTile, Problem, Tap, Text } from '@/components/ui';
 import type { Phrase } from './packs';
 import type { Speaker } from './useSpeaker';
 
@@ -29,9 +29,7 @@ export function SpeakerButton({ speaker, phrase, size = 48 }: SpeakerProps & { s
 export function SpeakerNote({ speaker: { current }, phrase }: SpeakerProps) {
   if (current?.id !== phrase.id) return null;
   return current.problem ? (
-    <Column role="alert" aria-live="assertive">
-      <Notice tone="warning" text={current.problem} />
-    </Column>
+    <Problem text={current.problem} />
   ) : (
     <Text variant="support" colour="soft">
       {NO_SOUND_HINT}

@@ -1,4 +1,4 @@
-import { Column, Notice, Text } from '@/components/ui';
+import { Column, Problem, Text } from '@/components/ui';
 import { NEEDS_CONNECTION } from '@/services/api';
 
 /** Opens a screen that needs the server: what it is for, and whether it can work now. */
@@ -11,11 +11,7 @@ export function Pitch({ title, text, connected }: { title: string; text: string;
         </Text>
         <Text colour="soft">{text}</Text>
       </Column>
-      {!connected && (
-        <Column role="alert">
-          <Notice tone="warning" title={NEEDS_CONNECTION} text="You can go on as soon as the server can be reached." />
-        </Column>
-      )}
+      {!connected && <Problem title={NEEDS_CONNECTION} text="You can go on as soon as the server can be reached." />}
     </>
   );
 }

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { Button, type IconName } from '@/components/ui';
 import { PdfImport } from '@/features/pdfImport';
 import { ROSTER_LIMITS } from '@/lib/roster';
-import { handedOverUri } from './incomingLink';
+import { handedOverUri } from '@/stores/incomingFiles';
 import { RosterPreview } from './RosterPreview';
 import { UndoImportButton } from './UndoImportButton';
 

@@ -1,3 +1,2 @@
-export { routeIncomingLink } from './incomingLink';
 export { RosterAnswersScreen } from './RosterAnswersScreen';
 export { RosterImportScreen } from './RosterImportScreen';

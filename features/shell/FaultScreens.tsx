@@ -1,5 +1,6 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import { Button, Empty, Screen } from '@/components/ui';
+import { failureText } from '@/stores/feedback';
 import { Themed } from './Themed';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
@@ -9,7 +10,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
         <Empty
           icon="exclamation-triangle"
           title="Something went wrong"
-          text={`${error.message}\n\nWhat you saved is still on this phone.`}
+          text={`${failureText(error)}\n\nWhat you saved is still on this phone.`}
         >
           <Button label="Try again" onPress={retry} />
         </Empty>

@@ -28,8 +28,10 @@ export const deviceFiles: Files = {
 
   async open(uri) {
     const file = new File(uri);
+    // An Android address often ends in an id and not a name.
+    const name = /\.pdf$/i.test(file.name) ? file.name : 'Shared roster.pdf';
     // iOS hands over a copy in the app's inbox; Android lends the original.
-    return incoming(file, file.name, /^file:.*Inbox\/[^/]+$/.test(uri));
+    return incoming(file, name, /^file:.*Inbox\/[^/]+$/.test(uri));
   },
 
   async share({ name, mimeType, text }) {

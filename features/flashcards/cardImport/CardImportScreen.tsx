@@ -7,7 +7,7 @@ import {
   IconTile,
   ItemRow,
   ListCard,
-  Notice,
+  Problem,
   Row,
   Screen,
   Section,
@@ -17,6 +17,7 @@ import {
 import { useToday } from '@/hooks/useClock';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useServices } from '@/hooks/useServices';
+import { failureText } from '@/stores/feedback';
 import { counted } from '@/lib/text';
 import { showToast } from '@/stores/feedback';
 import type { Deck, Sides } from '../rules';
@@ -41,7 +42,7 @@ function CardImport({ deck }: { deck: Deck }) {
       setOutcome({ draft: { text, table: readTable(text) } });
     } catch (error) {
       haptic('error');
-      setOutcome({ refusal: error instanceof Error ? error.message : String(error) });
+      setOutcome({ refusal: failureText(error) });
     }
   }
 
@@ -64,11 +65,7 @@ function CardImport({ deck }: { deck: Deck }) {
       footer={pasted !== '' && <Button label="Preview cards" onPress={() => preview(pasted)} />}
     >
       <Column>
-        {refusal ? (
-          <Column role="alert">
-            <Notice tone="warning" title="Nothing was imported" text={refusal} />
-          </Column>
-        ) : null}
+        {refusal ? <Problem title="Nothing was imported" text={refusal} /> : null}
         <Card spoken="Choose a file" onPress={chooseFile}>
           <Row gap={14}>
             <IconTile icon="file-upload-alt" size={54} tone="lime" />

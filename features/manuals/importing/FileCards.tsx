@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, Card, Column, HeroCard, IconTile, Meter, Notice, Row, Text, TextField } from '@/components/ui';
+import { Button, Card, Column, HeroCard, IconTile, Meter, Problem, Row, Text, TextField } from '@/components/ui';
 import { MANUAL_LIMITS } from '../manual';
 import type { Progress, UnreadFile } from './useManualFiles';
 
@@ -48,9 +48,7 @@ export function UnreadCard({ file, reason, locked, onUnlock }: UnreadFile & { on
   const [password, setPassword] = useState('');
   return (
     <Column>
-      <Column role="alert">
-        <Notice tone="warning" title={file.name} text={reason} />
-      </Column>
+      <Problem title={file.name} text={reason} />
       {locked && onUnlock && (
         <Row>
           <TextField
