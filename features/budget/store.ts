@@ -5,7 +5,7 @@ import { groupBy } from '@/lib/lists';
 import type { Amount } from '@/lib/money';
 import { DAY, utcMidnight, type DateSpan } from '@/lib/time';
 import { IN_LIST, upsertRows, type Database, type Reader, type SqlValue, type Transaction } from '@/services/db';
-import { destinationAt, layoverAfter, layoversIn, writeDestination } from '@/services/layovers';
+import { destinationAt, layoverReachedBy, layoversIn, writeDestination } from '@/services/layovers';
 import { budgetAmong, redated, type Budget, type Expense } from './rules';
 
 /** Newest first, each with its expenses. */
@@ -28,7 +28,7 @@ async function selectBudgets(db: Reader, where: string, params: SqlValue[], limi
 export async function loadBudget(db: Reader, id: string, baseIata: string): Promise<Budget | null> {
   const [budget] = await selectBudgets(db, 'id = ?', [id]);
   if (!budget) return null;
-  const layover = budget.dutyId && (await layoverAfter(db, budget.dutyId, baseIata));
+  const layover = budget.dutyId && (await layoverReachedBy(db, budget.dutyId, baseIata));
   return layover ? redated(budget, [layover]) : budget;
 }
 
@@ -55,7 +55,7 @@ export async function budgetOfLayover(db: Reader, layover: Layover): Promise<Bud
 
 /** A layover's one budget, or else a draft with the allowance of the last time in that city. */
 export async function budgetAfterDuty(db: Reader, dutyId: string, baseIata: string): Promise<Budget | null> {
-  const layover = await layoverAfter(db, dutyId, baseIata);
+  const layover = await layoverReachedBy(db, dutyId, baseIata);
   if (!layover) return null;
   const stored = await budgetOfLayover(db, layover);
   if (stored) return redated(stored, [layover]);

@@ -12,7 +12,7 @@ import { differenceFromBase } from './timeDifference';
 export const openLayover = ({ inbound }: Layover) => router.push(`/layovers/${inbound.last.id}`);
 
 /** "3 Mar – 4 Mar", or "From 30 Mar". */
-export function layoverDates({ iata, startAt, endAt }: Layover, settings: DisplaySettings): string {
+export function layoverSpanText({ iata, startAt, endAt }: Layover, settings: DisplaySettings): string {
   const from = showTime(startAt, iata, settings).date;
   return endAt ? spanText({ from, to: showTime(endAt, iata, settings).date }) : `From ${dayText(from, 'brief')}`;
 }
@@ -21,7 +21,7 @@ export function LayoverLink({ layover }: { layover: Layover }) {
   return <LayoverStrip layover={layover} onPress={() => openLayover(layover)} />;
 }
 
-export function LayoverCard({ layover, past }: { layover: PlannedLayover; past: boolean }) {
+export function ListedLayover({ layover, past }: { layover: PlannedLayover; past: boolean }) {
   const settings = useSettings();
   const { iata, startAt, endAt, pickupAt } = layover;
   const pickup = pickupAt && !past && showTime(pickupAt, iata, settings);
@@ -31,7 +31,7 @@ export function LayoverCard({ layover, past }: { layover: PlannedLayover; past: 
         <Column grow gap={2}>
           <Text variant="heading">{cityOf(iata)}</Text>
           <Text variant="support" colour="soft">
-            {dotted(iata, layoverDates(layover, settings))}
+            {dotted(iata, layoverSpanText(layover, settings))}
           </Text>
         </Column>
         {endAt ? (

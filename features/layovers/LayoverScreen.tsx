@@ -15,7 +15,7 @@ import { Guide } from './Guide';
 import { PICKUP_LEAD, pickupReminderTimes, type PlannedLayover } from './pickup';
 import { PickupRow, PickupWarning } from './PickupRows';
 import { saveHotel } from './store';
-import { layoverDates, LayoverSpan } from './LayoverCards';
+import { layoverSpanText, LayoverSpan } from './LayoverCards';
 import { WithLayover } from './WithLayover';
 
 const PARTS = [
@@ -65,7 +65,7 @@ function LayoverDetail({ layover }: { layover: PlannedLayover }) {
   return (
     <Screen
       title={cityOf(layover.iata)}
-      subtitle={dotted(layover.iata, layoverDates(layover, useSettings()))}
+      subtitle={dotted(layover.iata, layoverSpanText(layover, useSettings()))}
       scrollRef={scroller}
       pinned={<Segments label="Show" options={PARTS} value={part} onChange={showPart} />}
     >

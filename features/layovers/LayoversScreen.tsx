@@ -28,7 +28,7 @@ import { useSettings } from '@/stores/settings';
 import { ownDestinations, saveDestination } from './guides';
 import type { PlannedLayover } from './pickup';
 import { firstYear, loadLayovers } from './store';
-import { LayoverCard } from './LayoverCards';
+import { ListedLayover } from './LayoverCards';
 
 type Listed = PlannedLayover | Destination;
 
@@ -60,7 +60,7 @@ function GroupedList({ groups, now, empty }: { groups: [string, Listed[]][]; now
               />
             </ListCard>
           ) : (
-            <LayoverCard layover={item} past={item.overAt <= now} />
+            <ListedLayover layover={item} past={item.overAt <= now} />
           );
         return (
           <Column style={{ paddingTop: label && index > 0 ? 10 : 0, paddingBottom: 10 }}>

@@ -4,7 +4,7 @@ import { arrivesBy, showTime, type Layover } from '@/lib/duty';
 import { dotted } from '@/lib/text';
 import { dayText, type DateSpan, type Instant } from '@/lib/time';
 import { IN_LIST, upsertRows, type Database, type Reader, type SqlRow } from '@/services/db';
-import { datesAhead, layoverAfter, layoversIn } from '@/services/layovers';
+import { datesAhead, layoverReachedBy, layoversIn } from '@/services/layovers';
 import { pickupDoubt, pickupReminderTimes, wayOut, type PlannedLayover, type LayoverPlan } from './pickup';
 
 const NO_PICKUP = { pickupAt: null, pickupFor: null, pickupReportAt: null };
@@ -28,7 +28,7 @@ export const loadLayovers = async (db: Reader, span: DateSpan, baseIata: string)
 
 /** Null when the duty is gone or no longer leads to a layover. */
 export async function loadLayover(db: Reader, dutyId: string, baseIata: string): Promise<PlannedLayover | null> {
-  const layover = await layoverAfter(db, dutyId, baseIata);
+  const layover = await layoverReachedBy(db, dutyId, baseIata);
   return (await withPlans(db, layover ? [layover] : []))[0] ?? null;
 }
 

@@ -15,7 +15,7 @@ export function datesAhead(now: Instant): DateSpan {
 }
 
 /** The layover that a duty leads to, if it still leads to one. */
-export async function layoverAfter(db: Reader, dutyId: string, baseIata: string): Promise<Layover | undefined> {
+export async function layoverReachedBy(db: Reader, dutyId: string, baseIata: string): Promise<Layover | undefined> {
   const date = (await periodOfDuty(db, dutyId))?.date;
   const layovers = date ? await layoversIn(db, { from: date, to: date }, baseIata) : [];
   return layovers.find((layover) => arrivesBy(layover, dutyId));
