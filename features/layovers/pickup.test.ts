@@ -5,7 +5,7 @@ import { undoLastImport } from '@/features/rosterImport/store';
 import { showTime } from '@/lib/duty';
 import { DEFAULT_SETTINGS } from '@/lib/settings';
 import { DAY, MINUTE } from '@/lib/time';
-import { dutiesWithAttachments } from '@/services/duties';
+import { dutiesWrittenOn } from '@/services/duties';
 import { freshDatabase } from '@/test/support/database';
 import { storeDuties } from '@/test/support/duties';
 import { FROM_NEW_YORK, FROM_NEW_YORK_EARLIER, importRows, MARCH, TO_NEW_YORK, TO_TOKYO } from '@/test/support/trips';
@@ -58,9 +58,9 @@ test('the hotel and the pickup are saved apart, and clearing both leaves nothing
   await saveHotel(database, layover, 'Room 1204');
   expect(await firstLayover(database)).toMatchObject({ hotel: 'Room 1204', pickupAt: PICKUP });
   await savePickup(database, layover, null);
-  expect(await dutiesWithAttachments(database, [layover.dutyId])).toEqual([layover.dutyId]);
+  expect(await dutiesWrittenOn(database, [layover.dutyId])).toEqual(new Set([layover.dutyId]));
   await saveHotel(database, layover, '');
-  expect(await dutiesWithAttachments(database, [layover.dutyId])).toEqual([]);
+  expect(await dutiesWrittenOn(database, [layover.dutyId])).toEqual(new Set());
 });
 
 test('the edge of the dates that are read never makes a layover look open-ended', async () => {

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { HOUR, MINUTE } from '@/lib/time';
-import { dutiesWithAttachments, removeDuties, undoRemoval } from '@/services/duties';
+import { dutiesWrittenOn, removeDuties, undoRemoval } from '@/services/duties';
 import { freshDatabase } from '@/test/support/database';
 import { storeDuties } from '@/test/support/duties';
 import { flight, under } from '@/test/support/work';
@@ -35,7 +35,7 @@ describe('a checklist', () => {
     const { database, checklist, open, tick } = await onTrip();
     expect(await open()).toEqual(['passport', 'licence', 'uniform', 'torch', 'manuals']);
     expect(await open('2027-03-01')).toContain('rest');
-    expect(await dutiesWithAttachments(database, ['first', 'second'])).toEqual([]);
+    expect(await database.query('SELECT * FROM checklistTicks')).toEqual([]);
     await tick();
     await saveKept(database, 'checklistItems', { id: 'snacks', label: 'Snacks', required: false });
     expect((await checklist()).left).toBe(0);
@@ -56,6 +56,8 @@ describe('a checklist', () => {
   test('survives losing its first sector and gaining another', async () => {
     const { database, open, tick } = await onTrip();
     await tick();
+    await saveBriefing(database, 'second', 'crew', 'Four');
+    expect(await dutiesWrittenOn(database, ['first', 'second'])).toEqual(new Set(['second']));
     const removal = await database.transaction((tx) => removeDuties(tx, ['first']));
     expect(await open()).toEqual([]);
     await storeDuties(database, [{ ...first, id: 'new' }]);

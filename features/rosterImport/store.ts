@@ -1,5 +1,5 @@
 import {
-  dutiesWithAttachments,
+  dutiesWrittenOn,
   periodsAround,
   removeDuties,
   undoRemoval,
@@ -34,11 +34,11 @@ export function reachOf({ span, duties }: Roster): DateSpan {
 /** The stored duties within reach, and the ids of those that hold something which the user wrote. */
 export async function loadStored(db: Reader, reach: DateSpan) {
   const duties = (await periodsAround(db, reach)).flatMap((period) => period.duties);
-  const attached = await dutiesWithAttachments(
+  const writtenOn = await dutiesWrittenOn(
     db,
     duties.map(({ id }) => id),
   );
-  return { duties, writtenOn: new Set([...attached, ...duties.filter(({ notes }) => notes).map(({ id }) => id)]) };
+  return { duties, writtenOn };
 }
 
 /** Applies a roster in one transaction. An import that changes nothing stores nothing. */

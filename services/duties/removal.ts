@@ -11,17 +11,17 @@ function referencesToDuties(db: Reader) {
   );
 }
 
-/** Those of the duties that have rows in other tables, such as a briefing, which would be deleted with them. */
-export async function dutiesWithAttachments(db: Reader, dutyIds: string[]): Promise<string[]> {
-  const found: string[] = [];
-  for (const { name, from, on_delete } of await referencesToDuties(db)) {
-    if (on_delete !== 'CASCADE') continue;
-    const rows = await db.query<{ id: string }>(`SELECT "${from}" AS id FROM "${name}" WHERE "${from}" ${IN_LIST}`, [
-      JSON.stringify(dutyIds),
-    ]);
-    found.push(...rows.map(({ id }) => id));
-  }
-  return found;
+/** Those of the duties that hold notes, or rows such as a briefing, which would be lost with them. */
+export async function dutiesWrittenOn(db: Reader, dutyIds: string[]): Promise<Set<string>> {
+  // Ticks are kept on every sector of a period, so they last as long as there is a duty to be ready for.
+  const attached = (await referencesToDuties(db))
+    .filter(({ name, on_delete }) => on_delete === 'CASCADE' && name !== 'checklistTicks')
+    .map(({ name, from }) => `OR id IN (SELECT "${from}" FROM "${name}")`);
+  const rows = await db.query<{ id: string }>(
+    `SELECT id FROM duties WHERE id ${IN_LIST} AND (notes != '' ${attached.join(' ')})`,
+    [JSON.stringify(dutyIds)],
+  );
+  return new Set(rows.map(({ id }) => id));
 }
 
 export async function removeDuties(tx: Transaction, dutyIds: string[]): Promise<Removal> {

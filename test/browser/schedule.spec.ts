@@ -9,6 +9,19 @@ async function addFlight(app) {
   await app.field('Arrival').fill('12:15');
 }
 
+/** Gives a function that tells whether the text has been on the page since, however briefly. */
+async function watchFor(page, text) {
+  const watch = await page.evaluateHandle((wanted) => {
+    const state = { seen: false };
+    new MutationObserver(() => (state.seen ||= document.body.textContent.includes(wanted))).observe(document.body, {
+      subtree: true,
+      childList: true,
+    });
+    return state;
+  }, text);
+  return () => watch.evaluate(({ seen }) => seen);
+}
+
 test.describe('@schedule', () => {
   test('acceptance 1: a fresh install ends onboarding on an empty Home', async ({ app }) => {
     await app.install();
@@ -73,6 +86,9 @@ test.describe('@schedule', () => {
     await context.setOffline(true);
     await app.importRoster('day-columns-1');
     await expect(app.text('Report Mon 1 Mar, 08:10 LGW time')).toBeVisible();
+    await expect.poll(app.reminders).toHaveLength(34);
+    // Emptied, so that finding them again proves that the start-up sync has ended.
+    await page.evaluate(() => localStorage.removeItem('dev.reminders'));
     await context.setOffline(false);
     await page.reload();
     await expect(app.text('Report Mon 1 Mar, 08:10 LGW time')).toBeVisible();
@@ -120,12 +136,44 @@ test.describe('@schedule', () => {
     await app.press('Keep editing');
     await app.press('Save duty');
     await expect(app.text('2 sectors')).toBeVisible();
+    const saidGone = await watchFor(app.page, 'This duty is gone');
     await app.press('Delete duty');
     await expect.poll(app.reminders).toEqual([]);
+    expect(await saidGone()).toBe(false);
     await app.press('Undo');
     await app.press(/Next duty/);
     await expect(app.field('Notes')).toHaveValue('Bring the torch');
     await expect(app.text('Scheduled')).toHaveCount(2);
+  });
+
+  test('removing a sector that has notes asks first, and leads back to what is left of the duty', async ({ app }) => {
+    await app.start();
+    await app.importRoster('day-columns-1');
+    await app.press(/Next duty/);
+    await app.field('Notes').fill('Bring the torch');
+    await app.press('Edit duty');
+    const saidGone = await watchFor(app.page, 'This duty is gone');
+    await app.press('Remove sector 1');
+    await app.field('Report').fill('');
+    await app.press('Save duty');
+    await expect(app.text(/^This removes \w+ LGW → OTP, with any notes/)).toBeVisible();
+    await app.press('Keep editing');
+    expect(await app.reminders()).toContain('2027-03-01T06:10');
+    await app.press('Save duty');
+    await app.press('Delete and save');
+    await expect(app.text('1 sector')).toBeVisible();
+    expect(await saidGone()).toBe(false);
+    await app.press('Back');
+    await expect(app.button(/Next duty.*OTP → LGW/)).toBeVisible();
+  });
+
+  test('Back during a save leaves no question behind', async ({ app, page }) => {
+    await app.start();
+    await addFlight(app);
+    const buttons = [await app.button('Save duty').elementHandle(), await app.button('Back').elementHandle()];
+    await page.evaluate((both) => both.forEach((button: HTMLElement) => button.click()), buttons);
+    await expect(app.text('Report Mon 1 Mar, 09:00 LGW time')).toBeVisible();
+    await expect(app.text('Discard your changes?')).toBeHidden();
   });
 
   test('days off are added together, and a standby is called out', async ({ app }) => {

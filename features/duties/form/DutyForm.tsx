@@ -1,16 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import { useForm, useWatch } from 'react-hook-form';
 import { Button, goBack, Notice, Screen, Section } from '@/components/ui';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useServices } from '@/hooks/useServices';
-import { toPeriods } from '@/lib/duty';
+import { dutyName, toPeriods } from '@/lib/duty';
 import { counted } from '@/lib/text';
 import { widenSpan } from '@/lib/time';
+import { dutiesWrittenOn, periodsAround } from '@/services/duties';
 import { ask, showToast } from '@/stores/feedback';
 import { useSettings } from '@/stores/settings';
 import { PeriodCard } from '../PeriodCard';
-import { periodsAround } from '@/services/duties';
 import { DutyFields } from './DutyFields';
 import { planForm, savePlan, type FormSubject } from './plan';
 import { dutyFormSchema, type DutyValues } from './values';
@@ -27,6 +28,19 @@ export function DutyForm({ title, start, subject = {} }: { title: string; start:
   const preview = complete && nearby && planForm(complete, subject, nearby, settings);
   const daysOff = complete?.type === 'off' ? preview?.typed.length : undefined;
 
+  async function mayRemove(dutyIds: string[]) {
+    const writtenOn = await dutiesWrittenOn(database, dutyIds);
+    const names = subject.editing?.duties.filter(({ id }) => writtenOn.has(id)).map(dutyName) ?? [];
+    if (names.length === 0) return true;
+    return ask({
+      title: 'Delete what you wrote?',
+      message: `This removes ${names.join(' and ')}, with any notes, briefing, hotel and pickup that you saved there.`,
+      confirmLabel: 'Delete and save',
+      cancelLabel: 'Keep editing',
+      destructive: true,
+    });
+  }
+
   async function save(values: DutyValues) {
     const plan = planForm(values, subject, await periodsAround(database, spanNear(values)), settings);
     const message = plan.warnings.join('\n\n');
@@ -37,11 +51,14 @@ export function DutyForm({ title, start, subject = {} }: { title: string; start:
       !(await ask({ title: 'Check the times', message, confirmLabel: 'Save anyway', cancelLabel: 'Keep editing' }))
     )
       return;
-    await savePlan(database, plan);
+    if (!(await mayRemove(plan.removedIds))) return;
+    const [saved] = await savePlan(database, plan);
     haptic('success');
     showToast(values.type === 'off' ? `${counted(plan.typed.length, 'day')} off saved` : 'Duty saved');
     allowLeaving();
     goBack();
+    // The Duty Detail behind the form is for the standby that has ended, or may be for a sector that is gone.
+    if (saved && (subject.calledOutFrom || plan.removedIds.length > 0)) router.replace(`/duty/${saved.id}`);
   }
 
   return (

@@ -113,9 +113,12 @@ export function planForm(
   };
 }
 
-export function savePlan(database: Database, { typed, knockOn, removedIds }: FormPlan): Promise<void> {
+/** Gives the typed duties as they were stored. */
+export function savePlan(database: Database, { typed, knockOn, removedIds }: FormPlan): Promise<Duty[]> {
   return database.transaction(async (tx) => {
     await removeDuties(tx, removedIds);
-    await writeDuties(tx, [...typed.map((duty) => ({ ...duty, id: duty.id || tx.newId() })), ...knockOn]);
+    const saved = typed.map((duty) => ({ ...duty, id: duty.id || tx.newId() }));
+    await writeDuties(tx, [...saved, ...knockOn]);
+    return saved;
   });
 }
