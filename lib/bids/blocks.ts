@@ -3,6 +3,7 @@ import { orderOf, type Anchor } from './anchors';
 import { findDates } from './dates';
 import { follows } from './dayHeaders';
 import type { LineKind, Unread } from './line';
+import { rowText } from './pieces';
 import type { Row } from './rows';
 import { labelledTotals } from './totals';
 import { kindNamed, SUMMARY } from './vocabulary';
@@ -25,13 +26,7 @@ export interface Block {
 
 const hasTotals = (row: Row) => !row.sentence && labelledTotals(row.text).some(({ total }) => total !== 'other');
 const isTitle = (row: Row) =>
-  SUMMARY.test(row.text) ||
-  SUMMARY.test(
-    row.grid
-      .map(({ text }) => text)
-      .join(' ')
-      .toUpperCase(),
-  );
+  SUMMARY.test(row.text) || row.grid.some(({ text }) => text.length > 4 && SUMMARY.test(text.toUpperCase()));
 
 /** How far above its number a line begins, judged where nothing can have run on from a line before. */
 function leadOf(rows: Row[], first: number): number {
@@ -105,14 +100,7 @@ export function toBlocks(panels: Panel[], isAppendix: (panel: Panel) => boolean)
 
     let section: LineKind | undefined;
     const readTitle = (row: Row) => {
-      if (isTitle(row) && !row.sentence)
-        section =
-          kindNamed(
-            `${row.text} ${row.grid
-              .map(({ text }) => text)
-              .join(' ')
-              .toUpperCase()}`,
-          ) ?? section;
+      if (isTitle(row) && !row.sentence) section = kindNamed(`${row.text} ${rowText(row.grid)}`) ?? section;
     };
     for (const row of top.filter((one) => !tail.includes(one))) {
       if (row.text) titles.add(row.text);

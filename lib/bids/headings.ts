@@ -11,6 +11,16 @@ export interface Heading extends Extent {
 
 const LONGEST_PHRASE = 4;
 
+/** In "Credit Time Away", "Time" goes with the word after it, whose meaning it changes. */
+function leadsNext(words: Word[], index: number): boolean {
+  const together = words[index + 1] && totalNamed(rowText(words.slice(index, index + 2)));
+  return (
+    Boolean(together) &&
+    !totalNamed(rowText(words.slice(index, index + 1))) &&
+    together !== totalNamed(rowText(words.slice(index + 1, index + 2)))
+  );
+}
+
 /** Narrow columns leave no more than a space between headings, so the vocabulary tells where each ends. */
 function toPhrases(words: Word[]): Heading[] {
   const phrases: Heading[] = [];
@@ -22,7 +32,7 @@ function toPhrases(words: Word[]): Heading[] {
       return LINE_HEADING.test(text) || (totalNamed(text) && (numbered || !text.startsWith('LINE ')));
     };
     let part = words.slice(start, start + LONGEST_PHRASE);
-    while (part.length > 1 && !isPhrase(part)) part = part.slice(0, -1);
+    while (part.length > 1 && (!isPhrase(part) || leadsNext(words, start + part.length - 1))) part = part.slice(0, -1);
     const [first, before, last] = [part[0], words[start - 1], phrases.at(-1)];
     const phrase = { text: rowText(part), left: first?.left ?? 0, right: part.at(-1)?.right ?? 0 };
     const runsOn =

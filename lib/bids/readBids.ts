@@ -27,6 +27,10 @@ interface BidOptions {
 /** How many lines are enough to tell how a package is laid out. */
 const SAMPLE = 40;
 const TITLE_ROWS = 8;
+/** In words. No legible row is longer, and searching one would take minutes. */
+const LONGEST_ROW = 500;
+
+const linesOf = (page?: Page) => toLines(page?.words ?? []).filter(({ words }) => words.length <= LONGEST_ROW);
 
 async function mapPausing<T, R>(items: T[], { pause }: BidOptions, work: (item: T, index: number) => R): Promise<R[]> {
   const results: R[] = [];
@@ -40,8 +44,8 @@ async function mapPausing<T, R>(items: T[], { pause }: BidOptions, work: (item: 
 async function readPanels(pages: Page[], options: BidOptions): Promise<Panel[]> {
   const panels: Panel[] = [];
   const titles = new Set<string>();
-  await mapPausing(pages, options, ({ words }, index) => {
-    for (const lines of toPanels(toLines(words))) {
+  await mapPausing(pages, options, (page, index) => {
+    for (const lines of toPanels(linesOf(page))) {
       const before = panels.at(-1);
       const last = before?.anchors.filter(({ style }) => style === 'column').at(-1);
       let rows = toRows(lines);
@@ -115,9 +119,7 @@ export async function readBids(pages: Page[], options: BidOptions): Promise<BidP
   if (blocks.length === 0) return null;
 
   const restPages = distinct(rest.map(({ page }) => page));
-  const restRows = (
-    await mapPausing(restPages, options, (page) => pairingRows(toLines(pages[page - 1]?.words ?? [])))
-  ).flat();
+  const restRows = (await mapPausing(restPages, options, (page) => pairingRows(linesOf(pages[page - 1])))).flat();
   const notices = distinct(
     rest.flatMap(({ rows }) =>
       rows
