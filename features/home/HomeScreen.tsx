@@ -1,37 +1,46 @@
 import { router } from 'expo-router';
-import { Button, Column, Empty, IconButton, ListCard, Screen, Section } from '@/components/ui';
-import { PeriodCard } from '@/features/duties';
+import { useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
+import { Button, Column, Empty, IconButton, ListCard, Screen } from '@/components/ui';
 import { CurrentLayover } from '@/features/layovers';
 import { ChecklistRow, ExpiryWarning } from '@/features/readiness';
 import { ReminderBanner } from '@/features/reminders';
 import { CheckInPrompt } from '@/features/wellness';
 import { useNow, useToday } from '@/hooks/useClock';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
-import type { DutyPeriod } from '@/lib/duty';
 import { dotted } from '@/lib/text';
 import { dayText } from '@/lib/time';
+import { factsOf } from '@/services/duties';
 import { useSettings } from '@/stores/settings';
 import { CountdownCard } from './CountdownCard';
 import { ModuleTiles } from './ModuleTiles';
 import { loadHome, outlookAt } from './outlook';
+import { TodaysDuties } from './TodaysDuties';
 
 const addDuty = () => router.push('/duty/new');
-
-const periodCard = (period: DutyPeriod) => (
-  <PeriodCard key={period.first.id} period={period} onPress={() => router.push(`/duty/${period.first.id}`)} />
-);
 
 export function HomeScreen() {
   const settings = useSettings();
   const now = useNow();
   const today = useToday();
   const home = useLiveQuery(loadHome, today);
-  const { next, inProgress, todays } = outlookAt(home?.periods ?? [], now, today, settings);
+  const outlook = outlookAt(home?.periods ?? [], now, today, settings);
+  const { next } = outlook;
+  // The countdown skips it, and must not suggest that the days until then are free.
+  const untimed = home?.untimed && (!next || home.untimed.date < next.date) ? home.untimed : undefined;
+
+  // An import starts from the tiles at the bottom, and its new countdown and warnings are at the top.
+  const scroller = useRef<ScrollView>(null);
+  const dutiesKey = JSON.stringify(home?.periods.map(({ duties }) => duties.map(factsOf)));
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [dutiesKey]);
 
   return (
     <Screen
       kind="tab"
       title="Crosscheck"
+      scrollRef={scroller}
       subtitle={dotted(dayText(today, 'long'), `${settings.baseIata} base`)}
       actions={<IconButton icon="plus" label="Add a duty" onPress={addDuty} />}
     >
@@ -41,13 +50,13 @@ export function HomeScreen() {
             <Column>
               <CountdownCard period={next} />
               <ListCard>
-                <ChecklistRow period={next} warnOf="rest" />
+                <ChecklistRow period={next} warnOf="rest" detail={outlook.inProgress && 'For your next duty'} />
               </ListCard>
             </Column>
           ) : (
             <Empty
               icon="plane-departure"
-              title={home.isEmpty ? 'No duties yet' : 'No duties ahead'}
+              title={home.isEmpty ? 'No duties yet' : untimed ? 'No report times ahead' : 'No duties ahead'}
               text="Import your roster to get a countdown and reminders before each report time."
             >
               <Button label="Import PDF" onPress={() => router.push('/import')} />
@@ -57,8 +66,7 @@ export function HomeScreen() {
           <ReminderBanner />
           <ExpiryWarning />
           <CurrentLayover />
-          {inProgress && <Section label="On duty now">{periodCard(inProgress)}</Section>}
-          {todays.length > 0 && <Section label="Today">{todays.map(periodCard)}</Section>}
+          <TodaysDuties outlook={outlook} untimed={untimed} today={today} />
           <CheckInPrompt />
           <ModuleTiles />
         </>

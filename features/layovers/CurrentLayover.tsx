@@ -8,6 +8,7 @@ import { useSettings } from '@/stores/settings';
 import { PickupRow, PickupWarning } from './PickupRows';
 import { loadLayovers } from './store';
 import { openLayover } from './LayoverCards';
+import { WayOutRow } from './WayOutRow';
 
 /** For Home: the layover from landing to report, and a warning for any pickup that the schedule has overtaken. */
 export function CurrentLayover() {
@@ -30,6 +31,7 @@ export function CurrentLayover() {
               onPress={() => openLayover(current)}
             />
             <Divider />
+            <WayOutRow layover={current} now={now} />
             <PickupRow layover={current} now={now} />
             <Divider />
             <LayoverBudgetRow layover={current} />

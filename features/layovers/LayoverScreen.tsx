@@ -16,6 +16,7 @@ import { PICKUP_LEAD, pickupReminderTimes, type PlannedLayover } from './pickup'
 import { PickupRow, PickupWarning } from './PickupRows';
 import { saveHotel } from './store';
 import { layoverSpanText, LayoverSpan } from './LayoverCards';
+import { WayOutRow } from './WayOutRow';
 import { WithLayover } from './WithLayover';
 
 const PARTS = [
@@ -33,6 +34,7 @@ function YourStay({ layover }: { layover: PlannedLayover }) {
       <LayoverSpan layover={layover} now={now} />
       {now < layover.overAt && <PickupWarning layover={layover} />}
       <ListCard>
+        <WayOutRow layover={layover} now={now} />
         <PickupRow layover={layover} now={now} />
         <LayoverBudgetRow layover={layover} />
       </ListCard>

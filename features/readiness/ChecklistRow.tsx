@@ -24,17 +24,18 @@ export function Progress({ checklist: { items, left } }: { checklist: Checklist 
 
 interface ChecklistRowProps {
   period: DutyPeriod;
+  detail?: string;
   /** Which flags to spell out. Home has its own notice for documents, and Duty Detail for rest. */
   warnOf: 'rest' | 'documents';
 }
 
 /** For a ListCard: leads to a period's checklist, with its badge and whatever it flags that is not yet acknowledged. */
-export function ChecklistRow({ period, warnOf }: ChecklistRowProps) {
+export function ChecklistRow({ period, detail, warnOf }: ChecklistRowProps) {
   const checklist = useChecklist(period);
   const open = checklist?.items.filter(({ document, done }) => !done && warnOf === (document ? 'documents' : 'rest'));
   return (
     <>
-      <ItemRow icon="clipboard-notes" title="Checklist" onPress={() => openChecklist(period)}>
+      <ItemRow icon="clipboard-notes" title="Checklist" detail={detail} onPress={() => openChecklist(period)}>
         {checklist && <Progress checklist={checklist} />}
       </ItemRow>
       {open?.map(

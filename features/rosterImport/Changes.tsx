@@ -1,11 +1,11 @@
 import { Card, Column, ListCard, Notice, OptionRow, Section, Text } from '@/components/ui';
-import { dutyName, fullTimeText, showTime, toPeriods, type Duty, type DutyFacts } from '@/lib/duty';
+import { dutyName, fullTimeText, isSector, showTime, toPeriods, type Duty, type DutyFacts } from '@/lib/duty';
 import { dotted } from '@/lib/text';
 import { dayText, spanText, type DateSpan } from '@/lib/time';
 import { useSettings } from '@/stores/settings';
 import { differences } from './differences';
 import type { ImportMode, ImportPlan, Match } from './plan';
-import { changeCount } from './store';
+import { changeCount, isRevision } from './store';
 
 interface ChangeLine {
   duty: DutyFacts;
@@ -47,14 +47,16 @@ interface ChangesProps {
 export function Changes({ plan, writtenOn, span, mode, onMode }: ChangesProps) {
   const settings = useSettings();
   const { added, changed, removed, kept, typedTwins, unchanged } = plan;
-  const isRevision = [changed, removed, kept, unchanged].some(({ length }) => length > 0);
   const matched = [...changed, ...unchanged, ...typedTwins].flatMap(({ stored, incoming }) => [stored, incoming]);
   const periods = toPeriods([...added, ...removed, ...kept, ...matched]);
   const endsOf = (duty: DutyFacts) =>
     periods.find(({ duties }) => duties.includes(duty)) ?? { first: duty, last: duty };
   const report = (duty: DutyFacts) =>
     duty.reportAt ? fullTimeText(showTime(duty.reportAt, endsOf(duty).first.depIata, settings)) : 'no set time';
-  const plain = (duty: DutyFacts) => ({ duty, details: duty.reportAt ? [`Report ${report(duty)}`] : [] });
+  const plain = (duty: DutyFacts) => ({
+    duty,
+    details: duty.reportAt ? [`${isSector(duty) ? 'Report' : 'Start'} ${report(duty)}`] : [],
+  });
   const loss = ({ id, edited }: Duty) =>
     writtenOn.has(id)
       ? 'What you wrote on this duty will be deleted with it.'
@@ -82,7 +84,9 @@ export function Changes({ plan, writtenOn, span, mode, onMode }: ChangesProps) {
             onPress={() => onMode('merge')}
           />
         </ListCard>
-        {isRevision && changeCount(plan) === 0 && <Notice text="Your schedule already has everything in this file." />}
+        {isRevision(plan) && changeCount(plan) === 0 && (
+          <Notice text="Your schedule already has everything in this file." />
+        )}
       </Section>
       <ChangeList
         verb="changed"
@@ -93,7 +97,7 @@ export function Changes({ plan, writtenOn, span, mode, onMode }: ChangesProps) {
         }))}
       />
       <ChangeList verb="removed" lines={removed.map((duty) => ({ ...plain(duty), warning: loss(duty) }))} />
-      <ChangeList verb="added" lines={isRevision ? added.map(plain) : []} />
+      <ChangeList verb="added" lines={isRevision(plan) ? added.map(plain) : []} />
       <ChangeList verb="kept, though not in this file" lines={kept.map(plain)} />
       <ChangeList
         verb="added by you, left as is"

@@ -17,7 +17,7 @@ import { ImportDone } from './ImportDone';
 import { planImport, type ImportMode, type ImportPlan } from './plan';
 import { ReadDuties } from './ReadDuties';
 import { ReadingChecks } from './ReadingChecks';
-import { importRoster, loadStored, monthOfRoster, reachOf } from './store';
+import { changeCount, importRoster, isRevision, loadStored, monthOfRoster, reachOf } from './store';
 import { UnknownCodes } from './UnknownCodes';
 
 /** What the user has told the reader about this one file. */
@@ -75,6 +75,7 @@ function Review({ fileName, roster, answers, onAnswer, onRestart }: ReviewProps)
         </Text>
         <Row wrap gap={6}>
           <Tag tone="lime" label={`${duties.length} valid`} />
+          {plan && isRevision(plan) && <Tag label={counted(changeCount(plan), 'change')} />}
           {flagged.length > 0 && <Tag tone="warning" label={`${flagged.length} flagged`} />}
           {toCheck > 0 && <Tag tone="warning" label={`${toCheck} to check`} />}
           {foresight && foresight.count > 0 && (

@@ -25,6 +25,9 @@ export const monthOfRoster = ({ span }: Roster): MonthKey =>
 export const changeCount = ({ added, changed, removed }: ImportPlan): number =>
   added.length + changed.length + removed.length;
 
+export const isRevision = ({ changed, removed, kept, unchanged }: ImportPlan): boolean =>
+  [changed, removed, kept, unchanged].some(({ length }) => length > 0);
+
 /** Every date on which a stored duty could match one of the roster's. */
 export function reachOf({ span, duties }: Roster): DateSpan {
   const dates = [span.from, span.to, ...duties.map(({ date }) => date)].sort();

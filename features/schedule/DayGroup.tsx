@@ -11,7 +11,7 @@ import type { PeriodMarks } from './loadMonth';
 
 interface DayGroupProps {
   date: DateKey;
-  isToday: boolean;
+  today: DateKey;
   periods: DutyPeriod[];
   layovers: Layover[];
   marks?: PeriodMarks;
@@ -20,8 +20,9 @@ interface DayGroupProps {
 }
 
 /** One day's duties, each followed by the layover that it leads to. */
-export function DayGroup({ date, isToday, periods, layovers, marks, onPlaced }: DayGroupProps) {
-  const allDay = layoverOver(date, layovers);
+export function DayGroup({ date, today, periods, layovers, marks, onPlaced }: DayGroupProps) {
+  const isToday = date === today;
+  const allDay = layoverOver(date, layovers, today);
   return (
     <Column gap={8} onLayout={({ nativeEvent }) => onPlaced?.(nativeEvent.layout.y)}>
       <Row>

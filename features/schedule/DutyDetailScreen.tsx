@@ -27,8 +27,8 @@ import { useServices } from '@/hooks/useServices';
 import {
   DUTY_TYPE_NAMES,
   dutyName,
-  findLayovers,
   fullTimeText,
+  isOnCall,
   isSector,
   periodName,
   showTime,
@@ -37,7 +37,8 @@ import {
 import { distinct } from '@/lib/lists';
 import { counted } from '@/lib/text';
 import { dayText, lengthText, type Instant } from '@/lib/time';
-import { periodsAround, removeDuties, saveNotes, undoRemoval } from '@/services/duties';
+import { deletePeriods, saveNotes } from '@/services/duties';
+import { layoverReachedBy } from '@/services/layovers';
 import { showToast } from '@/stores/feedback';
 import { useSettings } from '@/stores/settings';
 import { SectorCard } from './SectorCard';
@@ -119,18 +120,12 @@ function DutyDetail({ period }: { period: DutyPeriod }) {
   const { database } = useServices();
   const baseIata = useSettings((settings) => settings.baseIata);
   const { first, duties, date } = period;
-  const around = useLiveQuery(periodsAround, { from: date, to: date });
-  const layover = findLayovers(around ?? [], baseIata).find(({ inbound }) => inbound.first.id === first.id);
+  const layover = useLiveQuery(layoverReachedBy, first.id, baseIata);
 
   async function remove() {
-    const removal = await database.transaction((tx) =>
-      removeDuties(
-        tx,
-        duties.map(({ id }) => id),
-      ),
-    );
+    const undo = await deletePeriods(database, [period]);
     goBack();
-    showToast('Duty deleted', () => database.transaction((tx) => undoRemoval(tx, removal)));
+    showToast('Duty deleted', undo);
   }
 
   return (
@@ -139,7 +134,7 @@ function DutyDetail({ period }: { period: DutyPeriod }) {
       actions={<IconButton icon="pen" label="Edit duty" onPress={() => router.push(`/duty/${first.id}/edit`)} />}
     >
       <Summary period={period} />
-      {(first.type === 'standby' || first.type === 'reserve') && (
+      {isOnCall(period) && (
         <Button icon="phone" label="Called out" onPress={() => router.push(`/duty/${first.id}/called-out`)} />
       )}
       {first.type !== 'off' && <Preparation period={period} />}

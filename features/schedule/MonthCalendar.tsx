@@ -37,7 +37,7 @@ export function MonthCalendar({ month, days, layovers, marks, today, picked, onP
   const palette = usePalette();
   function renderDay(date: DateKey) {
     const periods = days.get(date) ?? [];
-    const layover = layoverOver(date, layovers);
+    const layover = layoverOver(date, layovers, today);
     const mark = markOf(periods, layover);
     const warnings = periods.flatMap(({ first }) => marks?.findings.get(first.id) ?? []).map(({ title }) => title);
     return (

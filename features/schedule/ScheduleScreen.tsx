@@ -18,8 +18,6 @@ import { MonthCalendar } from './MonthCalendar';
 const FILTERS = [{ value: undefined, label: 'All' }, ...DUTY_TYPE_OPTIONS];
 const monthParam = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
 
-const showMonth = (month: MonthKey) => router.setParams({ month });
-
 export function ScheduleScreen() {
   const { files } = useServices();
   const settings = useSettings();
@@ -41,9 +39,11 @@ export function ScheduleScreen() {
   const dates = [...days.keys()];
   const openingDate = day === today ? (dates.findLast((date) => date <= today) ?? dates[0]) : undefined;
   const totals = periods?.length ? totalsOf(periods) : undefined;
+  // The current month is left unnamed, so that the tab follows the calendar into the next.
+  const showMonth = (shown: MonthKey) => router.setParams({ month: shown === monthOf(today) ? undefined : shown });
   const addDuty = () => router.push({ pathname: '/duty/new', params: { date: day } });
 
-  const view = [month, type, asCalendar].join();
+  const view = [month, type, asCalendar, today].join();
   function openAt(y: number) {
     if (scrolledFor.current !== view && openingDate !== dates[0])
       scroller.current?.scrollTo({ y: y - 8, animated: false });
@@ -121,7 +121,7 @@ export function ScheduleScreen() {
         <DayGroup
           key={`${view}${date}`}
           date={date}
-          isToday={date === today}
+          today={today}
           periods={days.get(date) ?? []}
           layovers={type ? [] : layovers}
           marks={marks}

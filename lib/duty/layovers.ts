@@ -1,5 +1,5 @@
 import { serveOneCity } from '../airports';
-import { DAY, type DateKey, type Instant } from '../time';
+import { DAY, utcDate, type DateKey, type Instant } from '../time';
 import type { Duty, DutyFacts } from './duty';
 import type { DutyPeriod } from './periods';
 
@@ -14,7 +14,7 @@ export interface Layover<T extends DutyFacts = Duty> {
   outbound: DutyPeriod<T> | null;
 }
 
-const LONGEST_OPEN_LAYOVER = 7 * DAY;
+export const LONGEST_LAYOVER_DAYS = 7;
 
 export function findLayovers<T extends DutyFacts>(periods: readonly DutyPeriod<T>[], baseIata: string): Layover<T>[] {
   const timed = periods.filter(({ reportAt }) => reportAt !== null);
@@ -28,14 +28,17 @@ export function findLayovers<T extends DutyFacts>(periods: readonly DutyPeriod<T
 
     // Nobody stays on after a course in another town when their next duty is somewhere else.
     if (next && !inbound.last.arrIata) return [];
-    const overAt = Math.min(nextAt, startAt + LONGEST_OPEN_LAYOVER);
+    const overAt = Math.min(nextAt, startAt + LONGEST_LAYOVER_DAYS * DAY);
     return { iata, startAt, endAt: null, overAt, inbound, outbound: null };
   });
 }
 
-/** The layover that is known to take up the whole of a roster date. */
-export function layoverOver(date: DateKey, layovers: readonly Layover[]): Layover | undefined {
-  return layovers.find(({ inbound, outbound }) => outbound && inbound.date < date && date < outbound.date);
+/** The layover that takes up a roster date. One that is under way with no end is known to last until `today`. */
+export function layoverOver(date: DateKey, layovers: readonly Layover[], today?: DateKey): Layover | undefined {
+  return layovers.find(
+    ({ inbound, outbound, overAt }) =>
+      inbound.date < date && (outbound ? date < outbound.date : today && date <= today && today < utcDate(overAt)),
+  );
 }
 
 export const arrivesBy = ({ inbound }: Layover, dutyId: string | null): boolean =>

@@ -32,6 +32,12 @@ export function toPeriods<T extends DutyFacts>(duties: readonly T[]): DutyPeriod
     );
 }
 
+export const isOnCall = ({ first: { type } }: DutyPeriod<DutyFacts>): boolean =>
+  type === 'standby' || type === 'reserve';
+
+export const isUnderWay = ({ reportAt, endAt }: DutyPeriod, now: Instant): boolean =>
+  Boolean(reportAt && endAt && reportAt <= now && now < endAt);
+
 /** "LGW → OTP → LGW", or a ground duty's name. */
 export function periodName({ first, duties }: DutyPeriod<DutyFacts>): string {
   if (!isSector(first)) return dutyName(first);

@@ -1,10 +1,10 @@
 import { serveOneCity, zoneOf } from '../airports';
-import { periodName } from '../duty';
+import { isOnCall, periodName } from '../duty';
 import { lowest, sumOf } from '../lists';
 import type { Settings } from '../settings';
 import { addDays, DAY, lengthText, MINUTE, offsetMinutes, type DateKey } from '../time';
 import { LONGEST_BLANK_DAYS } from './coverage';
-import { dutyShare, isAllDay, isOnCall, lastStop, stintsOf, type Period, type Stint } from './stints';
+import { dutyShare, isAllDay, lastStop, stintsOf, type Period, type Stint } from './stints';
 import { dayClock, lengthOfHours, overlapOf, ruleOf, wholeDays, type Stretch } from './terms';
 
 export interface Rest {

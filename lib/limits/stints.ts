@@ -1,4 +1,4 @@
-import { isSector, type DutyFacts, type DutyPeriod } from '../duty';
+import { isOnCall, isSector, type DutyFacts, type DutyPeriod } from '../duty';
 import { HOUR } from '../time';
 import type { Rule } from './presets';
 import type { Stretch } from './terms';
@@ -23,8 +23,6 @@ const LONGEST_BREAK = 3 * HOUR;
 const ALL_DAY = 22.5 * HOUR;
 
 export const flies = ({ duties }: Period): boolean => duties.some(({ type }) => type === 'flight');
-
-export const isOnCall = ({ first: { type } }: Period): boolean => type === 'standby' || type === 'reserve';
 
 /** Work whose hours are not known. */
 export function isAllDay({ first, reportAt, endAt }: Period): boolean {

@@ -1,4 +1,5 @@
-import { IN_LIST, upsertRows, type Reader, type SqlRow, type Transaction } from '../db';
+import type { DutyPeriod } from '@/lib/duty';
+import { IN_LIST, upsertRows, type Database, type Reader, type SqlRow, type Transaction } from '../db';
 
 /** Everything that deleting some duties took away, by table, so that it can be put back. */
 export type Removal = Record<string, SqlRow[]>;
@@ -36,4 +37,11 @@ export async function undoRemoval(tx: Transaction, removal: Removal): Promise<vo
   await upsertRows(tx, 'duties', removal.duties ?? []);
   // A row that outlived its duty is only linked again, since it may have been edited meanwhile.
   for (const { name, from } of await referencesToDuties(tx)) await upsertRows(tx, name, removal[name] ?? [], [from]);
+}
+
+/** Gives a function that puts them back. */
+export async function deletePeriods(database: Database, periods: DutyPeriod[]): Promise<() => Promise<void>> {
+  const dutyIds = periods.flatMap(({ duties }) => duties.map(({ id }) => id));
+  const removal = await database.transaction((tx) => removeDuties(tx, dutyIds));
+  return () => database.transaction((tx) => undoRemoval(tx, removal));
 }

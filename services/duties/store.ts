@@ -1,5 +1,5 @@
 import { toPeriods, type Duty, type DutyFacts, type DutyPeriod } from '@/lib/duty';
-import { MINUTE, type DateSpan, type Instant } from '@/lib/time';
+import { MINUTE, type DateKey, type DateSpan, type Instant } from '@/lib/time';
 import { upsertRows, type Database, type Reader, type SqlValue, type Transaction } from '../db';
 
 /** Only the facts, without whatever else the object carries. */
@@ -48,6 +48,14 @@ export async function periodOfDuty(db: Reader, dutyId: string): Promise<DutyPeri
 export async function periodsAfter(db: Reader, now: Instant, count: number): Promise<DutyPeriod[]> {
   const times = 'SELECT DISTINCT reportAt FROM duties WHERE reportAt > ? ORDER BY reportAt LIMIT ?';
   return toPeriods(await selectDuties(db, `reportAt IN (${times})`, [now, count]));
+}
+
+/** The first work after the date that has no set time, such as an all-day reserve. */
+export async function untimedWorkAfter(db: Reader, date: DateKey): Promise<DutyPeriod | undefined> {
+  // The plus sign keeps SQLite on the index of dates, and off that of every day off there has been.
+  return toPeriods(
+    await selectDuties(db, "date > ? AND +reportAt IS NULL AND type != 'off' ORDER BY date LIMIT 1", [date]),
+  )[0];
 }
 
 export async function hasDuties(db: Reader): Promise<boolean> {

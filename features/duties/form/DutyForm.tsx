@@ -1,64 +1,62 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useForm, useWatch } from 'react-hook-form';
 import { Button, goBack, Notice, Screen, Section } from '@/components/ui';
+import { useToday } from '@/hooks/useClock';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useServices } from '@/hooks/useServices';
-import { dutyName, toPeriods } from '@/lib/duty';
+import { LONGEST_LAYOVER_DAYS, toPeriods } from '@/lib/duty';
 import { counted } from '@/lib/text';
 import { widenSpan } from '@/lib/time';
-import { dutiesWrittenOn, periodsAround } from '@/services/duties';
-import { ask, showToast } from '@/stores/feedback';
+import { deletePeriods, dutiesWrittenOn, periodsAround } from '@/services/duties';
+import { showToast } from '@/stores/feedback';
 import { useSettings } from '@/stores/settings';
 import { PeriodCard } from '../PeriodCard';
 import { DutyFields } from './DutyFields';
 import { planForm, savePlan, type FormSubject } from './plan';
+import { confirmDisplaced, confirmLoss, confirmWarnings } from './questions';
 import { dutyFormSchema, type DutyValues } from './values';
 
-const spanNear = ({ date, until }: DutyValues) => widenSpan({ from: date, to: until > date ? until : date }, 2);
+const spanNear = ({ date, until }: DutyValues) =>
+  widenSpan({ from: date, to: until > date ? until : date }, LONGEST_LAYOVER_DAYS);
 
 export function DutyForm({ title, start, subject = {} }: { title: string; start: DutyValues; subject?: FormSubject }) {
   const { database, haptic } = useServices();
+  const navigation = useNavigation();
   const settings = useSettings();
   const form = useForm({ defaultValues: start, resolver: zodResolver(dutyFormSchema) });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
   const { data: complete } = dutyFormSchema.safeParse(useWatch({ control: form.control }));
-  const nearby = useLiveQuery(periodsAround, spanNear(complete ?? start));
+  const today = useToday();
+  const nearby = useLiveQuery(periodsAround, spanNear(complete ?? { ...start, date: start.date || today }));
   const preview = complete && nearby && planForm(complete, subject, nearby, settings);
   const daysOff = complete?.type === 'off' ? preview?.typed.length : undefined;
-
-  async function mayRemove(dutyIds: string[]) {
-    const writtenOn = await dutiesWrittenOn(database, dutyIds);
-    const names = subject.editing?.duties.filter(({ id }) => writtenOn.has(id)).map(dutyName) ?? [];
-    if (names.length === 0) return true;
-    return ask({
-      title: 'Delete what you wrote?',
-      message: `This removes ${names.join(' and ')}, with any notes, briefing, hotel and pickup that you saved there.`,
-      confirmLabel: 'Delete and save',
-      cancelLabel: 'Keep editing',
-      destructive: true,
-    });
-  }
 
   async function save(values: DutyValues) {
     const plan = planForm(values, subject, await periodsAround(database, spanNear(values)), settings);
     const message = plan.warnings.join('\n\n');
     if (plan.typed.length + plan.removedIds.length === 0)
       throw new Error(message || 'Those days are already days off.');
-    if (
-      message &&
-      !(await ask({ title: 'Check the times', message, confirmLabel: 'Save anyway', cancelLabel: 'Keep editing' }))
-    )
-      return;
-    if (!(await mayRemove(plan.removedIds))) return;
+    if (message && !(await confirmWarnings(message))) return;
+    const writtenOn = await dutiesWrittenOn(database, plan.removedIds);
+    const lost = subject.editing?.duties.filter(({ id }) => writtenOn.has(id)) ?? [];
+    if (lost.length > 0 && !(await confirmLoss(lost))) return;
+
     const [saved] = await savePlan(database, plan);
     haptic('success');
     showToast(values.type === 'off' ? `${counted(plan.typed.length, 'day')} off saved` : 'Duty saved');
     allowLeaving();
+    const overDetail = navigation.getState()?.routes.at(-2)?.name === 'duty/[id]/index';
     goBack();
-    // The Duty Detail behind the form is for the standby that has ended, or may be for a sector that is gone.
-    if (saved && (subject.calledOutFrom || plan.removedIds.length > 0)) router.replace(`/duty/${saved.id}`);
+    // That Duty Detail is for the standby that has ended, or may be for a sector that is gone.
+    if (saved && overDetail && (subject.calledOutFrom || plan.removedIds.length > 0))
+      router.replace(`/duty/${saved.id}`);
+    if (plan.displaced.length > 0 && (await confirmDisplaced(plan.displaced)))
+      showToast(
+        `${counted(plan.displaced.length, 'duty', 'duties')} removed`,
+        await deletePeriods(database, plan.displaced),
+      );
   }
 
   return (

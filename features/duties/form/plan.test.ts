@@ -76,3 +76,20 @@ test('a new offset moves only future report times that came from the offset', as
     at('12T09:00'),
   ]);
 });
+
+test('the flight home displaces the standbys at base that fall within the trip, and no others', async () => {
+  const standby = { type: 'standby', report: '0600', release: '1400' };
+  for (const date of ['2027-03-10', '2027-03-11', '2027-03-13', '2027-03-14']) await save({ ...standby, date });
+  await save({ type: 'reserve', date: '2027-03-12' });
+  await save({ ...standby, date: '2027-03-12', place: 'MAD' });
+  const [calledOutFrom] = await allDuties(database);
+  const out = await save({ sectors: [sector('LHR', 'MAD', '1000', '1320')] }, { calledOutFrom });
+  const home = await save({ date: '2027-03-13', sectors: [sector('MAD', 'LHR', '1000', '1120')] });
+  expect([out.displaced, home.warnings]).toEqual([[], []]);
+  expect(home.displaced.map(({ date, first }) => `${date} ${first.type}`)).toEqual([
+    '2027-03-11 standby',
+    '2027-03-12 reserve',
+    '2027-03-13 standby',
+  ]);
+  expect(await allDuties(database)).toHaveLength(8);
+});

@@ -4,6 +4,7 @@ import { crossCheck, REST_GAP } from '@/lib/roster';
 import type { Settings } from '@/lib/settings';
 import type { Database } from '@/services/db';
 import { factsOf, removeDuties, sameFacts, writeDuties } from '@/services/duties';
+import { displacedBy } from './displaced';
 import { entriesOf, valuesOfPeriod, type DutyValues } from './values';
 
 export interface FormSubject {
@@ -19,6 +20,8 @@ export interface FormPlan {
   /** Other duties that change as a result. */
   knockOn: Duty[];
   removedIds: string[];
+  /** Standbys and reserves that the user will be away for. Saving leaves them, for the user to decide. */
+  displaced: DutyPeriod[];
   warnings: string[];
 }
 
@@ -56,7 +59,7 @@ export function planForm(
 ): FormPlan {
   const { duties, flagged } = crossCheck(entriesOf(values), settings.tz === 'utc' ? 'utc' : 'station', settings);
   if (flagged.length > 0)
-    return { typed: [], knockOn: [], removedIds: [], warnings: flagged.map(({ error }) => error) };
+    return { typed: [], knockOn: [], removedIds: [], displaced: [], warnings: flagged.map(({ error }) => error) };
 
   const others = nearby.filter(({ first }) => first.id !== editing?.first.id && first.id !== calledOutFrom?.id);
   // A roster in UTC can date a duty on another day than the form shows, and must still find it there.
@@ -98,16 +101,18 @@ export function planForm(
         changed(calledOutFrom, { releaseAt: Math.min(first.reportAt, calledOutFrom.releaseAt ?? Infinity) }),
       );
   }
+  const displaced = displacedBy(typed, others, settings.baseIata);
 
   return {
     typed,
     knockOn,
+    displaced,
     removedIds: editing?.duties.map(({ id }) => id).filter((id) => !typed.some((duty) => duty.id === id)) ?? [],
     warnings: distinct([
       ...warnings,
       ...overlapWarnings(
         typed,
-        others.filter((other) => other !== continued),
+        others.filter((other) => other !== continued && !displaced.includes(other)),
       ),
     ]),
   };
