@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
-import { sampleDuties } from '@/dev/sampleRoster';
+import { sampleDuties } from '@/dev/sampleDuties';
 import { findAirport } from '@/lib/airports';
 import { daysBetween } from '@/lib/time';
 import { freshDatabase } from '@/test/support/database';

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { sampleDuties } from '@/dev/sampleRoster';
+import { sampleDuties } from '@/dev/sampleDuties';
 import { undoLastImport } from '@/features/rosterImport/store';
 import { showTime } from '@/lib/duty';
 import { DEFAULT_SETTINGS } from '@/lib/settings';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { sampleDuties } from '@/dev/sampleRoster';
+import { sampleDuties } from '@/dev/sampleDuties';
 import { findingsOf, PRESETS } from '@/lib/limits';
 import { HOUR } from '@/lib/time';
 import { freshDatabase } from '@/test/support/database';

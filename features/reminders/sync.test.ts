@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { sampleDuties } from '@/dev/sampleRoster';
+import { sampleDuties } from '@/dev/sampleDuties';
 import { freshDatabase } from '@/test/support/database';
 import { storeDuties } from '@/test/support/duties';
 import { reportAlerts } from './plan';

@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { sampleDuties } from '@/dev/sampleRoster';
+import { sampleDuties } from '@/dev/sampleDuties';
 import { saveNotes } from '@/services/duties';
 import { freshDatabase } from '@/test/support/database';
 import { allDuties, allPeriods, storeDuties } from '@/test/support/duties';

@@ -1,6 +1,6 @@
 import ICAL from 'ical.js';
 import { expect, test } from 'vitest';
-import { sampleDuties } from '@/dev/sampleRoster';
+import { sampleDuties } from '@/dev/sampleDuties';
 import { toPeriods } from '@/lib/duty';
 import { DEFAULT_SETTINGS } from '@/lib/settings';
 import { calendarText } from './calendarFile';

@@ -2,7 +2,8 @@ import { readdirSync } from 'node:fs';
 import { PDFDocument } from 'pdf-lib';
 import { expect, test } from 'vitest';
 import { rosterJson } from '@/dev/commands/rosterJson';
-import { sampleDuties, sampleRoster } from '@/dev/sampleRoster';
+import { sampleDuties } from '@/dev/sampleDuties';
+import { sampleRoster } from '@/dev/sampleRoster';
 import { answerTo, readFixture, readPdf, readRows, ROSTERS } from '@/test/support/rosters';
 
 const names = readdirSync(ROSTERS)

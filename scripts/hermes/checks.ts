@@ -3,8 +3,9 @@ import { extractPages, PdfRefusal, textOf } from '@/lib/pdf';
 import { readRoster, ROSTER_LIMITS } from '@/lib/roster';
 import { DEFAULT_SETTINGS } from '@/lib/settings';
 import { placeTime } from '@/lib/time';
+import { LIBRARY_CHECKS } from './libraries';
 
-interface Check {
+export interface Check {
   name: string;
   /** A file whose bytes are handed to `run`. */
   file?: string;
@@ -47,6 +48,7 @@ export const CHECKS: Check[] = [
     name: 'clock changes',
     run: () => [placeTime('2027-03-28', 90, 'Europe/London'), placeTime('2027-04-04', 105, 'Australia/Lord_Howe')],
   },
+  ...LIBRARY_CHECKS,
 ];
 
 export const RESULT_MARK = 'RESULT ';

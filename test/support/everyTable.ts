@@ -1,4 +1,4 @@
-import { sampleDuties } from '@/dev/sampleRoster';
+import { sampleDuties } from '@/dev/sampleDuties';
 import { upsertRows } from '@/services/db';
 
 const AT = Date.parse('2027-03-01T08:00Z');
