@@ -1,5 +1,5 @@
 import { distinct, groupBy, sumOf } from '../lists';
-import { gapBetween, toCells } from '../pdf';
+import { gapBetween, textOf, toCells } from '../pdf';
 import { fold } from '../text';
 import type { Block } from './blocks';
 import { findDates } from './dates';
@@ -44,6 +44,16 @@ function continuesList({ total }: PrintedTotal, text: string): boolean {
   return dates.length > 0 && dates.every(({ end }, index) => !/\w/.test(text.slice(end, dates[index + 1]?.start)));
 }
 
+/** Puts back in lower case what only looks like an airport once folded: "and", or the start of "New York". */
+function keepCodes(list: string, rows: Row[]): string {
+  const printed = rows.map(({ printed: words }) => textOf(words)).join(' ');
+  return list.replace(/\b[A-Z]{3}\b(?: [A-Z]{4,})?/g, (found) => {
+    const isCode =
+      found !== 'AND' && printed.includes(found.slice(0, 3)) && (found.length === 3 || !printed.includes(found));
+    return isCode ? found : found.toLowerCase();
+  });
+}
+
 /** Every total that a block prints, and the rows that are left for listing its days. */
 export function readBlockTotals({ rows, anchor, anchorRow }: Block, timeline: boolean) {
   const totals: PrintedTotal[] = [];
@@ -82,6 +92,7 @@ export function readBlockTotals({ rows, anchor, anchorRow }: Block, timeline: bo
     list = found.at(-1);
     if (found.length === 0 && !timeline && (!own || row.headings)) dayRows.push(row);
   });
+  for (const one of totals) if (one.total === 'layovers') one.value = keepCodes(one.value, rows);
   if (anchorRow.headings?.some(({ holds }) => holds === 'layovers')) totals.push({ total: 'layovers', value: '' });
   const strips = distinct(
     rows.flatMap(({ header, heads }) => (header && !heads && !isWeek(header) ? header : [])),

@@ -87,6 +87,18 @@ describe('totals', () => {
   });
 });
 
+test.each([
+  ['BOS and DEN', ['BOS', 'DEN']],
+  ['New York (JFK), Los Angeles (LAX)', ['JFK', 'LAX']],
+  ['NEW YORK (JFK)', ['JFK']],
+  ['SAT San Antonio, CLT', ['SAT']],
+  ['SUN(2)/DAY(1)', ['DAY', 'SUN']],
+  ['Day trips only', []],
+  ['San Diego, Las Vegas', null],
+])('the layovers of "%s"', async (list, layovers) => {
+  expect((await readTable(['Line|Credit|Layovers', `1|70:00|${list}`])).lines[0].layovers).toEqual(layovers);
+});
+
 describe('days', () => {
   test('a table with a row for each sector', async () => {
     const { lines } = await readTable([

@@ -82,15 +82,15 @@ function layoversOf(
   showsAirports: boolean,
   daily: boolean,
 ): string[] | null {
-  const lists = valuesOf(draft, 'layovers').map(({ value }) => value);
-  const listed = lists.flatMap((list) =>
-    NOTHING.test(list) || kindNamed(list) || /DAY TRIP|TURNS/.test(list) ? [] : (list.match(/\b[A-Z]{3}\b/g) ?? []),
+  const printed = valuesOf(draft, 'layovers').map(({ value }) => value);
+  const lists = printed.filter(
+    (list) => !NOTHING.test(list) && !kindNamed(list.split(/[\t,]/)[0] ?? '') && !/^(DAY TRIP|TURNS)/i.test(list),
   );
+  const listed = lists.flatMap((list) => list.match(/\b[A-Z]{3}\b/g) ?? []);
   const inGrid = [...stops, ...days.flatMap(({ airports }) => (daily ? airports.slice(-1) : airports))];
   const paired = [...joined.values()].flatMap((entries) => entries.at(-1)?.arr ?? []);
   const found = listed.length > 0 ? listed : showsAirports ? inGrid : paired;
-  if (found.length === 0 && !showsAirports && !(lists.length > 0 && lists.every((list) => NOTHING.test(list))))
-    return null;
+  if (found.length === 0 && !showsAirports && (printed.length === 0 || lists.length > 0)) return null;
   return distinct(found)
     .filter((code) => code !== base)
     .sort();

@@ -24,6 +24,7 @@ export interface Row {
   sentence: boolean;
   header?: DayHeader;
   headings?: Heading[];
+  printed: Word[];
   grid: Word[];
   columns: Partial<Record<Total | 'lineNo', string>>;
   side: Word[];
@@ -118,7 +119,7 @@ function partAtGrid(lines: Line[], carried?: DayHeader): Row[] {
       ownHeaders ||= !header;
       if (header && grid.length === 0 && (ownHeaders || isWeek(header))) header = undefined;
     }
-    return { y, size, heads: Boolean(others), sentence, header, grid, columns: {}, side, text };
+    return { y, size, heads: Boolean(others), sentence, header, printed: all, grid, columns: {}, side, text };
   });
 }
 

@@ -88,7 +88,7 @@ export const kindNamed = (text: string): LineKind | undefined => firstMatch(KIND
 export const AIRPORT_LIST = /^([A-Z]{3}\b\W*)+$/;
 
 /** Stands where a total or a list would be. */
-export const NOTHING = whole('[^A-Z0-9]*|N/?A|NONE|NIL|TB[AD]');
+export const NOTHING = whole('\\W*|N/?A|NONE|NIL|TB[AD]');
 
 /** In lower case, as printed: a row with several of these is a sentence. */
 export const SENTENCE_WORD = whole('a|an|the|and|or|to|of|in|on|is|are|for|with|that|would|will|you|your|by|has|as|be');
