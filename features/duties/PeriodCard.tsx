@@ -48,14 +48,19 @@ export function PeriodCard({ period, onPress, dated, children }: PeriodCardProps
   const code = first.code?.toLowerCase() === type || first.code === first.label ? null : first.code;
 
   if (!period.reportAt) {
-    const detail = dotted(dated && dayText(date), type !== 'off' && 'All day', code);
+    const detail = dotted(type !== 'off' && 'All day', code);
     return (
       <Card onPress={onPress} style={{ paddingVertical: 12 }}>
         <Row>
           <Icon name={DUTY_ICONS[type]} size={20} colour="soft" />
-          <Text variant="strong" grow>
-            {dutyName(first)}
-          </Text>
+          <Column grow gap={0}>
+            <Text variant="strong">{dutyName(first)}</Text>
+            {dated && (
+              <Text variant="compact" colour="soft">
+                {dayText(date)}
+              </Text>
+            )}
+          </Column>
           <Text variant="label" colour="soft">
             {detail}
           </Text>

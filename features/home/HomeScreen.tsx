@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
-import { Button, Column, Empty, IconButton, ListCard, Screen } from '@/components/ui';
+import { Button, Column, Empty, IconButton, ListCard, Notice, Screen } from '@/components/ui';
 import { CurrentLayover } from '@/features/layovers';
 import { ChecklistRow, ExpiryWarning } from '@/features/readiness';
 import { ReminderBanner } from '@/features/reminders';
@@ -53,10 +53,12 @@ export function HomeScreen() {
                 <ChecklistRow period={next} warnOf="rest" detail={outlook.inProgress && 'For your next duty'} />
               </ListCard>
             </Column>
+          ) : untimed ? (
+            <Notice title="No report times ahead" text="All-day duties have no countdown or reminders." />
           ) : (
             <Empty
               icon="plane-departure"
-              title={home.isEmpty ? 'No duties yet' : untimed ? 'No report times ahead' : 'No duties ahead'}
+              title={home.isEmpty ? 'No duties yet' : 'No duties ahead'}
               text="Import your roster to get a countdown and reminders before each report time."
             >
               <Button label="Import PDF" onPress={() => router.push('/import')} />
