@@ -170,9 +170,11 @@ test.describe('@schedule', () => {
   test('Back during a save leaves no question behind', async ({ app, page }) => {
     await app.start();
     await addFlight(app);
+    const asked = await watchFor(page, 'Discard your changes?');
     const buttons = [await app.button('Save duty').elementHandle(), await app.button('Back').elementHandle()];
     await page.evaluate((both) => both.forEach((button: HTMLElement) => button.click()), buttons);
     await expect(app.text('Report Mon 1 Mar, 09:00 LGW time')).toBeVisible();
+    expect(await asked()).toBe(true);
     await expect(app.text('Discard your changes?')).toBeHidden();
   });
 
