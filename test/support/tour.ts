@@ -31,7 +31,6 @@ async function inspect(page, name) {
  */
 export function tour(title, walk) {
   test(title, async ({ app, page }) => {
-    test.setTimeout(600_000);
     await walk(app, async (name) => {
       for (const phone of PHONES) {
         await page.setViewportSize(phone);
