@@ -17,7 +17,7 @@ const face = (
 const tabular: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export const TYPE = {
-  hero: face('PlusJakartaSans_700Bold', 36, 44, { ...tabular, letterSpacing: -0.8 }),
+  hero: face('PlusJakartaSans_700Bold', 36, 44, tabular),
   title: face('PlusJakartaSans_700Bold', 27, 33, { letterSpacing: -0.5 }),
   figure: face('PlusJakartaSans_700Bold', 20, 26, tabular),
   heading: face('PlusJakartaSans_700Bold', 16, 22),

@@ -24,7 +24,10 @@ export function ShareBidSheet({ bid, onClose }: { bid: Choice[]; onClose(): void
         <Button
           icon="share-alt"
           label={`Share ${counted(bid.length, 'line number')}`}
-          onPress={() => shareText(text)}
+          onPress={() => {
+            onClose();
+            return shareText(text);
+          }}
         />
       }
     >

@@ -8,7 +8,7 @@ import { Button, goBack, Screen } from '@/components/ui';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useServices } from '@/hooks/useServices';
 import { readAccount, redeemInvite } from './account';
-import { takeDetour } from './detour';
+import { detourToSignIn } from './signInDetour';
 import { useEntitlement } from './entitlementStore';
 import { FreeDaysCard } from './FreeDaysCard';
 import { Pitch } from './Pitch';
@@ -20,7 +20,7 @@ function RedeemForm({ linkedCode, onRedeemed }: { linkedCode: string; onRedeemed
   const form = useForm({ resolver: zodResolver(redeemRequestSchema), values: { code: linkedCode } });
   useDiscardGuard(form.formState.isDirty);
   const { connected, submit } = useServerForm(form, 'code', async ({ code }) => {
-    if (!(await readAccount(services))) await takeDetour('/sign-in');
+    if (!(await readAccount(services))) await detourToSignIn();
     if (!(await readAccount(services))) return;
     await redeemInvite(services, code);
     services.haptic('success');

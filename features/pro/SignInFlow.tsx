@@ -9,7 +9,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useServices } from '@/hooks/useServices';
 import { showToast } from '@/stores/feedback';
 import { continueAnonymously, logInByEmail, useAccount } from './account';
-import { useDetourEnd } from './detour';
+import { useDetourEnd } from './signInDetour';
 import { Pitch } from './Pitch';
 import { useServerForm } from './useServerForm';
 
@@ -117,7 +117,7 @@ function AskCode({ email, onChangeAddress }: { email: string; onChangeAddress():
 
 export function SignInFlow() {
   const [{ email, mailed }, setProgress] = useState({ email: '', mailed: false });
-  useDetourEnd('/sign-in');
+  useDetourEnd();
   return mailed ? (
     <AskCode email={email} onChangeAddress={() => setProgress({ email, mailed: false })} />
   ) : (

@@ -1,8 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Column, goBack, Icon } from '@/components/ui';
-import { takeDetour, useDetourEnd } from './detour';
-import { isPro, useEntitlement, useIsPro } from './entitlementStore';
+import { useEntitlement, useIsPro } from './entitlementStore';
 import { Paywall } from './Paywall';
 
 /** Marks something that needs Pro. */
@@ -27,14 +26,5 @@ export function PaywallScreen() {
   useEffect(() => {
     if (closing) goBack();
   }, [closing]);
-  useDetourEnd('/paywall');
   return <Paywall />;
 }
-
-async function runWithPro(action: () => unknown): Promise<void> {
-  if (!isPro()) await takeDetour('/paywall');
-  if (isPro()) await action();
-}
-
-/** Gives a function that runs an action now, or after the Paywall succeeds. Leaving the Paywall drops the action. */
-export const useProAction = () => runWithPro;

@@ -1,5 +1,5 @@
 export { useIsPro } from './entitlementStore';
-export { PaywallScreen, ProLock, ProOnly, useProAction } from './gate';
+export { PaywallScreen, ProLock, ProOnly } from './gate';
 export { InviteScreen } from './InviteScreen';
 export { ProSection } from './ProSection';
 export { RedeemScreen } from './RedeemScreen';
