@@ -37,9 +37,15 @@ class BundledCharacterMaps {
   }
 }
 
-function loadLibrary() {
+async function loadLibrary() {
   Promise.withResolvers ??= withResolvers;
-  return Promise.all([import('pdfjs-dist/build/pdf.mjs'), import('pdfjs-dist/build/pdf.worker.mjs')]);
+  const [{ getDocument, PDFWorker }, { WorkerMessageHandler }] = await Promise.all([
+    import('pdfjs-dist/build/pdf.mjs'),
+    import('pdfjs-dist/build/pdf.worker.mjs'),
+  ]);
+  const [near, far] = [new Set<Listener>(), new Set<Listener>()];
+  WorkerMessageHandler.initializeFromPort(port(far, near));
+  return { getDocument, worker: PDFWorker.fromPort({ port: port(near, far) as unknown as Worker, verbosity: 0 }) };
 }
 let library: ReturnType<typeof loadLibrary> | undefined;
 
@@ -52,11 +58,8 @@ export async function withDocument<T>(
   password: string | undefined,
   work: (document: PDFDocumentProxy) => Promise<T>,
 ): Promise<T> {
-  const [pdfjs, { WorkerMessageHandler }] = await (library ??= loadLibrary());
-  const [near, far] = [new Set<Listener>(), new Set<Listener>()];
-  WorkerMessageHandler.initializeFromPort(port(far, near));
-  const worker = pdfjs.PDFWorker.fromPort({ port: port(near, far) as unknown as Worker, verbosity: 0 });
-  const task = pdfjs.getDocument({
+  const { getDocument, worker } = await (library ??= loadLibrary());
+  const task = getDocument({
     // pdf.js refuses a Node Buffer, so hand it a plain view of the same memory.
     data: new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.byteLength),
     password,
@@ -73,6 +76,5 @@ export async function withDocument<T>(
     return await work(await task.promise);
   } finally {
     await task.destroy();
-    worker.destroy();
   }
 }

@@ -40,14 +40,21 @@ function sharesBaseline({ y, size, words }: Line, word: Word): boolean {
   return drop <= slack || (drop <= 2 * slack && word.y - (words[words.length - 1]?.y ?? y) < slack / 4);
 }
 
+const downward = (a: Word, b: Word) => a.y - b.y;
+const rightward = (a: Word, b: Word) => a.left - b.left;
+
+/** Most text is printed in order, and seeing so is cheaper than sorting it. */
+const isSorted = (words: readonly Word[], order: typeof downward) =>
+  words.every((word, index) => index === 0 || order(words[index - 1] ?? word, word) <= 0);
+
 export function toLines(words: readonly Word[]): Line[] {
   const lines: Line[] = [];
-  for (const word of [...words].sort((a, b) => a.y - b.y)) {
+  for (const word of isSorted(words, downward) ? words : [...words].sort(downward)) {
     const line = lines[lines.length - 1];
     if (line && sharesBaseline(line, word)) line.words.push(word);
     else lines.push({ y: word.y, size: word.size, words: [word] });
   }
-  for (const line of lines) line.words.sort((a, b) => a.left - b.left);
+  for (const line of lines) if (!isSorted(line.words, rightward)) line.words.sort(rightward);
   return lines;
 }
 

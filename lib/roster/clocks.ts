@@ -14,7 +14,7 @@ import {
   type PlacedTime,
 } from '../time';
 import type { Clock, TimeBasis } from './entry';
-import { airportZone } from './flightTime';
+import { airportZone, DAY_MINUTES } from './flightTime';
 
 export interface TimeSettings {
   baseIata: string;
@@ -30,9 +30,15 @@ export interface Moment {
   rolled?: boolean;
 }
 
+const FORTNIGHT = 14 * DAY;
+/** This far from any clock change, days can simply be added. */
+const STEADY_DAYS = 4;
+
 /** Reads wall times on one time basis. */
 export class Clocks {
-  private readonly midnights: Midnights = new Map();
+  private readonly midnights = new Map<DateKey, Instant>();
+  /** Each zone's offset by fortnight; null around a clock change. A roster asks for the same few many times over. */
+  private readonly offsets = new Map<string, Map<number, number | null>>();
 
   constructor(
     private readonly basis: TimeBasis,
@@ -53,19 +59,46 @@ export class Clocks {
     const clock = this.leading(printed);
     const { date, minutes, dayMark, twin } = clock;
     const { airport, zone } = this.zoneOf(clock, iata);
-    const asPrinted = placeIn(this.midnights, dayMark ? addDays(date, dayMark) : date, minutes, zone);
+    const asPrinted = this.placeIn(dayMark ? addDays(date, dayMark) : date, minutes, zone);
     const wait = after ? asPrinted.at - after.at : 0;
     const stands =
       !asPrinted.clockChange && ((dayMark !== undefined && !clock.signLost) || (wait >= 0 && wait < DAY - HOUR));
-    const rolled = after && !stands ? rollForward(after.at, minutes % (24 * 60), zone) : asPrinted;
+    const rolled = after && !stands ? this.firstAfter(after.at, date, minutes, zone) : asPrinted;
     const { at, clockChange } = after && date > after.date && asPrinted.at > rolled.at ? asPrinted : rolled;
     if (clockChange)
       warnings?.push(
         `The clocks change at ${airport}, so ${clockText(minutes)} ${clockChange === 'skipped' ? 'does not exist' : 'happens twice'} that night.`,
       );
-    else if (warnings && twin && rollForward(at, twin.minutes % (24 * 60), this.zoneOf(twin, iata).zone).at !== at)
+    else if (warnings && twin && rollForward(at, twin.minutes % DAY_MINUTES, this.zoneOf(twin, iata).zone).at !== at)
       warnings.push(`The local and UTC times ${clockText(minutes)} and ${clockText(twin.minutes)} do not agree.`);
     return { at, date, rolled: at !== asPrinted.at };
+  }
+
+  private placeIn(date: DateKey, minutes: number, zone: string): PlacedTime {
+    const midnight = this.steadyMidnight(date, zone);
+    return midnight === null ? placeTime(date, minutes, zone) : { at: midnight + minutes * MINUTE };
+  }
+
+  private firstAfter(earliest: Instant, date: DateKey, minutes: number, zone: string): PlacedTime {
+    const at = (this.steadyMidnight(date, zone) ?? NaN) + minutes * MINUTE;
+    const days = Math.ceil((earliest - at) / DAY);
+    return Math.abs(days) < STEADY_DAYS - 1
+      ? { at: at + days * DAY }
+      : rollForward(earliest, minutes % DAY_MINUTES, zone);
+  }
+
+  private steadyMidnight(date: DateKey, zone: string): Instant | null {
+    let midnight = this.midnights.get(date);
+    if (midnight === undefined) this.midnights.set(date, (midnight = utcMidnight(date)));
+    const fortnight = Math.floor(midnight / FORTNIGHT);
+    const offsets = this.offsets.get(zone) ?? new Map<number, number | null>();
+    let offset = offsets.get(fortnight);
+    if (offset === undefined) {
+      const before = offsetMinutes(fortnight * FORTNIGHT - STEADY_DAYS * DAY, zone);
+      offset = before === offsetMinutes((fortnight + 1) * FORTNIGHT + STEADY_DAYS * DAY, zone) ? before : null;
+      this.offsets.set(zone, offsets.set(fortnight, offset));
+    }
+    return offset === null ? null : midnight - offset * MINUTE;
   }
 
   private zoneOf(clock: Clock, iata: string | null | undefined) {
@@ -76,19 +109,4 @@ export class Clocks {
     if (!zone) throw new Error(`The time zone of ${airport} is unknown.`);
     return { airport, zone };
   }
-}
-
-/** When each date begins in each zone; null around a clock change. A roster asks for the same few many times over. */
-type Midnights = Map<string, Map<DateKey, Instant | null>>;
-
-function placeIn(midnights: Midnights, date: DateKey, minutes: number, zone: string): PlacedTime {
-  const known = midnights.get(zone) ?? new Map<DateKey, Instant | null>();
-  let midnight = known.get(date);
-  if (midnight === undefined) {
-    const inUtc = utcMidnight(date);
-    const offset = offsetMinutes(inUtc - DAY, zone);
-    midnight = offset === offsetMinutes(inUtc + 2 * DAY, zone) ? inUtc - offset * MINUTE : null;
-    midnights.set(zone, known.set(date, midnight));
-  }
-  return midnight === null ? placeTime(date, minutes, zone) : { at: midnight + minutes * MINUTE };
 }

@@ -1,5 +1,5 @@
 import { lowest } from '../lists';
-import { DAY, utcDate, type DateKey, type DateSpan, type MonthKey } from '../time';
+import { DAY, twoDigits, utcDate, type DateKey, type DateSpan, type MonthKey } from '../time';
 
 export interface PrintedDate {
   text: string;
@@ -130,8 +130,13 @@ export function settleDates(printed: PrintedDate[], hints: DateHints): { dates: 
   const { days, period, anchored } = monthFirst.cost < dayFirst.cost ? monthFirst : dayFirst;
   const monthIsGuessed = !anchored && printed.every(({ month, weekday }) => !month && weekday === undefined);
 
-  const keys = new Map<number, DateKey>();
-  const keyOf = (day: number) => keys.get(day) ?? keys.set(day, utcDate(day * DAY)).get(day) ?? null;
+  let known = { month: '', eve: 0 };
+  function keyOf(day: number): DateKey {
+    if (day > known.eve && day <= known.eve + 28) return known.month + twoDigits(day - known.eve);
+    const key = utcDate(day * DAY);
+    known = { month: key.slice(0, 8), eve: day - Number(key.slice(8)) };
+    return key;
+  }
 
   function warningOn(day: number, index: number): string | undefined {
     const weekday = printed[index]?.weekday;

@@ -66,7 +66,7 @@ export const HEADINGS: [Role, RegExp][] = [
   ['start', containing('FROM|ORIG(?:IN|EN|EM|INE)?|ORG|STARTS?|BEGINN?|VON|DE|DESDE|DA|VAN|DEBUT|INI[CZ]IO')],
   ['end', containing('TO|DEST(?:INATION|INO)?|DST|ENDS?|ENDE|FINISH|UNTIL|NACH|BIS|VERS|HASTA|PARA|NAAR|FI[NM]E?')],
   ['block', containing(BLOCK)],
-  ['ignored', containing(`${OTHER_TIMES}|CREW|RANK|ROLE|POSITION|GROUND|GRND|TURN|TOTAL|WEEK|WK`)],
+  ['ignored', containing(`${OTHER_TIMES}|CREW|RANK|^ROLE|POSITION|GROUND|GRND|TURN|TOTAL|WEEK|WK`)],
   ['deadhead', containing(`${DEADHEAD}|PAX`)],
   ['duty', containing('ACTIVITY')],
   ['flight', containing('FLIGHTS?|FLT(?:NO)?|FLUG(?:NR)?|VOL|VUELO|VOLO|VOO|VLUCHT|ITEM')],
@@ -74,7 +74,7 @@ export const HEADINGS: [Role, RegExp][] = [
     'words',
     containing('DETAILS|DESCRIPTION|NOT[EA]S?|REMAR(?:K|QUE)S?|COMMENTS?|INFO|BEMERKUNG(?:EN)?|OBS\\w*|PAIRING|TRIP'),
   ],
-  ['date', containing('DATE|DAY|DY|DD|DATUM|TAG|JOUR|FECHA|DIA|DATA|GIORNO|DAG')],
+  ['date', containing('DATE|DAY|DY|DD|^DT$|DATUM|TAG|JOUR|FECHA|DIA|DATA|GIORNO|DAG')],
   [
     'duty',
     containing(
@@ -115,7 +115,7 @@ export const AIRCRAFT_TYPE = oneOf(
 /** Codes that mean the same at most airlines. A roster's legend overrides them. */
 export const DUTY_CODES: [GroundType, RegExp][] = [
   ['off', oneOf('[DLR]?OFF|D/O|R?DO|LVE?|A/?L|VAC')],
-  ['standby', oneOf('[AH]?(?:SBY|STBY)\\w{0,3}|[AH]SB\\d*')],
+  ['standby', oneOf('[AH]?(?:SBY|STBY)\\w{0,4}|[AH]SB\\d*')],
   ['reserve', oneOf('RSV\\w?\\d*|RES\\d*')],
   ['training', oneOf('TRG|TRNG?|SIM|CRM|SEP|CBT')],
 ];
@@ -133,7 +133,7 @@ export const DUTY_WORDS: [GroundType, RegExp][] = [
   [
     'off',
     containing(
-      'OFF|DAYOFF|LEAVE|VACATION|HOLIDAYS?|REST DAY|FREE|FREI|URLAUB|REPOS|CONGES?|LIBRE|VACACIONES|RIPOSO|FERIE|FERIAS|FOLGA|VRIJ|VERLOF|VAKANTIE',
+      'OFF|DAYOFF|LEAVE|VACATION|HOLIDAYS?|REST DAY|FREE|SICK|FREI(?:ER TAG)?|URLAUB|REPOS|CONGES?|LIBRE|VACACIONES|RIPOSO|FERIE|FERIAS|FOLGA|VRIJ|VERLOF|VAKANTIE',
     ),
   ],
 ];

@@ -131,6 +131,18 @@ function readContents(sectors: Parts[], dates: SettledDate[]): Finding[] {
   return findings;
 }
 
+/** A row of only a number, a route and a range says all that its columns could. */
+const isPlain = ({ row, times, places, number }: Parts) => {
+  const open = times.filter(({ role }) => !role);
+  const isRange = open.length === 2 && open[1]?.token.before.includes('-');
+  return (
+    isRange &&
+    places.length === 2 &&
+    /[-/]/.test(places[1]?.before ?? '') &&
+    row.tokens.every((token) => !isNumber(token) || isRemark(token) || number.includes(token))
+  );
+};
+
 const isNamed = ({ times }: Parts) =>
   times.every(
     ({ role, basis }, index) =>
@@ -146,7 +158,7 @@ export function nameColumns(rows: Parts[], dates: SettledDate[], codes: CodeBook
       !codes(from.text).known &&
       countOf(row.tokens, ({ time }) => time) >= 2,
   );
-  if (sectors.length < FEWEST_SECTORS || sectors.every(isNamed)) return rows;
+  if (sectors.length < FEWEST_SECTORS || sectors.every((parts) => isNamed(parts) || isPlain(parts))) return rows;
   const findings = readContents(sectors, dates);
   const isSector = new Set(sectors);
   return rows.map((parts) => {

@@ -41,6 +41,7 @@ const codeOf = ({ row, places }: Parts, codes: CodeBook): Token | undefined =>
 
 /** Whether a row finishes the one before it: over midnight, or on the next line of a card. */
 function finishes(first: Parts, second: Parts, daysApart: number, codes: CodeBook): boolean {
+  if (hasEnd(first) && !second.flightNo && (first.places.length > 1 || !first.flightNo)) return false;
   const [code, ownCode] = [codeOf(first, codes), codeOf(second, codes)];
   if (
     ownCode &&

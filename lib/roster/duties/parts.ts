@@ -98,7 +98,7 @@ function findPlaces(tokens: Token[], codes: CodeBook): Token[] {
     if (likely.length >= 2) candidates = likely;
   }
   const others = candidates.filter((token) => token !== from && token !== to);
-  return from ? [from, ...others] : to && others[0] ? [others[0], to] : candidates;
+  return from ? [from, ...others] : to && others[0] && others[0].role !== to.role ? [others[0], to] : candidates;
 }
 
 /** "LHRJFK". */

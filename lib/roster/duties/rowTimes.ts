@@ -1,5 +1,5 @@
 import type { SettledDate } from '../dates';
-import type { Clock, Entry } from '../entry';
+import type { Clock, Entry, PrintedTime } from '../entry';
 import { blockMisfit, minutesFrom, roughOffset } from '../flightTime';
 import { countOf, isThreeLetters, opensCell, type Token } from '../tokens';
 import type { Role } from '../vocabulary';
@@ -23,6 +23,13 @@ export const isTimeRole = (role: Role | undefined): boolean =>
 export const isEnding = (role: Role | undefined): boolean => role === 'arr' || role === 'end' || role === 'release';
 export const isRemark = ({ role }: { role: Role | undefined }): boolean => role === 'ignored' || role === 'words';
 
+/** "730" is a time only where its column has no other. */
+function unpaddedTime({ kind, role, text }: Token, tokens: Token[]): PrintedTime | undefined {
+  if (kind !== 'number' || !isTimeRole(role) || !/^[1-9][0-5]\d$/.test(text)) return undefined;
+  const isSpelledOtherwise = tokens.some((token) => token.time && (token.role === role || /^0|:/.test(token.text)));
+  return isSpelledOtherwise ? undefined : { minutes: Number(text[0]) * 60 + Number(text.slice(1)) };
+}
+
 /** A row's times, remarks aside. Where some have colons, four digits among the words are not one of them. */
 export function readTimes(tokens: Token[], dates: SettledDate[]): RowTime[] {
   const hasColons = tokens.some(
@@ -35,7 +42,8 @@ export function readTimes(tokens: Token[], dates: SettledDate[]): RowTime[] {
   const times: RowTime[] = [];
   let label: Role | undefined;
   for (const token of tokens) {
-    const { kind, time } = token;
+    const { kind } = token;
+    const time = token.time ?? unpaddedTime(token, tokens);
     // A hotel's name in a cell of its own says nothing about the next cell.
     if (label === 'ignored' && opensCell(token) && token.role !== undefined) label = undefined;
     if (kind === 'label')
@@ -126,9 +134,11 @@ const UNCLEAR = 'The row does not say which time is which.';
 export function sectorTimes(times: RowTime[], from?: string, to?: string): Times {
   const { named, open } = byRole(times);
   const block = named.block?.minutes;
-  const report = named.report ?? (named.dep && named.start);
-  const release = named.release ?? (named.arr && named.end);
-  const [dep, arr] = [named.dep ?? named.start, named.arr ?? named.end];
+  const hasOwnPair = !(named.start && named.end) && countOf(open, ({ role }) => !role) >= 2;
+  const report = named.report ?? (named.dep || hasOwnPair ? named.start : undefined);
+  const release = named.release ?? (named.arr || hasOwnPair ? named.end : undefined);
+  const dep = named.dep ?? (hasOwnPair ? undefined : named.start);
+  const arr = named.arr ?? (hasOwnPair ? undefined : named.end);
   if (dep || arr || report || open.length <= 2) {
     const times = { report, dep: dep ?? open.shift(), arr: arr ?? open.shift(), release, block };
     // Actual times may stand beside the scheduled ones.

@@ -1,6 +1,6 @@
 import type { CodeBook } from '../codes';
 import { airportZone } from '../flightTime';
-import { opensCell } from '../tokens';
+import { opensCell, type Token } from '../tokens';
 import { AIRCRAFT_TYPE, CANCELLED, FLIGHT_WORDS, GROUND_TRANSFER, NO_TICK, TICK } from '../vocabulary';
 import { carrierOf, type Habits, type Reading } from './habits';
 import type { Parts } from './parts';
@@ -69,6 +69,17 @@ export function flies(
   return looksLikeFlight || deadhead || tokens.some((token) => FLIGHT_WORDS.test(token.text) && !isRemark(token));
 }
 
+/** A mark that nothing explains, standing where a deadhead's would. */
+function findTick({ row: { tokens }, number, places }: Parts): Token | undefined {
+  return tokens.find((token, index) => {
+    const { role, kind, text } = token;
+    if (text.length > 3 || !opensCell(token) || token === places[0] || token === places[1] || number.includes(token))
+      return false;
+    if (role === 'deadhead') return kind === 'word' && !NO_TICK.test(text);
+    return TICK.test(text) && (!role || (role !== 'ignored' && tokens[index + 1] === number[0]));
+  });
+}
+
 export function readSector(parts: Parts, deadhead: boolean, { carriers }: Habits): Reading | undefined {
   const { row, flightNo, places, times } = parts;
   const [from, to] = places.map(({ text }) => text);
@@ -77,17 +88,7 @@ export function readSector(parts: Parts, deadhead: boolean, { carriers }: Habits
   if (row.loose && times.length === 0 && row.tokens.every(isRemark)) return undefined;
   const { report, dep, arr, release, block, warning } = sectorTimes(times, from, to);
   const byRoad = !flightNo && row.tokens.some(({ text }) => GROUND_TRANSFER.test(text));
-  const tick = row.tokens.find(
-    (token) =>
-      opensCell(token) &&
-      (token.role === 'deadhead'
-        ? token.kind === 'word' &&
-          token.text.length <= 3 &&
-          !NO_TICK.test(token.text) &&
-          !places.includes(token) &&
-          !parts.number.includes(token)
-        : !token.role && TICK.test(token.text) && token !== places[0] && token !== places[1]),
-  );
+  const tick = findTick(parts);
   const sector: Reading = {
     type: deadhead || byRoad ? 'deadhead' : 'flight',
     flightNo,

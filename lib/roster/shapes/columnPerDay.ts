@@ -23,6 +23,21 @@ function byLines(cells: DayCell[], { codes }: ShapeContext): Row[] {
   });
 }
 
+/** With headings down the side, the next sector starts where they start over. */
+function byHeadings(cells: DayCell[]): Row[] {
+  return cells.flatMap(({ lines }, day) => {
+    const rows: Row[] = [];
+    for (const line of lines) {
+      const above = rows.at(-1)?.tokens;
+      const [first] = line;
+      if (above?.every(({ role, time }) => role !== first?.role || !time !== !first?.time))
+        above.push(...onDay(line, day));
+      else rows.push({ tokens: onDay(line, day) });
+    }
+    return rows;
+  });
+}
+
 /** In a narrow column the lines mean nothing. */
 function asStream(cells: DayCell[], { codes }: ShapeContext): Row[] {
   const stream: Token[] = [];
@@ -35,6 +50,8 @@ export function* columnPerDay(sheets: Sheet[], context: ShapeContext): Iterable<
   const cells = readGrid(sheets, context.weekdays);
   if (cells.length === 0) return;
   const dates = cells.map(({ date }) => date);
+  if (cells.some(({ lines }) => lines.some((line) => line[0]?.role === 'dep')))
+    yield { dates, rows: byHeadings(cells) };
   const isWide = sumOf(cells, ({ lines }) => sumOf(lines, ({ length }) => length - 1.5)) > 0;
   for (const split of isWide ? [byLines, asStream] : [asStream]) yield { dates, rows: split(cells, context) };
 }

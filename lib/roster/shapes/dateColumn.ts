@@ -36,7 +36,9 @@ function findDateColumn(all: Dated[]): Stack<Dated> | undefined {
     ({ mark }) => ({ left: mark.left, right: mark.token.kind === 'date' ? mark.left + 1 : mark.right }),
   ).filter(({ items }) => countOf(items, ({ mark }) => mark.sure) < items.length / 2);
   const numbers = lowest(bare, (stack) => -daysCounted(stack));
-  return numbers && daysCounted(numbers) > Math.max(most, 1) ? numbers : column;
+  return numbers && daysCounted(numbers) > Math.max(most, Number(numbers.items[0]?.mark.token.role !== 'date'))
+    ? numbers
+    : column;
 }
 
 /** Each dated line's weekday: beside the date, or in a column of its own. */
@@ -45,12 +47,16 @@ function findWeekdays(dated: Dated[], weekdays: Weekdays): Set<Token> {
   const beside = [-1, 1].map((side) =>
     dated.map(({ line: { tokens }, mark }) => tokens[tokens.indexOf(mark.token) + side]).filter(isWeekday),
   );
+  const isUsual = ({ length }: Token[]) => length >= dated.length * WEEKDAY_SHARE;
+  const usual = beside.find(isUsual);
+  if (usual) return new Set(usual);
   const stacks = toStacks(
     dated.flatMap(({ line }) => line.tokens.filter(isWeekday)),
     (token) => token,
   );
   return new Set(
-    [...stacks.map(({ items }) => items), ...beside].find(({ length }) => length >= dated.length * WEEKDAY_SHARE),
+    stacks.map(({ items }) => items).find(isUsual) ??
+      beside.flat().filter(({ printed }) => /^[A-Z][a-z]/.test(printed)),
   );
 }
 

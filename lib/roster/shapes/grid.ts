@@ -1,10 +1,10 @@
 import { groupBy, lowest, sumOf } from '../../lists';
-import { centreOf, type Extent } from '../../pdf';
+import { centreOf, textOf, type Extent } from '../../pdf';
 import { daysAfter, type PrintedDate } from '../dates';
 import type { Weekdays } from '../languages';
 import type { Sheet, TextLine } from '../sheet';
-import { countOf, opensCell, tokenize, type Token } from '../tokens';
-import { basisNoted, BLOCK_TOTAL, DAILY_TOTAL, PAGE_FURNITURE } from '../vocabulary';
+import { countOf, opensCell, tagged, tokenize, type Token } from '../tokens';
+import { basisNoted, BLOCK_TOTAL, DAILY_TOTAL, HEADINGS, lookUp, PAGE_FURNITURE } from '../vocabulary';
 import { dayMarksIn, trimDates, type DayMark } from './dayMarks';
 import { isHeading } from './headings';
 import { endingOf } from './sections';
@@ -137,7 +137,12 @@ function fillCells({ line: dateLine, marks, names, body }: Band, edges: number[]
         text.length > 4 && /\s/.test(text) && columnAt(edges, left + 1) !== columnAt(edges, right - 1),
     );
     const tokens = straddles ? [...groupBy(line.words, columnOf).values()].flatMap(tokenize) : line.tokens;
-    for (const [column, own] of groupBy(tokens, columnOf)) {
+    // Headings down the left side name what each line holds.
+    const role =
+      tokens[0] && columnOf(tokens[0]) < 0
+        ? lookUp(HEADINGS, textOf(tokens.filter((token) => columnOf(token) < 0)))
+        : undefined;
+    for (const [column, own] of groupBy(role ? tokens.map((token) => tagged(token, role, -1)) : tokens, columnOf)) {
       const cell = cells.get(column);
       const weekday =
         cell?.lines.length === 0 && cell.date.weekday === undefined && marks.length < FEWEST_COLUMNS
