@@ -1,4 +1,3 @@
-import { groupBy, lowest, sumOf } from '../lists';
 import { toLines, type Word } from './geometry';
 
 /** The part of a pdf.js text item that is used here. */
@@ -33,11 +32,13 @@ function plainCharacters(text: string): string {
     .normalize('NFC');
 }
 
-/** Slanted text, such as a watermark, counts as -1. */
+/** The direction of text at any other angle, such as a watermark. */
+const SLANTED = 4;
+
 function quarterTurns({ transform }: TextRun): number {
   if (transform[1] === 0 && (transform[0] ?? 0) > 0) return 0;
   const turns = Math.atan2(transform[1] ?? 0, transform[0] ?? 1) / (Math.PI / 2);
-  return Math.abs(turns - Math.round(turns)) > 0.1 ? -1 : (Math.round(turns) + 4) % 4;
+  return Math.abs(turns - Math.round(turns)) > 0.1 ? SLANTED : (Math.round(turns) + 4) % 4;
 }
 
 const widthOf = (code: number, monospaced: boolean) => (monospaced ? 1 : (WIDTHS[code] ?? TYPEWRITER_WIDTH));
@@ -79,13 +80,19 @@ function appendRun(words: Word[], run: Word, monospaced: boolean): void {
 /** A page's words in reading order, turned so that most text is upright. Text at other angles is left out. */
 export function toWords(runs: TextRun[], fonts: Record<string, { fontFamily: string }>): Word[] {
   const printed = runs.filter(({ str }) => str !== '' && str !== ' ');
-  const [turns = 0, upright = []] =
-    lowest([...groupBy(printed, quarterTurns)], ([, group]) => -sumOf(group, ({ str }) => str.length)) ?? [];
+  const lengths = [0, 0, 0, 0, 0];
+  for (const run of printed) {
+    const direction = quarterTurns(run);
+    lengths[direction] = (lengths[direction] ?? 0) + run.str.length;
+  }
+  const turns = lengths.indexOf(Math.max(...lengths.slice(0, SLANTED)));
   const [cos, sin] = [Math.round(Math.cos((turns * Math.PI) / 2)), Math.round(Math.sin((turns * Math.PI) / 2))];
 
   // Joining fragments in the order of printing first keeps a word whole where other text is printed over it.
   const inPrintOrder: Word[] = [];
-  for (const { str, width, transform, fontName } of upright) {
+  for (const run of printed) {
+    if (quarterTurns(run) !== turns) continue;
+    const { str, width, transform, fontName } = run;
     const { 2: c = 0, 3: d = 0, 4: x = 0, 5: y = 0 } = transform;
     const text = plainCharacters(str);
     const left = x * cos + y * sin;

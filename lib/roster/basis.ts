@@ -37,8 +37,8 @@ export function chooseBasis(entries: Entry[], noted: TimeBasis[], settings: Time
   const readings: (CheckedReading & { timesAre: TimeBasis })[] = [];
   for (const timesAre of bases.length > 0 ? bases : TIME_BASES) {
     // Base time and UTC give the same block times, so when one has clearly lost, so has the other.
-    const [station, base] = readings;
-    if (bases.length === 0 && station && base && base.doubt > station.doubt + 10 * CLEAR_LEAD) break;
+    const [station, utc] = readings;
+    if (bases.length === 0 && station && utc && utc.doubt > station.doubt + 10 * CLEAR_LEAD) break;
     const reading = { timesAre, ...crossCheck(entries, timesAre, settings) };
     // Dates go by the clock on which no duty starts with a day mark.
     if (sideBySide) reading.doubt += 2 * CLEAR_LEAD * countOf(entries, (entry) => startsWithDayMark(entry, timesAre));
@@ -51,8 +51,11 @@ export function chooseBasis(entries: Entry[], noted: TimeBasis[], settings: Time
   const disputed = (settled ? [] : best.duties).filter(({ reportAt }, index) =>
     rivals.some(({ duties }) => duties[index]?.reportAt !== reportAt),
   );
-  if (sideBySide)
-    for (const { warnings } of disputed) warnings.push('The roster does not say whether this date is local or UTC.');
+  // An unnoted roster is nearly always in airport time. Once that is ruled out, the choice is a toss-up.
+  const doubt = sideBySide
+    ? 'The roster does not say whether this date is local or UTC.'
+    : best.timesAre !== 'station' && 'The roster does not say whether its times are UTC or base time.';
+  if (doubt) for (const { warnings } of disputed) warnings.push(doubt);
   const basisSource = disputed.length > 0 ? 'assumed' : bases.length > 0 ? 'stated' : 'fitted';
   return { ...best, basisSource };
 }

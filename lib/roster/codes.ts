@@ -16,10 +16,16 @@ interface Explanation {
 
 export type CodeBook = (code: string) => Explanation;
 
+const UNEXPLAINED: Explanation = { type: undefined, description: undefined, deadhead: false, known: false };
+const NINE = '9'.charCodeAt(0);
+
 /** The user's answers come first, then the roster's legend, then what is usual. */
 export function createCodeBook(legend: Map<string, string>, taught: TaughtCodes): CodeBook {
   const explained = new Map<string, Explanation>();
+  const hasAnswers = Object.keys(taught).length > 0;
   return (code) => {
+    // Most of what is asked about is times and numbers.
+    if (code.charCodeAt(0) <= NINE && code.charCodeAt(1) <= NINE && !hasAnswers) return UNEXPLAINED;
     let explanation = explained.get(code);
     if (explanation) return explanation;
     const description = legend.get(code);

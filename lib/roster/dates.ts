@@ -30,7 +30,7 @@ export interface DateHints {
 
 // Many readings of a file are weighed, so they count in whole numbers: days since 1970 and months since year 0.
 const monthCount = (key: MonthKey) => Number(key.slice(0, 4)) * 12 + Number(key.slice(5, 7)) - 1;
-const firstDayOf = (month: number) => Date.UTC(Math.floor(month / 12), month % 12) / DAY;
+const firstDayOf = (month: number) => Math.round(Date.UTC(Math.floor(month / 12), month % 12) / DAY);
 const weekdayOfDay = (day: number) => (day + 3) % 7;
 
 /** Costs are in days, so that they can be weighed against how far a reading jumps about. */
@@ -93,7 +93,7 @@ function readInOrder(printed: PrintedDate[], hints: DateHints, monthFirst: boole
   const period = readPeriod(hints, monthFirst);
   const anchored = period.printed || hints.titleMonth !== undefined;
   const dates = printed.map((one) => inOrder(one, monthFirst));
-  const shifts = dates[0]?.year ? [] : anchored ? [-1, 1] : [1, -1, 2, -2, -12, 12];
+  const shifts = dates[0]?.year || (anchored && dates[0]?.month) ? [] : anchored ? [-1, 1] : [1, -1, 2, -2, -12, 12];
   function readFrom(shift: number) {
     let [month, dayOfMonth] = [period.month + shift, 0];
     let previous: number | undefined;

@@ -83,6 +83,37 @@ test('scheduled times are taken where actual ones and city names stand beside th
   expect(summaryOf(await readRows(rows))).toEqual(['03-01 flight ZQ1 JFK-LAX 01 11:00, 01 12:00, 01 18:00']);
 });
 
+test('a grid may have its headings down the side', async () => {
+  const rows = [
+    '|Mon 1|Tue 2|Wed 3|Thu 4',
+    'Duty|ZQ1|OFF||SBY',
+    'Report|06:00|||05:00',
+    'From|LHR',
+    'To|MAN',
+    'STD|07:00',
+    'STA|08:00',
+    'Release|08:30|||13:00',
+  ];
+  expect(summaryOf(await readRows(rows))).toEqual([
+    '03-01 flight ZQ1 LHR-MAN 01 06:00, 01 07:00, 01 08:00, 01 08:30',
+    '03-02 off',
+    '03-04 standby 04 05:00, 04 13:00',
+  ]);
+});
+
+test('a spreadsheet may drop the leading zero of a time', async () => {
+  expect(await afterReturn('2 Mar|412|LHR|MAN|815|915|1015|1045')).toEqual([
+    '03-02 flight 412 LHR-MAN 02 08:15, 02 09:15, 02 10:15, 02 10:45',
+  ]);
+});
+
+test('times that fit both UTC and base time are warned of until the user chooses', async () => {
+  const rows = ['1 Mar|ZQ1|DXB-LHR|05:00|06:00|13:20|13:50'];
+  const options = { titles: ['March 2027'], baseIata: 'DXB' };
+  expect(await warningsIn(rows, options)).toEqual(['The roster does not say whether its times are UTC or base time.']);
+  expect(await warningsIn(rows, { ...options, timesAre: 'base' })).toEqual([]);
+});
+
 test('day numbers with no month anywhere are warned of', async () => {
   expect(await warningsIn(['1|OFF', '2|OFF', '3|RSV'], { titles: [] })).toEqual(
     Array(3).fill('The file does not say which month it is for.'),

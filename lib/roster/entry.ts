@@ -2,7 +2,7 @@ import type { DutyFacts, DutyType } from '../duty';
 import type { DateKey } from '../time';
 
 /** Whose clock a roster's times are on. A tie between readings goes to the earlier one. */
-export const TIME_BASES = ['station', 'base', 'utc'] as const;
+export const TIME_BASES = ['station', 'utc', 'base'] as const;
 export type TimeBasis = (typeof TIME_BASES)[number];
 
 export interface PrintedTime {

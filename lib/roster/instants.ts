@@ -110,14 +110,12 @@ class Timeline {
     else if (period) period.release = release;
   }
 
-  private joinsPeriod(period: OpenPeriod, entry: Entry, departure: Moment): boolean {
+  private joinsPeriod(period: OpenPeriod, entry: Entry, dep: Clock): boolean {
+    if (entry.report && entry.report.minutes !== period.report?.minutes) return false;
+    const departure = this.clocks.place(dep, entry.from, period.latest);
     const onGround = departure.at - period.latest.at;
     if (departure.date < period.printedDate && departure.rolled) return false;
-    if (entry.report)
-      return (
-        entry.report.minutes === period.report?.minutes &&
-        (onGround < REST_GAP || (this.repeatsReport(entry.report) && !entry.undated))
-      );
+    if (entry.report) return onGround < REST_GAP || (this.repeatsReport(entry.report) && !entry.undated);
     if (period.release && this.clocks.place(period.release, entry.from, period.latest).at <= departure.at) return false;
     return onGround < (period.report ? LONGEST_SPLIT_DUTY_BREAK : REST_GAP);
   }
@@ -157,6 +155,8 @@ class Timeline {
     const source = entry.report ? entry : (opening ?? entry);
     const { report } = source;
     const warnings = source === entry ? [] : [...source.warnings];
+    if (this.waiting?.claimed === false && this.waiting.entry.date === entry.date)
+      warnings.push('Two different report times are printed for it.');
     const start = this.placeStart(source, report ?? dep, entry, dep, warnings);
     if (!report && this.period?.report && !this.period.release)
       this.period.warnings.push('It is unclear where this duty ends.');
@@ -177,8 +177,7 @@ class Timeline {
 
   private addSector(duty: ReadDuty, entry: Entry, dep: Clock): void {
     let { period } = this;
-    let departure = period && this.clocks.place(dep, entry.from, period.latest);
-    if (period && departure && this.joinsPeriod(period, entry, departure)) {
+    if (period && this.joinsPeriod(period, entry, dep)) {
       const [first] = period.sectors;
       duty.date = first.date;
       duty.reportAt = first.reportAt;
@@ -187,7 +186,7 @@ class Timeline {
     } else {
       period = this.period = this.lastPeriod = this.openPeriod(duty, entry, dep);
     }
-    departure = this.clocks.place(dep, entry.from, period.latest, duty.warnings);
+    const departure = this.clocks.place(dep, entry.from, period.latest, duty.warnings);
     if (departure.rolled && dep.date !== period.printedDate && dep.date !== duty.date)
       duty.warnings.push('It does not leave on the date printed for it.');
     const arrival = entry.arr && this.clocks.place(entry.arr, entry.to, departure, duty.warnings);

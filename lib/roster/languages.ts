@@ -57,14 +57,16 @@ export type Weekdays = Map<string, number>;
 
 const WEEKS: Weekdays[] = LANGUAGES.map(([, weekdays]) => new Map(numbered(weekdays, 0)));
 
+const ANY_WEEKDAY = new Set(WEEKS.flatMap((names) => [...names.keys()]));
+const LINES_TO_SEARCH = 150;
+
 /** Weekdays clash with codes and airports (DO, FR, VIE, MAN), so only those of the text's own language count. */
 export function weekdaysIn(lines: readonly { text: string }[]): Weekdays {
   const languages = WEEKS.map((names) => ({ names, days: new Set<number>() }));
-  const seen = new Set<string>();
-  for (const { text } of lines) {
+
+  for (const { text } of lines.slice(0, LINES_TO_SEARCH)) {
     for (const word of text.match(/[A-ZØ]{2,}/g) ?? []) {
-      if (seen.has(word)) continue;
-      seen.add(word);
+      if (!ANY_WEEKDAY.has(word)) continue;
       for (const { names, days } of languages) {
         const day = names.get(word);
         if (day !== undefined && days.add(day).size === 7) return names;

@@ -16,7 +16,7 @@ import { unfoldBlocks } from './shapes/blocks';
 import { columnPerDay } from './shapes/columnPerDay';
 import { rowPerDay } from './shapes/rowPerDay';
 import type { Layout, Shape } from './shapes/shape';
-import { toSheet } from './sheet';
+import { toSheet, type Sheet } from './sheet';
 import { countOf } from './tokens';
 
 export const ROSTER_LIMITS: PdfLimits = { megabytes: 25, pages: 60 };
@@ -91,9 +91,9 @@ const isFlawless = (candidate: Candidate) =>
 /** Reads a roster from a PDF's words. Undefined means that the pages hold no duties. */
 export function readRoster(pages: Page[], options: RosterOptions): Roster | undefined {
   const printed = pages.map(({ words }) => toSheet(words));
-  const weekdays = weekdaysIn(printed.slice(0, 2).flat());
+  const weekdays = weekdaysIn((printed[0] ?? []).concat(...printed.slice(1, 3)));
   const sheets = unfoldBlocks(printed, weekdays);
-  const notes = readNotes(sheets.flat(), options.today);
+  const notes = readNotes(([] as Sheet).concat(...sheets), options.today);
   const codes = createCodeBook(notes.legend, options.dutyCodes);
 
   let best: Candidate | undefined;

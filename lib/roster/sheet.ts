@@ -32,5 +32,10 @@ export type Sheet = TextLine[];
 
 export const toSheet = (words: Word[]): Sheet =>
   toLines(words.filter(({ text }) => text.length <= LONGEST_WORD)).map(
-    (line) => new TextLine(line.y, line.size, line.words.slice(0, MOST_WORDS_ON_A_LINE)),
+    (line) =>
+      new TextLine(
+        line.y,
+        line.size,
+        line.words.length > MOST_WORDS_ON_A_LINE ? line.words.slice(0, MOST_WORDS_ON_A_LINE) : line.words,
+      ),
   );

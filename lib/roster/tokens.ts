@@ -20,6 +20,23 @@ const ROUTE_ARROW = /([A-Z]{3} ?-?)[→>»](?= ?[A-Z]{3})/g;
 /** Folds without changing the length, so that positions in the result are positions in the original. */
 const foldInPlace = (text: string) => text.replace(/[^\t -~]/g, (character) => fold(character)[0] ?? ' ').toUpperCase();
 
+/** Where each position in a line's text stands on the page. Positions are asked for from left to right. */
+class Ruler {
+  private index = 0;
+  private wordStart = 1;
+
+  constructor(private readonly words: readonly Word[]) {}
+
+  edgeAt(position: number): number {
+    for (let word = this.words[this.index]; word; word = this.words[++this.index]) {
+      const within = position - this.wordStart;
+      if (within <= word.text.length) return word.left + ((word.right - word.left) * within) / word.text.length;
+      this.wordStart += word.text.length + 1;
+    }
+    return 0;
+  }
+}
+
 /** Turns one line's words into typed tokens. A token may span words ("8:45 AM") or be part of one ("LHR-DEL"). */
 export function tokenize(words: readonly Word[]): Token[] {
   let printed = '';
@@ -29,20 +46,9 @@ export function tokenize(words: readonly Word[]): Token[] {
     previous = word;
   }
 
-  let index = 0;
-  let wordStart = 1;
-  function edgeAt(position: number): number {
-    for (let word = words[index]; word; word = words[++index]) {
-      if (position <= wordStart + word.text.length)
-        return word.left + ((word.right - word.left) * (position - wordStart)) / word.text.length;
-      wordStart += word.text.length + 1;
-    }
-    return 0;
-  }
-
-  // An arrow within a route is only punctuation.
   const text = /[^\t -=?-~]/.test(printed) ? foldInPlace(printed).replace(ROUTE_ARROW, '$1-') : printed.toUpperCase();
   const tokens: Token[] = [];
+  const ruler = new Ruler(words);
   for (let start = 1, lastEnd = 0; start < text.length;) {
     const meaning = meaningAt(text, start);
     const end = meaning?.end ?? start + 1;
@@ -55,8 +61,8 @@ export function tokenize(words: readonly Word[]): Token[] {
         text: text.slice(start, end),
         printed: printed.slice(start, end),
         before: text.slice(lastEnd, start),
-        left: edgeAt(start),
-        right: edgeAt(end),
+        left: ruler.edgeAt(start),
+        right: ruler.edgeAt(end),
         role: undefined,
         day: -1,
       });

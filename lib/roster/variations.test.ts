@@ -56,6 +56,15 @@ describe('day columns', () => {
     expect(await readColumns(['OFF', flying, 'SBY 06:00 14:00', ''], totals)).toEqual(expected);
   });
 
+  test('a deadhead mark on its own line may lead its sector', async () => {
+    const day = '06:00 DH 12 07:00 LHR MAN 08:00 13 09:00 MAN LHR 10:00 DH 14 11:00 LHR MAN 12:00 12:30';
+    expect((await readColumns(['', day, '', ''])).map((line) => line.split(' ')[1])).toEqual([
+      'deadhead',
+      'flight',
+      'deadhead',
+    ]);
+  });
+
   test('a duty of only a deadhead has no release', async () => {
     expect(
       await readColumns(['17:00 12 18:00 *LHR MAN 19:00', '08:00 13 09:00 MAN LHR 10:00 10:30', '*OFF', '']),

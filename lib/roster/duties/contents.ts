@@ -25,7 +25,8 @@ const FEWEST_SECTORS = 3;
 const MOST_ROWS = 0.8;
 
 const isNumber = ({ kind }: Token) => kind === 'flight' || kind === 'number';
-const isClock = ({ time, kind }: Token) => time ?? kind === 'badTime';
+const isClock = ({ time, kind, text }: Token) =>
+  time ?? (kind === 'badTime' || (kind === 'number' && text.length === 4));
 const share = ({ items }: Stack<Cell>, matches: (token: Token) => unknown) =>
   countOf(items, ({ token }) => matches(token)) / items.length;
 
@@ -92,16 +93,9 @@ function readContents(sectors: Parts[], dates: SettledDate[]): Finding[] {
     return { from, to, fromOffset: date ? roughOffset(from, date) : 0, toOffset: date ? roughOffset(to, date) : 0 };
   });
 
-  const stacks =
-    columnsOf(
-      sectors,
-      (token) =>
-        (token.time || (token.kind === 'number' && token.text.length === 4)) &&
-        !isRemark(token) &&
-        token.role !== 'flight',
-    ) ?? [];
+  const stacks = columnsOf(sectors, (token) => isClock(token) && !isRemark(token) && token.role !== 'flight') ?? [];
   const columns = new Map<TimeColumn, Stack<Cell>>();
-  for (const stack of stacks.filter((one) => share(one, ({ time }) => time) > 0.9).slice(0, 14)) {
+  for (const stack of stacks.filter((one) => share(one, ({ time }) => time) > 0.7).slice(0, 14)) {
     const { role, time } = stack.items[Math.floor(stack.items.length / 2)]?.token ?? {};
     columns.set(
       {

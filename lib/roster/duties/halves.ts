@@ -56,6 +56,14 @@ function finishes(first: Parts, second: Parts, daysApart: number, codes: CodeBoo
   if (flies && !codes(code?.text ?? '').known) {
     if (second.times.length > 0 && second.times.every(({ role }) => role === 'release' || role === 'report'))
       return false;
+    if (
+      second.flightNo &&
+      first.places[1] &&
+      second.places[1] &&
+      second.places[0]?.text !== second.places[1].text &&
+      routeOf(first) !== routeOf(second)
+    )
+      return false;
     const repeated = daysApart > 0 && second.flightNo && routeOf(first) === routeOf(second);
     return (
       Boolean(repeated) ||

@@ -1,11 +1,10 @@
-import { lowest } from '../../lists';
 import type { CodeBook } from '../codes';
 import type { SettledDate } from '../dates';
 import { airportZone } from '../flightTime';
 import type { Row } from '../shapes/shape';
 import { countOf, isThreeLetters, opensCell, type Token } from '../tokens';
-import { AIRCRAFT_TYPE, FLIGHT_WORDS, NO_TICK } from '../vocabulary';
-import { isRemark, isTimeRole, readTimes, type RowTime } from './rowTimes';
+import { AIRCRAFT_TYPE, FLIGHT_WORDS, NO_TICK, type Role } from '../vocabulary';
+import { isEnding, isRemark, isTimeRole, readTimes, type RowTime } from './rowTimes';
 
 /** What a row is made of, before it is known what it means. */
 export interface Parts {
@@ -43,39 +42,50 @@ function carrierBefore(tokens: Token[], index: number, codes: CodeBook): Token |
     : undefined;
 }
 
-/** Bare digits count only if the row has times enough without them. */
+/** How unlike a flight number a candidate is: it could also be a time, an aircraft type or a trip's id. */
+function oddness({ kind, text, time }: Token, column: Role | undefined, hasCarrier: boolean, isFirst: boolean): number {
+  const place = column === 'flight' ? -9 : column === 'words' ? (/^[A-Z]\d/.test(text) ? 6 : 4) : 0;
+  if (hasCarrier) return place - 0.1;
+  return place + (kind === 'flight' ? 0 : time ? 1.5 : 1) + (AIRCRAFT_TYPE.test(text) ? (isFirst ? 0.4 : 2) : 0);
+}
+
+/** Four bare digits count only if the row has times enough without them. */
 function findFlightNumber(tokens: Token[], codes: CodeBook): Token[] {
   const spareDigits =
     tokens.some(({ kind, text }) => kind === 'time' && /\d\D\d\d/.test(text)) ||
-    countOf(tokens, ({ time }) => time) > 2;
-  const candidates: { number: Token[]; cost: number }[] = [];
+    ((countOf(tokens, ({ time }) => time) > 2 || tokens.some(({ time, role }) => time && isTimeRole(role))) &&
+      tokens.some((token) => isThreeLetters(token) && !codes(token.text).known));
+  let number: Token[] = [];
+  let least = Infinity;
   tokens.forEach((token, index) => {
     const { kind, role, text, time } = token;
     if ((kind !== 'flight' && kind !== 'number') || codes(text).known) return;
     const carrier = carrierBefore(tokens, index, codes);
-    const column = carrier && role !== 'flight' ? carrier.role : role;
+    const column = carrier && role !== 'flight' && (role !== 'duty' || !isRemark(carrier)) ? carrier.role : role;
     if (column === 'ignored' || column === 'block' || (time && tokens[index - 1]?.kind === 'label')) return;
-    const bare = kind === 'number' && !carrier;
-    if (bare && column !== 'flight' && (isTimeRole(column) || (time && !spareDigits))) return;
-    const next = tokens[index + 1];
-    const suffix =
-      next?.before === ' ' && /^[A-Z]$/.test(next.printed) && next.role !== 'deadhead' && !codes(next.text).deadhead;
-    candidates.push({
-      number: [...(carrier ? [carrier] : []), token, ...(suffix ? [next] : [])],
-      cost:
-        (column === 'flight' ? -9 : column === 'words' ? 4 : 0) +
-        (bare ? 1 : 0) +
-        (bare && time ? 0.5 : 0) +
-        (!carrier && AIRCRAFT_TYPE.test(text) && index > 0 ? 2 : 0),
-    });
+    if (kind === 'number' && !carrier && column !== 'flight' && (isTimeRole(column) || (time && !spareDigits))) return;
+    const cost = oddness(token, column, carrier !== undefined, index === 0);
+    if (cost >= least) return;
+    least = cost;
+    number = carrier ? [carrier, token] : [token];
+    const suffix = tokens[index + 1];
+    if (
+      suffix?.before === ' ' &&
+      /^[A-Z]$/.test(suffix.printed) &&
+      suffix.role !== 'deadhead' &&
+      !codes(suffix.text).deadhead
+    )
+      number.push(suffix);
   });
-  return lowest(candidates, ({ cost }) => cost)?.number ?? [];
+  return number;
 }
 
 /** Many codes and words are also airports, so with more than two candidates the least likely go first. */
 function findPlaces(tokens: Token[], codes: CodeBook): Token[] {
   let candidates = tokens.filter((token) => isThreeLetters(token) && token.role !== 'ignored' && token.text !== 'FLT');
   if (candidates.length < 2) return splitJoinedRoute(tokens) ?? candidates;
+  if (candidates.length === 2 && !isEnding(candidates[0]?.role) && !/dep|start/.test(candidates[1]?.role ?? ''))
+    return candidates;
   const capitals = candidates.filter(({ text, printed }) => text === printed);
   if (capitals.length >= 2) candidates = capitals;
   // "NEW YORK (JFK)".

@@ -1,7 +1,7 @@
 import type { SettledDate } from '../dates';
 import type { Clock, Entry, PrintedTime } from '../entry';
 import { blockMisfit, minutesFrom, roughOffset } from '../flightTime';
-import { countOf, isThreeLetters, opensCell, type Token } from '../tokens';
+import { countOf, isThreeLetters, isTime, opensCell, type Token } from '../tokens';
 import type { Role } from '../vocabulary';
 
 export interface RowTime extends Clock {
@@ -36,9 +36,7 @@ export function readTimes(tokens: Token[], dates: SettledDate[]): RowTime[] {
     (token) => token.kind === 'time' && token.text.includes(':') && !isRemark(token) && token.role !== 'block',
   );
   const compact =
-    !hasColons ||
-    tokens.filter(({ kind, time }) => kind === 'number' && time).length >
-      tokens.filter(({ kind }) => kind === 'time').length;
+    !hasColons || countOf(tokens, ({ kind, time }) => kind === 'number' && time) > countOf(tokens, isTime);
   const times: RowTime[] = [];
   let label: Role | undefined;
   for (const token of tokens) {
@@ -68,7 +66,7 @@ export function readTimes(tokens: Token[], dates: SettledDate[]): RowTime[] {
   }
   // A row that says only "Report" has no other kind of time, whichever columns they stand in.
   const words =
-    tokens.length > 7 || countOf(tokens, isThreeLetters) > 1
+    tokens.length > 7 || !tokens.some(({ names }) => names) || countOf(tokens, isThreeLetters) > 1
       ? []
       : tokens.filter((token) => !token.time && !isThreeLetters(token) && !isRemark(token));
   const only = words.length === 1 ? words[0]?.names : undefined;

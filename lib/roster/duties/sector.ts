@@ -36,17 +36,13 @@ export function flies(
 ): boolean {
   const [from, to] = places.map(({ text }) => text);
   const usualCarrier = flightNo !== undefined && carriers.has(carrierOf(flightNo));
+  if (usualCarrier && from && to && from !== to && stations.has(from) && stations.has(to)) return true;
   const hasCode = tokens.some(
     (token) =>
       codes(token.text).known && !isRemark(token) && token.text.length > 1 && !(stations.has(token.text) && flightNo),
   );
   if (from && to) {
-    if (
-      flightNo &&
-      from !== to &&
-      (number.length > 1 || number[0]?.kind === 'flight' || (stations.has(from) && stations.has(to)))
-    )
-      return usualCarrier || !hasCode;
+    if (flightNo && from !== to && (number.length > 1 || number[0]?.kind === 'flight')) return usualCarrier || !hasCode;
     if (hasCode) return deadhead && from !== to && !codes(from).known;
     if (from === to) return usualCarrier || (flightNo !== undefined && carriers.size === 0);
     if (flightNo || deadhead) return true;

@@ -14,7 +14,13 @@ const LINES_TO_SEARCH = 20;
 const FEWEST_DAYS_APART = 4;
 const FEWEST_LISTED_DAYS = 28;
 
-const moved = (word: Word, by: number): Word => ({ ...word, left: word.left + by, right: word.right + by });
+const moved = ({ text, left, right, y, size }: Word, by: number): Word => ({
+  text,
+  left: left + by,
+  right: right + by,
+  y,
+  size,
+});
 
 /** Where a heading row starts over. */
 function repeatsOf({ words }: TextLine): number[] {

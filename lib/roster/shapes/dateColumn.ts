@@ -15,7 +15,7 @@ interface Dated {
 
 /** The share of dated rows that must have a weekday in one place before SAT or SUN there stops being an airport. */
 const WEEKDAY_SHARE = 0.7;
-const LONGEST_TRIP = 12;
+const LONGEST_TRIP = 35;
 
 /** How many days a column of bare numbers counts through; 0 if it does not count like days. */
 function daysCounted({ items }: Stack<Dated>): number {
@@ -36,7 +36,17 @@ function findDateColumn(all: Dated[]): Stack<Dated> | undefined {
     ({ mark }) => ({ left: mark.left, right: mark.token.kind === 'date' ? mark.left + 1 : mark.right }),
   ).filter(({ items }) => countOf(items, ({ mark }) => mark.sure) < items.length / 2);
   const numbers = lowest(bare, (stack) => -daysCounted(stack));
-  return numbers && daysCounted(numbers) > Math.max(most, Number(numbers.items[0]?.mark.token.role !== 'date'))
+  // Under a title dated the 5th, day 1 is a trip's first day and not the month's.
+  const [title, first] = [sure[0], numbers?.items[0]];
+  const countsTripDays =
+    title &&
+    first?.mark.token.role === 'date' &&
+    first.mark.date.day === 1 &&
+    title.line.y < first.line.y &&
+    title.line.sheet === first.line.sheet;
+  return numbers &&
+    !countsTripDays &&
+    daysCounted(numbers) > Math.max(most, Number(numbers.items[0]?.mark.token.role !== 'date'))
     ? numbers
     : column;
 }
@@ -80,7 +90,8 @@ function rangeAt({ token, date }: DayMark, tokens: Token[], weekdays: Weekdays) 
   if (before?.kind === 'number' && before.date && before.date.day < date.day && token.before.includes('-'))
     return { date: { ...date, day: before.date.day }, until: date, spelling: [before, token] };
   const next = tokens.findIndex(({ kind }, index) => index > at && kind === 'date');
-  const spelling = next < 0 ? [] : tokens.slice(at, next + 1);
+  if (next < 0) return { date, spelling: [token] };
+  const spelling = tokens.slice(at, next + 1);
   const until = periodOn({ tokens: spelling.filter(({ text }) => !weekdays.has(text)) })?.[1];
   return { date, until, spelling: until ? spelling : [token] };
 }
@@ -105,6 +116,7 @@ function findSpoilt(lines: TableLine[], marks: Map<TableLine, DayMark>): Set<Tab
 const isDayCount = ({ role, kind, date }: Token) => role === 'date' && kind === 'number' && date !== undefined;
 
 function withoutIds(tokens: Token[]): Token[] {
+  if (!tokens.some(({ date }) => date)) return tokens;
   // In tight columns a short flight number can stray under the date's heading.
   const isNumbered = tokens.some(
     ({ kind, role }) => (kind === 'flight' || kind === 'number') && (role === 'flight' || role === 'duty'),

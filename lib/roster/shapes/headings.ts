@@ -89,16 +89,28 @@ function stack(lower: Word[], upper: Word[]): Word[] {
   return [...stacked, ...upper.filter((top) => !used.has(top))].sort((a, b) => a.left - b.left);
 }
 
+/** A column reaches as far as the numbers under its heading do, so that a short one beside them is still in it. */
+function reachOf(heading: Extent, before: Extent | undefined, after: Extent | undefined, figures: Token[]): Extent {
+  let { left, right } = heading;
+  for (const figure of figures) {
+    if (figure.right <= heading.left || figure.left >= heading.right) continue;
+    if (figure.left > (before?.right ?? -Infinity)) left = Math.min(left, figure.left);
+    if (figure.right < (after?.left ?? Infinity)) right = Math.max(right, figure.right);
+  }
+  return { left, right };
+}
+
 /** `body` is a sample of what stands under the headings. */
 export function readColumns(lines: TextLine[], body: Token[]): Column[] {
   const cells = lines.map((line, index) => splitHeadings(line, index > 0, body)).reduceRight(stack);
   const columns: Column[] = [];
-  for (const cell of cells) {
+  const figures = body.filter(({ kind }) => kind === 'number' || kind === 'flight');
+  for (const [index, cell] of cells.entries()) {
     const basis = basisOf(cell);
     // A bare "UTC" repeats the column before it.
     const before = basis && columns.at(-1)?.role;
     const role = roleOf(cell) ?? (/^(?:report|dep|arr|release)$/.test(before ?? '') ? before : undefined);
-    columns.push({ left: cell.left, right: cell.right, role, basis });
+    columns.push({ ...reachOf(cell, cells[index - 1], cells[index + 1], figures), role, basis });
   }
   // With no column of their own, the times must be among the words.
   const hasTimes =

@@ -135,6 +135,7 @@ function splitLongRows(rows: Row[], { codes }: ShapeContext): Row[] {
     tokens.length >= 9 &&
     countOf(tokens, (token) => isThreeLetters(token) && isPrinted(token) && token.text === token.printed) >= 4 &&
     countOf(tokens, (token) => token.time && isPrinted(token)) >= 4;
+  if (rows.every((row) => row.tokens.length > 0 && !isLong(row))) return rows;
   return rows.flatMap((row) => {
     const parts = isLong(row) ? splitStream(row.tokens.filter(isPrinted), codes) : [];
     return countOf(parts, ({ tokens }) => looksLikeSector(tokens)) > 1 ? parts : row.tokens.length > 0 ? row : [];

@@ -26,6 +26,7 @@ export function endingOf({ text }: TextLine): 'appendix' | 'interlude' | undefin
 }
 
 function dateOn({ tokens }: TextLine, weekdays: Weekdays): PrintedDate | undefined {
+  if (tokens[0]?.kind === 'date') return tokens[0].date;
   const marks = dayMarksIn(tokens, weekdays);
   return (marks.find(({ sure }) => sure) ?? marks.find(({ token }) => token === tokens[0]))?.date;
 }

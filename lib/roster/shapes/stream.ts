@@ -45,19 +45,24 @@ function isAside(token: Token, index: number, stream: Token[], codes: CodeBook):
   if (token.kind === 'mark') return opensDay || codes(next?.text ?? '').type === 'off';
   if (token.kind === 'word' && token.text.length === 1)
     return codes(token.text).known && !(opensDay && codes(token.text).type) && !isTime(next);
-  return (
-    isNumber(token) &&
-    !opensDay &&
-    AIRCRAFT_TYPE.test(token.text) &&
-    !(
-      next?.day === token.day &&
-      (isAirport(next) ||
-        next.kind === 'mark' ||
-        (isTime(next) &&
-          /^(?:word|mark|arrow)$/.test(stream[index + 2]?.day === token.day ? (stream[index + 2]?.kind ?? '') : '')))
-    )
-  );
+  return isNumber(token) && !opensDay && AIRCRAFT_TYPE.test(token.text) && !leadsRoute(token, next, stream[index + 2]);
 }
+
+/** Flight 320 is followed by its route, and an Airbus 320 is not. */
+function leadsRoute({ day }: Token, next: Token | undefined, afterNext: Token | undefined): boolean {
+  if (next?.day !== day) return false;
+  if (isTime(next)) return afterNext?.day === day && /^(?:word|mark|arrow)$/.test(afterNext.kind);
+  return isAirport(next) || next.kind === 'mark' || (next.kind === 'deadhead' && !opensCell(next));
+}
+
+/** "DH" alone between two sectors could belong to either. Where it stands first in a duty shows the roster's habit. */
+const deadheadsLead = (stream: Token[]) =>
+  stream.some(
+    ({ kind, day }, index) =>
+      kind === 'deadhead' &&
+      isNumber(stream[index + 1]) &&
+      !stream.slice(Math.max(0, index - 3), index).some((token) => token.day === day && isAirport(token)),
+  );
 
 function accepts({ kind, tokens }: Run, token: Token, next: Token | undefined, codes: CodeBook): boolean {
   const times = countOf(tokens, isTime);
@@ -127,6 +132,7 @@ export function splitStream(source: Token[], codes: CodeBook): Row[] {
     (token, index, all) => token.kind !== 'arrow' && !isAside(token, index, all, codes),
   );
 
+  const leading = deadheadsLead(stream);
   const runs: Run[] = [];
   stream.forEach((token, index) => {
     const run = runs.at(-1);
@@ -140,7 +146,8 @@ export function splitStream(source: Token[], codes: CodeBook): Row[] {
     const number = goesOn && unwrapNumber(run, token, codes);
     const carriedIn = index === 0 && joinedDays.has(token.day) && isAirport(token) && !codes(token.text).known;
     if (number) runs.splice(-1, 1, { kind: 'sector', tokens: [number] });
-    else if (goesOn && accepts(run, token, next, codes)) run.tokens.push(token);
+    else if (goesOn && !(leading && token.kind === 'deadhead') && accepts(run, token, next, codes))
+      run.tokens.push(token);
     else if (carriedIn) runs.push({ kind: 'sector', tokens: [...source.slice(0, 1), token] });
     else runs.push({ kind: kindStartedBy(token, next?.day === token.day ? next : undefined, codes), tokens: [token] });
   });

@@ -16,6 +16,7 @@ export interface TableLine {
 }
 
 const SAMPLE_LINES = 40;
+const RAISED_ORDINAL = /^(?:ST|ND|RD|TH)$/;
 /** In font sizes, and as a share of the distance between rows: lines closer than both are one row. */
 const SAME_ROW = 0.9;
 const SAME_ROW_SHARE = 0.55;
@@ -45,7 +46,10 @@ function levelRows(lines: TableLine[]): TableLine[] {
       reference?.line.sheet === line.sheet && line.y - reference.line.y < 2.6 * line.size ? reference.token : undefined;
     const tokens = wrapped
       ? line.tokens.filter(
-          (token) => gapBetween(token, wrapped) > 0 || token.kind === 'reference' || line.tokens[0]?.kind === 'date',
+          (token) =>
+            gapBetween(token, wrapped) > 0 ||
+            token.kind === 'reference' ||
+            line.tokens.some(({ kind }) => kind === 'date'),
         )
       : line.tokens;
     const token = line.tokens.find(({ kind }) => kind === 'reference');
@@ -62,7 +66,7 @@ function levelRows(lines: TableLine[]): TableLine[] {
       !tokens.some((one) => row.tokens.some((other) => (one.time || other.time) && gapBetween(one, other) < 0))
     )
       row.tokens = [...row.tokens, ...tokens].sort((a, b) => a.left - b.left);
-    else if (tokens.length > 0) rows.push({ ...line, tokens });
+    else if (tokens.length > 0) rows.push({ sheet: line.sheet, y: line.y, size: line.size, tokens });
     above = line;
   }
   return rows;
@@ -74,24 +78,18 @@ export function readTable(
   context: ShapeContext,
 ): { lines: TableLine[]; levelled: TableLine[]; headed: boolean } {
   const sections = daySections(sheets, context);
-  const lines = sections.flatMap(({ heading, lines }) => {
-    const sample = lines
-      .slice(0, SAMPLE_LINES)
-      .flatMap(({ line }) => (looksLikeSector(line.tokens) ? line.tokens : []));
-    const columns = heading.length > 0 && lines.length > 0 && readColumns(heading, sample);
-    return lines
-      .map(({ sheet, line: { y, size, tokens } }) => ({
-        sheet,
-        y,
-        size,
-        tokens: columns ? applyColumns(tokens, columns) : tokens,
-      }))
-      .filter(({ tokens }) =>
-        tokens.some(
-          ({ role, text, kind }) =>
-            (role !== 'ignored' || kind === 'label' || context.codes(text).type) && !/^(?:ST|ND|RD|TH)$/.test(text),
-        ),
-      );
-  });
+  const saysSomething = ({ role, text, kind }: Token) =>
+    (role !== 'ignored' || kind === 'label' || context.codes(text).type) && !RAISED_ORDINAL.test(text);
+  const lines: TableLine[] = [];
+  for (const { heading, lines: body } of sections) {
+    const sample: Token[] = [];
+    for (const { line } of heading.length > 0 ? body.slice(0, SAMPLE_LINES) : [])
+      if (looksLikeSector(line.tokens)) sample.push(...line.tokens);
+    const columns = heading.length > 0 && body.length > 0 && readColumns(heading, sample);
+    for (const { sheet, line } of body) {
+      const tokens = columns ? applyColumns(line.tokens, columns) : line.tokens;
+      if (tokens.some(saysSomething)) lines.push({ sheet, y: line.y, size: line.size, tokens });
+    }
+  }
   return { lines, levelled: levelRows(lines), headed: sections.some(({ heading }) => heading.length > 0) };
 }
