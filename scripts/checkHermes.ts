@@ -21,18 +21,19 @@ const run = (program: string, ...args: string[]) =>
 function runOnHermes(): string {
   const [bundle, script] = [join(OUTPUT, 'bundle.js'), join(OUTPUT, 'script.js')];
   mkdirSync(OUTPUT, { recursive: true });
-  const options = '--platform android --dev false --minify false --entry-file scripts/hermes/entry.ts --bundle-output';
-  run(process.execPath, require.resolve('expo/bin/cli'), 'export:embed', ...options.split(' '), bundle);
+  const options = '--platform android --dev false --minify false --bundle-output';
+  const entry = ['--entry-file', require.resolve('./hermes/entry.ts')];
+  run(process.execPath, require.resolve('expo/bin/cli'), 'export:embed', ...entry, ...options.split(' '), bundle);
   const phoneCompiler = join(folderOf('hermes-compiler', folderOf('react-native')), 'hermesc', BINARIES, 'hermesc');
   run(phoneCompiler, '-w', '-O', '-emit-binary', '-out', `${bundle}.hbc`, bundle);
 
   // The only VM that runs outside a phone is an older one, so the syntax is lowered for it. That adds no built-ins.
-  const lowered = ['scripts/hermes/newerBuiltIns.js', 'scripts/hermes/nativeHost.js', bundle].map(
+  const lowered = [require.resolve('./hermes/newerBuiltIns.js'), require.resolve('./hermes/nativeHost.js'), bundle].map(
     (file) => transformSync(readFileSync(file, 'utf8'), { isModule: false, jsc: { target: 'es5' } }).code,
   );
   const files = CHECKS.map(({ file }) => (file ? readFileSync(file, 'latin1') : ''));
   writeFileSync(script, [`var checkFiles = ${JSON.stringify(files)};`, ...lowered].join('\n'));
-  const tools = join(folderOf('hermes-engine-cli'), BINARIES);
+  const tools = join(dirname(require.resolve('hermes-engine-cli/package.json')), BINARIES);
   run(join(tools, 'hermesc'), '-w', '-O', '-emit-binary', '-out', `${script}.hbc`, script);
   return run(join(tools, 'hermes'), '-Xmicrotask-queue', `${script}.hbc`);
 }

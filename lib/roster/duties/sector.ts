@@ -82,21 +82,10 @@ export function readSector(parts: Parts, deadhead: boolean, { carriers }: Habits
   if (row.loose && Number(flightNo !== undefined) + Math.min(places.length, 2) + Math.min(times.length, 2) < 3)
     return undefined;
   if (row.loose && times.length === 0 && row.tokens.every(isRemark)) return undefined;
-  const { report, dep, arr, release, block, warning } = sectorTimes(times, from, to);
   const byRoad = !flightNo && row.tokens.some(({ text }) => GROUND_TRANSFER.test(text));
   const tick = findTick(parts);
-  const sector: Reading = {
-    type: deadhead || byRoad ? 'deadhead' : 'flight',
-    flightNo,
-    from,
-    to,
-    report,
-    dep,
-    arr,
-    release,
-    block,
-    warning,
-  };
+  const type: Reading['type'] = deadhead || byRoad ? 'deadhead' : 'flight';
+  const sector: Reading = Object.assign({ type, flightNo, from, to }, sectorTimes(times, from, to));
 
   if (byRoad) sector.warning = 'This is a ground transfer. It is kept as a deadhead.';
   else if (row.tokens.some(({ text }) => text !== from && text !== to && CANCELLED.test(text)))
@@ -106,6 +95,6 @@ export function readSector(parts: Parts, deadhead: boolean, { carriers }: Habits
   if (!from || !to) sector.error = 'A flight needs two 3-letter airport codes.';
   else if (places.length > 2 && places.slice(1, 3).every(({ before }) => /[-/]/.test(before)))
     sector.error = 'The row holds several flights without the times of each.';
-  else if (!dep) sector.error = 'The flight has no departure time.';
+  else if (!sector.dep) sector.error = 'The flight has no departure time.';
   return sector;
 }
