@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { Card, Divider, Fact, ItemRow, ListCard, Screen, Section, Segments } from '@/components/ui';
 import { BackupRow } from '@/features/backup';
+import { RestRuleRow } from '@/features/limits';
 import { ProSection } from '@/features/pro';
 import { useServices } from '@/hooks/useServices';
 import { findAirport } from '@/lib/airports';
 import { dotted } from '@/lib/text';
-import { HOUR, lengthText } from '@/lib/time';
 import { saveSettings, useSettings } from '@/stores/settings';
 
 const APPEARANCES = [
@@ -16,7 +16,7 @@ const APPEARANCES = [
 
 export function ProfileScreen() {
   const { storage } = useServices();
-  const { baseIata, tz, reportOffsetMin, restMinHours, appearance } = useSettings();
+  const { baseIata, tz, reportOffsetMin, appearance } = useSettings();
   return (
     <Screen kind="tab" title="Profile">
       <Card style={{ paddingVertical: 4 }}>
@@ -29,14 +29,8 @@ export function ProfileScreen() {
         <Divider />
         <Fact label="Time zone" value={tz === 'utc' ? 'UTC' : 'Local at each airport'} />
         <Fact label="Report offset" value={`${reportOffsetMin} min`} />
-        <Fact label="Minimum rest" value={lengthText(restMinHours * HOUR)} />
         <Divider />
-        <ItemRow
-          icon="moon"
-          title="Rest rule"
-          detail="Set hours, EASA or FAA"
-          onPress={() => router.push('/profile/rest')}
-        />
+        <RestRuleRow />
       </Card>
       <ProSection />
       <Section label="Your data">

@@ -34,6 +34,7 @@ test.describe('@readiness', () => {
     await expect(app.button(/^Checklist.*1 left/)).toBeVisible();
     await app.tab('Profile');
     await chooseRule(app, 'FAA');
+    await expect(app.button(/^Rest rule.*FAA.*at least 10 h/)).toBeVisible();
     await app.tab('Home');
     await expect(app.text(READY)).toBeVisible();
   });
