@@ -90,7 +90,6 @@ test('a month on reserve in Baltimore, with a bid for the next @journey', async 
   await app.press('Share bid');
   await app.choose('Commas');
   expect(await app.sharedFile('Share 2 line numbers')).toBe('026,003');
-  await app.press('Close');
   await app.press('Back');
   await app.press('Back');
 
