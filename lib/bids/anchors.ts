@@ -1,13 +1,14 @@
 import { findAirport } from '../airports';
-import { distinct } from '../lists';
+import { distinct, groupBy, lowest } from '../lists';
+import { isCalendarWord } from './dates';
 import { isWeek } from './dayHeaders';
 import { LABELLED_NUMBER, type Row } from './rows';
 import { labelledTotals } from './totals';
-import { EXAMPLE, LINE_LABEL, LINE_NUMBER } from './vocabulary';
+import { EXAMPLE, LINE_LABEL, LINE_NUMBER, PAIRING_LABEL, totalNamed } from './vocabulary';
 
-/** Where a line's number is printed: under a heading, after "Line", after the base's code, or by itself. */
+/** Where a line's number is printed: under a heading, after "Line", after another word such as the base, or by itself. */
 export interface Anchor {
-  style: 'column' | 'labelled' | 'based' | 'bare';
+  style: 'column' | 'labelled' | 'prefixed' | 'bare';
   row: number;
   number: string;
   /** The text that gave the number, with its label. */
@@ -17,8 +18,14 @@ export interface Anchor {
 const LEADING_NUMBER = new RegExp(
   `^(?:${LINE_LABEL} ?|#|([A-Z]{3})\\s)?(${LINE_NUMBER})[*.:]?(?=\\s|$)(?! (?:DAYS|LINES)\\b(?! OFF\\W+\\d))`,
 );
+const PREFIXED_NUMBER = new RegExp(
+  `^(?!(?:${PAIRING_LABEL}|PAGE)S?\\b)([A-Z]{2,12})[.:]?\\s#?(${LINE_NUMBER})[*.:]?(?=\\s|$)`,
+);
 /** A longer range is a number with a hyphen in it. */
 const MOST_ON_A_ROW = 20;
+
+/** In rows: how far below a title such as "Pattern 7" its days off may stand. */
+const TOTALS_REACH = 5;
 
 /** The digits of a line's number, for putting lines in order. */
 export const orderOf = ({ number }: Anchor): number => parseInt(number.replace(/^\D+/, ''));
@@ -45,27 +52,54 @@ export function findAnchors(rows: Row[]): Anchor[] {
     const listed = LEADING_NUMBER.exec(row.columns.lineNo ?? '');
     if (listed && !/^\d+\sLINES/.test(row.text)) return anchor('column', listed[0], listed[2]);
     const labelled = LABELLED_NUMBER.exec(row.text);
-    if (labelled && (/LINE|LN/.test(labelled[0]) || !/^20\d\d$/.test(labelled[1] ?? '')))
-      return anchor('labelled', labelled[0], labelled[1]);
+    if (labelled) return anchor('labelled', labelled[0], labelled[1]);
 
-    const [printed, base, number] = LEADING_NUMBER.exec(row.text) ?? [];
-    if (!printed || (base && (!findAirport(base) || labelledTotals(printed).length > 0))) return [];
+    const [printed, word, number] = LEADING_NUMBER.exec(row.text) ?? PREFIXED_NUMBER.exec(row.text) ?? [];
+    if (!printed || (word && (totalNamed(word) || (isCalendarWord(word) && !findAirport(word))))) return [];
     const beside =
       gridded && index >= firstHead - 1 && (row.side[0]?.left ?? 0) < (row.header?.columns[0]?.centre ?? Infinity);
+    const titles = printed.startsWith('#') || (word && !findAirport(word));
     const totalled = () =>
-      labelledTotals(row.text.slice(printed.length).trim()).some(({ total }) => total === 'daysOff');
-    return beside || totalled() ? anchor(base ? 'based' : 'bare', printed, number) : [];
+      [
+        row.text.slice(printed.length).trim(),
+        ...rows.slice(index + 1, titles ? index + TOTALS_REACH : 0).map(({ text }) => text),
+      ]
+        .flatMap(labelledTotals)
+        .some(({ total }) => total === 'daysOff');
+    return beside || totalled() ? anchor(word ? 'prefixed' : 'bare', printed, number) : [];
   });
 }
 
-/** Keeps one style of anchor on each panel. "ONT 7" numbers a line, but "CVG 767" on every line names the fleet. */
+const labelOf = ({ printed, number }: Anchor) => printed.slice(0, printed.lastIndexOf(number)).trim();
+const variety = (anchors: Anchor[]) => distinct(anchors.map(({ number }) => number)).length;
+
+/** "ONT 7" and "Sel 7" number lines, but "CVG 767" on every line names the fleet, and "Pos 3" does not count up. */
+function numberingPrefixed(prefixed: Anchor[], bare: Anchor[]): Anchor[] {
+  const based = prefixed.filter((anchor) => findAirport(labelOf(anchor)));
+  if (variety(based) * 3 > based.length && (variety(based) > 1 || bare.length === 0)) return based;
+  const rising = [...groupBy(prefixed, labelOf).values()].filter((group) => {
+    const falls = group.filter((anchor, index) => orderOf(anchor) < orderOf(group[index - 1] ?? anchor));
+    return falls.length * 10 < group.length && variety(group) * 3 > group.length && variety(group) > 1;
+  });
+  return variety(lowest(rising, (group) => -variety(group)) ?? []) > variety(bare) ? rising.flat() : [];
+}
+
+/** Keeps one style of anchor on each panel. */
 export function chooseAnchors(panels: { rows: Row[]; anchors: Anchor[] }[]): Anchor[][] {
-  const all = panels.flatMap(({ anchors }) => anchors);
-  const based = all.filter(({ style }) => style === 'based').map(({ number }) => number);
-  const different = distinct(based).length;
-  const basedCount = different * 3 > based.length && (different > 1 || all.every(({ style }) => style !== 'bare'));
-  const styles = ['column', 'labelled', basedCount ? 'based' : 'bare'];
-  return panels.map(({ rows, anchors }) => {
+  const byStyle = groupBy(
+    panels.flatMap(({ anchors }) => anchors),
+    ({ style }) => style,
+  );
+  const prefixed = new Set(numberingPrefixed(byStyle.get('prefixed') ?? [], byStyle.get('bare') ?? []));
+  // "Schedule 2027" is a title, unless other schedules have other numbers.
+  const years = new Set(
+    [...groupBy(byStyle.get('labelled') ?? [], labelOf)].flatMap(([label, group]) =>
+      !/LINE|LN/.test(label) && variety(group) === 1 && /20\d\d/.test(group[0].number) ? group : [],
+    ),
+  );
+  const styles = ['column', 'labelled', prefixed.size > 0 ? 'prefixed' : 'bare'];
+  return panels.map(({ rows, anchors: found }) => {
+    const anchors = found.filter((anchor) => (anchor.style === 'prefixed' ? prefixed.has(anchor) : !years.has(anchor)));
     const best = styles.find((style) => anchors.some((anchor) => anchor.style === style));
     const chosen = anchors.filter(({ style }) => style === best);
     if (best !== 'bare') return chosen;

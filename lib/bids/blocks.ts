@@ -24,6 +24,9 @@ export interface Block {
   section?: LineKind;
 }
 
+/** A section's title holds on the next page if the numbers carry on within this. */
+const SECTION_STEP = 5;
+
 const hasTotals = (row: Row) => !row.sentence && labelledTotals(row.text).some(({ total }) => total !== 'other');
 const isTitle = (row: Row) =>
   SUMMARY.test(row.text) || row.grid.some(({ text }) => text.length > 4 && SUMMARY.test(text.toUpperCase()));
@@ -98,7 +101,8 @@ export function toBlocks(panels: Panel[], isAppendix: (panel: Panel) => boolean)
       continue;
     }
 
-    let section: LineKind | undefined;
+    const step = open && anchors[0] ? orderOf(anchors[0]) - orderOf(open.anchor) : Infinity;
+    let section = Math.abs(step) <= SECTION_STEP ? open?.section : undefined;
     const readTitle = (row: Row) => {
       if (isTitle(row) && !row.sentence) section = kindNamed(`${row.text} ${rowText(row.grid)}`) ?? section;
     };

@@ -1,8 +1,7 @@
 import { findAirport } from '../airports';
 import { groupBy } from '../lists';
 import { centreOf, startsCell, type Word } from '../pdf';
-import { datesIn, weekdayOf, type DateKey, type DateSpan } from '../time';
-import { abbreviates, findDates, isRange, placeDate } from './dates';
+import type { DateKey } from '../time';
 import { isWeek, type DayHeader } from './dayHeaders';
 import { piecesOf, rowText, splitEach } from './pieces';
 import type { Row } from './rows';
@@ -93,6 +92,9 @@ export function isTimeline(bands: Band[]): boolean {
     });
   });
   const crossing = (edge: number) => spans.filter(({ from, to }) => Math.ceil(from - edge) < to - edge).length;
+  // Layovers that are centred on the night fall to either side of midnight.
+  const atEdge = (side: number) => spans.filter(({ from, to }) => side * (from + to) > 0.8).length;
+  if (Math.min(atEdge(-1), atEdge(1)) > TIMELINE_SHARE * spans.length) return true;
   return (
     spans.length > 0 &&
     Array.from({ length: 25 }, (_, step) => crossing(step / 25)).every((count) => count > TIMELINE_SHARE * spans.length)
@@ -106,7 +108,7 @@ function columnAt({ columns, pitch, spare }: DayHeader, x: number): number {
 }
 
 /** "CLT-BOS" and "C12/BOS" are two tokens each, and "D/H" or "---" is one. */
-const toTokens = (text: string): string[] =>
+export const toTokens = (text: string): string[] =>
   text.match(/\d\d?:\d\d|\b[A-Z]\/[A-Z]\b|\*?[A-Za-z0-9]+(?:\.\d*)?/g) ?? [text];
 
 /** The tokens of each column. On a timeline only the top row keeps to a day: the one on which its bar begins. */
@@ -118,57 +120,4 @@ export function columnTokens({ header, words }: Band, timeline: boolean): string
     tokens[columnAt(header, timeline ? word.left + word.size / 6 : centreOf(word))]?.push(...toTokens(word.text));
   }
   return tokens;
-}
-
-/** Days that are listed by date, one or several to a row. `spanned` has what is printed for a whole trip at once. */
-export function listedCells(rows: Row[], period: DateSpan): { cells: Cells; spanned: string[] } {
-  const cells: Cells = new Map();
-  const spanned: string[] = [];
-  const numbered =
-    rows.filter(({ text, headings }) => !headings && /^\d\d?(\s|$)/.test(text) && findDates(text)[0]?.start !== 0)
-      .length > 4;
-  let previous: DateKey | undefined;
-  const add = (date: DateKey, tokens: string[]) => cells.set(date, [...(cells.get(date) ?? []), ...tokens]);
-
-  for (const row of rows) {
-    const text = rowText(row.side);
-    const printed = row.side.map((word) => word.text).join(' ');
-    const tokensIn = (start: number, end?: number) =>
-      printed
-        .slice(start, end)
-        .replace(/\bhotel\b.*/i, '')
-        .split(' ')
-        .filter((word) => /[^:,;|]/.test(word))
-        .flatMap(toTokens);
-    const mentions = findDates(text, numbered).filter(
-      ({ month, weekday, start }) => month || weekday !== undefined || start === 0,
-    );
-    // A day's later sectors need not repeat its date.
-    if (mentions.length === 0 && previous && /\b[A-Z]{3}\W+[A-Z]{3}\b/.test(printed) && /\d/.test(text))
-      add(previous, tokensIn(0));
-
-    for (let index = 0, mention; (mention = mentions[index]); index++) {
-      const from = placeDate(mention, period, previous);
-      if (!from) continue;
-      const next = mentions[index + 1];
-      const last =
-        next &&
-        (isRange(text, mention, next) ||
-          (mentions.length === 2 && next.start === mention.end + 1 && next.end < text.length))
-          ? (index++, next)
-          : mention;
-      const to = placeDate(last, period, from) ?? from;
-      const tokens = tokensIn(last.end, mentions[index + 1]?.start);
-      const isWeekday = (token = '', date = from) =>
-        token.length > 1 && abbreviates(token.toUpperCase().replace('.', ''), weekdayOf(date));
-      const before = mention === mentions[0] && !row.columns.lineNo ? tokensIn(0, mention.start) : [];
-      if (isWeekday(before.at(-1))) before.pop();
-      else if (mention.weekday === undefined && isWeekday(tokens[0], to)) tokens.shift();
-      add(from, [...before, ...tokens]);
-      if (to > from) spanned.push(...tokens);
-      for (const date of datesIn({ from, to }).slice(1)) add(date, tokens.length === 1 ? tokens : [RUNS_ON]);
-      previous = to;
-    }
-  }
-  return { cells: [...cells.values()].some((tokens) => tokens.length > 0) ? cells : new Map(), spanned };
 }

@@ -35,6 +35,9 @@ const DAY = '(\\d\\d?)(?:ST|ND|RD|TH)?';
 export const monthNamed = (name: string): number | undefined =>
   MONTH_NAMES.findIndex((names) => names.includes(name)) + 1 || undefined;
 
+const CALENDAR_WORD = new RegExp(`^(?:${MONTH}|${WEEKDAY}|DAY|WEEK|WK)$`);
+export const isCalendarWord = (word: string): boolean => CALENDAR_WORD.test(word);
+
 const ABBREVIATIONS = WEEKDAY_NAMES.map(
   ([name = '']) => new Set([...name].flatMap((_, end) => [name.slice(0, end + 1), `${name.slice(0, end + 1)}.`])),
 );

@@ -42,7 +42,7 @@ function divide(word: Word): Word | Word[] {
 
 function asDays(word: Word): DayColumn | DayColumn[] | undefined {
   const bare = /^\d\d?$/.test(word.text) ? word.text : /^[MTWFS]?(\d\d?)[MTWFS]?$/.exec(word.text)?.[1];
-  if (!bare && !/^(\d\d?-?[A-Za-z]{2,3}|[A-Za-z]{2,3}-?\d\d?|\d+[-/][-/\d]+)$/.test(word.text)) return undefined;
+  if (!bare && !/^(\d\d?-?[A-Za-z]{2,3}|[A-Za-z]{2,3}-?\d\d?|\d+([-/]\d+){1,2})$/.test(word.text)) return undefined;
   const centre = centreOf(word);
   if (bare) return Number(bare) >= 1 && Number(bare) <= 31 ? { word, centre, day: Number(bare) } : undefined;
   return findDates(fold(word.text))
@@ -60,7 +60,8 @@ function runFrom(days: DayColumn[], start: number): DayColumn[] {
     if (!follows(last.day, next.day) || next.word === last.word || (month && next.month && month !== next.month))
       continue;
     const pace = run.length > 1 ? ((next.centre - last.centre) * (run.length - 1)) / (last.centre - first.centre) : 1;
-    if (pace > 0.55 && pace < 1.8) run.push(next);
+    // Where days touch, the space between two weeks doubles the step.
+    if ((pace > 0.55 && pace < 1.8) || (pace > 0.4 && !startsCell(last.word, next.word))) run.push(next);
   }
   return run;
 }
@@ -132,6 +133,7 @@ function weekdaysIn(words: Word[]): { word: Word; weekday: number }[] {
   const names = words.filter(({ text }) => /^[A-Za-z]\D{0,8}$/.test(text));
   if (names.length < WEEK) return [];
   const texts = names.map(({ text }) => text.toUpperCase());
+  if (!texts.some((text) => abbreviates(text, 0))) return [];
   for (let start = 0; start + WEEK <= texts.length && start < WEEK * 2; start++) {
     for (let first = 0; first < WEEK; first++) {
       let length = 0;

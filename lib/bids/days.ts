@@ -9,7 +9,7 @@ import { markOf, type Mark } from './vocabulary';
 /** What one day of a line holds. */
 export interface Day {
   date: DateKey;
-  shows: Exclude<Mark, 'deadhead'> | 'blank' | 'trip' | 'unknown';
+  shows: Exclude<Mark, 'deadhead'> | 'blank' | 'unknown';
   tokens: string[];
   /** In order, so the last is where the day ends. */
   airports: string[];
@@ -34,19 +34,28 @@ function isTypoOf(code: string, token: string): boolean {
   return Math.abs(code.length - token.length) < 2 && shared >= Math.max(2, token.length - 1);
 }
 
-/** Reads "X = day off", "R1 = reserve" and "LCR is long call reserve". */
+const MEANING =
+  '(?:(?:[A-Z]+ )?(DAY OFF)|(OFF\\b|FREE|REST DAY)|(FLYING|TRIP$)|(AIRPORT )?(?:[A-Z]+ CALL )?(?:RESERVE|STANDBY))';
+const EXPLAINED = new RegExp(`(?:^|\\s)(\\S{1,4}) ?(?:=|IS |MEANS ) ?(?:A )?${MEANING}`, 'g');
+const KEYED = new RegExp(`^([^\\s\\d]{1,2}):? ${MEANING}(?: DAY)?$`, 'g');
+
+/** Reads "X = day off", "LCR is long call reserve", and "F flying" where that stands by itself. */
 export function readLegend(texts: string[]): Map<string, Mark> {
-  const entries = texts.flatMap((text) => [
-    ...text.matchAll(
-      /(?:^|\s)(\S{1,4}) ?(?:=|IS |MEANS ) ?(?:A )?(?:(DAY OFF|OFF\b|FREE)|(AIRPORT )?(?:[A-Z]+ CALL )?(?:RESERVE|STANDBY))/g,
-    ),
-  ]);
+  const entries = texts
+    .flatMap((text) => text.split(/\t|[,;] /))
+    .flatMap((text) => [...text.matchAll(KEYED), ...text.matchAll(EXPLAINED)]);
   return new Map(
     entries
       .filter(([, code]) => code !== 'DAY')
-      .map(([, code = '', off, airport]) => [code, off ? 'off' : airport ? 'open' : 'reserve']),
+      .map(([, code = '', dayOff, off, trip, airport]) => [
+        code,
+        (dayOff ?? off) ? 'off' : trip ? 'trip' : airport ? 'open' : 'reserve',
+      ]),
   );
 }
+
+export const markIn = (legend: Map<string, Mark>, token: string): Mark | undefined =>
+  legend.get(token.toUpperCase()) ?? markOf(token.toUpperCase());
 
 /** Tells a line's airports from its codes. SBA is standby on one line and Santa Barbara on another. */
 export function airportTest(groups: string[][], { legend, tripIds, stated }: DayContext): (token: string) => boolean {
@@ -91,14 +100,12 @@ export function readDays(cells: Cells, isAirport: (token: string) => boolean, { 
     if (printed.length === 0) return { date, shows: 'blank', tokens: printed, airports: printed };
     const tokens = /^(DAY OFF|(OFF|REST|FREE) DAY)$/i.test(printed.join(' ')) ? ['OFF'] : printed;
     const airports = tokens.filter(isAirport);
-    const marks = tokens.map((token) =>
-      tripIds.has(token) ? undefined : (legend.get(token.toUpperCase()) ?? markOf(token.toUpperCase())),
-    );
+    const marks = tokens.map((token) => (tripIds.has(token) ? undefined : markIn(legend, token)));
     const day = (shows: Day['shows']) => ({ date, shows, tokens, airports });
     if (airports.length > 0 || tokens.includes(RUNS_ON)) return day('trip');
     const duty = (['reserve', 'open', 'ground'] as const).find((mark) => marks.includes(mark));
     if (duty) return day(duty);
-    if (tokens.some((token) => isTripId(token) || tripIds.has(token))) return day('trip');
+    if (marks.includes('trip') || tokens.some((token) => isTripId(token) || tripIds.has(token))) return day('trip');
     return day(marks.includes('off') ? 'off' : marks.every((mark) => mark === 'dash') ? 'dash' : 'unknown');
   });
 }

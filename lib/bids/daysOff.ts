@@ -1,4 +1,4 @@
-import { lowest } from '../lists';
+import { groupBy, lowest } from '../lists';
 import { inSpan, type DateKey, type DateSpan } from '../time';
 import type { Day } from './days';
 
@@ -18,6 +18,21 @@ const RULES: OffRule[] = [
   (day, away) => marked(day, away) || (dashed(day, away) && !away),
 ];
 
+const MOST_CODES = 4;
+
+/** A package may have a mark of its own, which will be among its commonest. */
+function ownMarks(lines: Evidence[]): OffRule[] {
+  const codes = lines.flatMap(({ days }) => days.filter(({ shows, tokens }) => shows !== 'trip' && tokens.length > 0));
+  return [...groupBy(codes, ({ tokens }) => tokens.join())]
+    .sort(([, a], [, b]) => b.length - a.length)
+    .slice(0, MOST_CODES)
+    .map(
+      ([code]) =>
+        ({ tokens }) =>
+          tokens.join() === code,
+    );
+}
+
 export interface Evidence {
   days: Day[];
   daysOff: number | null;
@@ -35,9 +50,17 @@ export function datesOff(days: Day[], rule: OffRule, period: DateSpan, base: str
  * The rule under which most lines have the days off that their totals say, and how many do. There is none where the
  * days cannot be told, as when only the first day of each trip is printed.
  */
-export function chooseOffRule(lines: Evidence[], period: DateSpan, base: string): { rule?: OffRule; agreeing: number } {
+export function chooseOffRule(
+  lines: Evidence[],
+  period: DateSpan,
+  base: string,
+  timeline: boolean,
+): { rule?: OffRule; agreeing: number } {
+  // A bar's length is not in the text, so only marks can tell the days off between bars.
+  const marking = lines.filter(({ days }) => days.some(({ shows }) => shows === 'off'));
+  if (timeline && marking.length <= lines.length / 2) return { agreeing: 0 };
   const totalled = lines.filter(({ daysOff, days }) => daysOff && days.length > 0);
-  const scored = RULES.map((rule) => ({
+  const scored = [...RULES, ...ownMarks(totalled)].map((rule) => ({
     rule,
     agreeing: totalled.filter(({ days, daysOff }) => datesOff(days, rule, period, base).length === daysOff).length,
   }));

@@ -1,8 +1,9 @@
+import { gapBetween } from '../pdf';
 import { addDays, datesIn, type DateKey } from '../time';
 import { numbersOf, type Anchor } from './anchors';
 import type { Block } from './blocks';
 import { readBlockTotals } from './blockTotals';
-import { columnTokens, toBands, type Band, type Cells } from './cells';
+import { columnTokens, toBands, toTokens, type Band, type Cells } from './cells';
 import { follows, type DayColumn } from './dayHeaders';
 import type { LineKind } from './line';
 import { readTripTimes, type TripTimes } from './pattern';
@@ -10,7 +11,7 @@ import { dateColumns, type Calendar } from './period';
 import { splitEach } from './pieces';
 import type { Row } from './rows';
 import type { PrintedTotal } from './totals';
-import { kindNamed } from './vocabulary';
+import { KIND_HEADING, kindNamed } from './vocabulary';
 
 /** What the package prints for a line, before its conventions are known. */
 export interface Draft {
@@ -22,6 +23,8 @@ export interface Draft {
   /** What the line calls itself, and what its section calls it. */
   stated?: LineKind;
   section?: LineKind;
+  /** What stands under a heading such as "Type". */
+  kindCode?: string;
   totals: PrintedTotal[];
   payPeriods: number;
   cells: Cells;
@@ -30,6 +33,9 @@ export interface Draft {
   dayRows: Row[];
   tripTimes: TripTimes;
   remarks: string[];
+  /** Its folded text that is neither a total nor in a day's cell. */
+  leftovers: string[];
+  inCapitals: (word: string) => boolean;
   warnings: string[];
 }
 
@@ -67,7 +73,7 @@ function toStrips(bands: Band[]): Band[][] {
 export function toDrafts(block: Block, timeline: boolean, dater: ReturnType<typeof createDater>): Draft[] {
   const { anchor, anchorRow, page, section } = block;
   const { bands, remarks } = toBands(block.rows);
-  const { totals, dayRows, payPeriods } = readBlockTotals(block, timeline);
+  const { totals, dayRows, payPeriods, leftovers } = readBlockTotals(block, timeline);
   const cells: Cells = new Map();
   const warnings: string[] = [];
   for (const strip of toStrips(bands)) {
@@ -84,6 +90,7 @@ export function toDrafts(block: Block, timeline: boolean, dater: ReturnType<type
       Math.abs(row.y - anchorRow.y) < anchorRow.size ||
       (row.y - anchorRow.y < 7 * anchorRow.size && 'side' in row && !/[\d=]/.test(row.text)),
   );
+  const kindHeading = anchorRow.headings?.find(({ text }) => KIND_HEADING.test(text));
   return numbersOf(anchor).map((lineNo) => ({
     lineNo,
     page,
@@ -91,13 +98,18 @@ export function toDrafts(block: Block, timeline: boolean, dater: ReturnType<type
     text: anchorRow.text.replaceAll('\t', ' '),
     stated: kindNamed(near.map(({ text }) => text).join('\t')),
     section,
+    kindCode: kindHeading && anchorRow.side.find((word) => gapBetween(word, kindHeading) < 0)?.text,
     totals,
     payPeriods,
     cells,
-    spanned: timeline ? splitEach(bands, ({ words }) => words.map(({ text }) => text)) : [],
+    spanned: timeline
+      ? splitEach(bands, ({ words }) => splitEach(words, ({ text }) => (/^\d/.test(text) ? undefined : toTokens(text))))
+      : [],
     dayRows,
     tripTimes: readTripTimes([...remarks, ...block.rows].map(({ text }) => text).join(' ')),
     remarks: remarks.map(({ text }) => text),
+    leftovers: [...leftovers, ...remarks.map(({ text }) => text)],
+    inCapitals: (word) => block.rows.some(({ printed }) => printed.some(({ text }) => text.includes(word))),
     warnings: [...warnings],
   }));
 }
@@ -126,6 +138,7 @@ export function mergeDrafts(drafts: Draft[]): Draft[] {
       same.cells = new Map([...draft.cells, ...same.cells]);
       same.spanned = [...same.spanned, ...draft.spanned];
       same.dayRows = [...same.dayRows, ...draft.dayRows];
+      same.leftovers = [...same.leftovers, ...draft.leftovers];
       same.tripTimes = new Map([...draft.tripTimes, ...same.tripTimes]);
       same.stated ??= draft.stated;
       same.warnings.push(...draft.warnings);

@@ -3,12 +3,12 @@ import { distinct } from '../lists';
 import { counted } from '../text';
 import type { DateKey, DateSpan } from '../time';
 import { settleTotal } from './blockTotals';
-import { listedCells } from './cells';
 import { listedDates } from './dates';
-import { airportTest, readDays } from './days';
+import { airportTest, markIn, readDays, type Day } from './days';
 import { datesOff, type OffRule } from './daysOff';
 import type { Draft } from './drafts';
 import { DAY_OFF, DAY_ON, DAY_UNKNOWN, type BidLine, type LineKind } from './line';
+import { listedCells, spelledCells } from './listedDays';
 import type { Pairing } from './pairings';
 import { joinPairings, toPattern } from './pattern';
 import { toMinutes } from './totals';
@@ -48,10 +48,7 @@ function readTotals(draft: Draft, { decimal, dates }: Conventions) {
     blockMinutes: settle('block', minutes).value,
     awayMinutes: settle('away', minutes).value,
     daysOff: daysOff.value,
-    doubts: [
-      ...(credit.doubt ? [`Its credit is unclear: the package prints “${credit.doubt}”.`] : []),
-      ...(daysOff.doubt ? [`Its days off are unclear: the package prints “${daysOff.doubt}”.`] : []),
-    ],
+    doubts: { credit: credit.doubt, daysOff: daysOff.doubt },
   };
 }
 
@@ -59,18 +56,24 @@ function readTotals(draft: Draft, { decimal, dates }: Conventions) {
 export function interpret(draft: Draft, conventions: Conventions) {
   const { legend, pairings, period, dates, timeline } = conventions;
   const gridded = [...draft.cells.values()].some((tokens) => tokens.length > 0);
-  const { cells, spanned } = gridded || timeline ? draft : listedCells(draft.dayRows, period);
+  const spelled = gridded ? undefined : spelledCells(draft.leftovers, dates);
+  const listed = spelled || gridded || timeline ? undefined : listedCells(draft.dayRows, period);
+  const [cells, trips] = [spelled ?? listed?.cells ?? draft.cells, listed?.trips ?? []];
+  const spanned = [...draft.spanned, ...trips.flatMap(({ tokens }) => tokens)];
   if (!gridded && cells.size > 0) for (const date of dates) cells.set(date, cells.get(date) ?? []);
   const context = { legend, tripIds: new Set(draft.tripTimes.keys()), stated: draft.stated ?? draft.section };
   const isAirport = airportTest([...cells.values(), spanned], context);
+  const marksOff = () => [...cells.values()].some(([token]) => token && markIn(legend, token) === 'off');
   const days = readDays(
-    timeline ? new Map([...cells].filter(([, tokens]) => tokens.some((token) => !isAirport(token)))) : cells,
+    timeline && !marksOff()
+      ? new Map([...cells].filter(([, tokens]) => tokens.some((token) => !isAirport(token))))
+      : cells,
     isAirport,
     context,
   );
   const joined = joinPairings(timeline ? [] : days, pairings);
   for (const day of days) if (joined.has(day.date)) day.shows = 'trip';
-  return { draft, gridded, days, joined, stops: spanned.filter(isAirport), ...readTotals(draft, conventions) };
+  return { draft, gridded, days, joined, trips, stops: spanned.filter(isAirport), ...readTotals(draft, conventions) };
 }
 
 export type Reading = ReturnType<typeof interpret>;
@@ -120,16 +123,38 @@ function kindOf(
 }
 
 /** Codes that may have been misread: one in the place of a layover, or those on which the line's kind depends. */
-function strangeCodes({ draft, days }: Reading, hasLayovers: boolean): string[] {
-  const unknown = days.filter(({ shows }) => shows === 'unknown' || (hasLayovers && shows === 'trip'));
-  const codes = distinct(unknown.map(({ tokens }) => tokens.at(-1) ?? ''));
-  if (hasLayovers)
-    return codes.filter(
-      (code) => /^[A-Z]{3}$/.test(code) && !findAirport(code) && !markOf(code) && !draft.tripTimes.has(code),
-    );
+function strangeCodes({ draft, days }: Reading, layovers: string[], showsAirports: boolean): string[] {
   const kindShown =
-    draft.stated ?? draft.section ?? days.some(({ shows }) => ['trip', 'reserve', 'open'].includes(shows));
-  return kindShown ? [] : codes;
+    draft.stated ??
+    draft.section ??
+    (layovers.length > 0 || days.some(({ shows }) => ['trip', 'reserve', 'open'].includes(shows)));
+  const isStrange = ({ shows, tokens }: Day) => {
+    const code = tokens.at(-1) ?? '';
+    if (!kindShown || !showsAirports) return !kindShown && shows === 'unknown';
+    const shape = tokens.length > 1 ? /^[A-Z]{3}\d{0,2}$/ : /^[A-Z]{3}$/;
+    return (
+      (shows === 'unknown' || shows === 'trip') &&
+      shape.test(code) &&
+      !findAirport(code) &&
+      !markOf(code) &&
+      !draft.tripTimes.has(code)
+    );
+  };
+  return distinct([
+    ...days.filter(isStrange).flatMap(({ tokens }) => tokens.slice(-1)),
+    ...layovers.filter((code) => !findAirport(code)),
+    ...(!kindShown && draft.kindCode && markOf(draft.kindCode) ? [draft.kindCode] : []),
+  ]);
+}
+
+/** Where layovers are worked out from the days, a connection may be taken for one, or one for a connection. */
+function layoverDoubts({ trips, days }: Reading, layovers: string[], base: string, daysKnown: boolean): string[] {
+  if (trips.some(({ tokens, nights }) => layovers.filter((code) => tokens.includes(code)).length > nights))
+    return ['A trip lists more airports than it has nights, so some may not be layovers.'];
+  const passed = daysKnown
+    ? []
+    : days.flatMap(({ airports }) => airports.filter((code) => code !== base && !layovers.includes(code)));
+  return passed.length > 0 ? [`Check its layovers: it may also stay in ${distinct(passed).join(', ')}.`] : [];
 }
 
 interface Settled extends Pick<Conventions, 'period' | 'dates'> {
@@ -140,8 +165,9 @@ interface Settled extends Pick<Conventions, 'period' | 'dates'> {
 }
 
 export function toLine(reading: Reading, { period, dates, base, rule, showsAirports }: Settled): BidLine {
-  const { draft, days, joined, creditMinutes, blockMinutes, awayMinutes, daysOff } = reading;
-  const warnings = [...draft.warnings, ...reading.doubts];
+  const { draft, days, joined, creditMinutes, blockMinutes, awayMinutes, daysOff, doubts } = reading;
+  const warnings = [...draft.warnings];
+  if (doubts.credit) warnings.push(`Its credit is unclear: the package prints “${doubts.credit}”.`);
   const listed = listedDates(
     valuesOf(draft, 'offDates')
       .map(({ value }) => value)
@@ -164,13 +190,18 @@ export function toLine(reading: Reading, { period, dates, base, rule, showsAirpo
     showsAirports,
     reading.gridded || rule !== undefined || days.some(({ airports }) => airports.includes(base)),
   );
-  const kind = kindOf(reading, found, base);
+  const kind = kindOf({ ...reading, days: working }, found, base);
   const count = letters.filter((letter) => letter === DAY_OFF).length;
+  if (doubts.daysOff && !(offKnown && count === daysOff))
+    warnings.push(`Its days off are unclear: the package prints “${doubts.daysOff}”.`);
   if (offKnown && daysOff !== null && count !== daysOff)
     warnings.push(`The package prints ${counted(daysOff, 'day')} off, but ${count} could be found among its dates.`);
   else if (offKnown && letters.includes(DAY_UNKNOWN)) warnings.push('Some of its days could not be found.');
 
-  const strange = strangeCodes(reading, kind === 'flying' && showsAirports);
+  if (valuesOf(draft, 'layovers').every(({ value }) => !value))
+    warnings.push(...layoverDoubts(reading, found ?? [], base, offKnown));
+
+  const strange = strangeCodes({ ...reading, days: working }, found ?? [], kind === 'flying' && showsAirports);
   if (strange.length > 0) warnings.push(`Not a known airport or code: ${strange.join(', ')}.`);
 
   return {

@@ -7,6 +7,8 @@ export interface Heading extends Extent {
   text: string;
   /** Undefined for a heading that is not in the vocabulary. */
   holds?: Total | 'lineNo';
+  /** Headings of their own below it, each for the next row of a line. */
+  below?: string[];
 }
 
 const LONGEST_PHRASE = 4;
@@ -22,7 +24,7 @@ function leadsNext(words: Word[], index: number): boolean {
 }
 
 /** Narrow columns leave no more than a space between headings, so the vocabulary tells where each ends. */
-function toPhrases(words: Word[]): Heading[] {
+export function toPhrases(words: Word[]): Heading[] {
   const phrases: Heading[] = [];
   const cells = toCells(words);
   for (let start = 0; start < words.length;) {
@@ -67,6 +69,7 @@ export function readHeadings(rows: Word[][], overGrid: boolean, firstCell: Word 
         left: Math.min(above.left, phrase.left),
         right: Math.max(above.right, phrase.right),
       });
+    else if (totalNamed(above.text) && totalNamed(phrase.text)) (above.below ??= []).push(phrase.text);
     else if (LINE_HEADING.test(phrase.text) || totalNamed(phrase.text)) Object.assign(above, phrase);
   }
   headings.sort((a, b) => a.left - b.left);

@@ -1,5 +1,5 @@
 import { commonest, distinct, groupBy, lowest, sumOf } from '../lists';
-import { toLines, type Page } from '../pdf';
+import { toLines, type Line, type Page } from '../pdf';
 import { datesIn, type DateKey, type DateSpan } from '../time';
 import { chooseAnchors, findAnchors, orderOf } from './anchors';
 import { toBlocks, type Panel } from './blocks';
@@ -8,7 +8,9 @@ import { readLegend } from './days';
 import { chooseOffRule } from './daysOff';
 import { createDater, mergeDrafts, toDrafts, type Draft } from './drafts';
 import { interpret, toLine, type Reading } from './finish';
-import type { BidLine, BidPackage } from './line';
+import { cutFooters } from './footers';
+import { warnOfGaps, warnOfLeftovers } from './leftovers';
+import type { BidPackage } from './line';
 import { pairingRows, readPairings, startsPairing } from './pairings';
 import { toPanels } from './panels';
 import { mainMonth, possiblePeriods, readCalendar, shiftYears } from './period';
@@ -30,7 +32,7 @@ const TITLE_ROWS = 8;
 /** In words. No legible row is longer, and searching one would take minutes. */
 const LONGEST_ROW = 500;
 
-const linesOf = (page?: Page) => toLines(page?.words ?? []).filter(({ words }) => words.length <= LONGEST_ROW);
+const linesOf = (page: Page) => toLines(page.words).filter(({ words }) => words.length <= LONGEST_ROW);
 
 async function mapPausing<T, R>(items: T[], { pause }: BidOptions, work: (item: T, index: number) => R): Promise<R[]> {
   const results: R[] = [];
@@ -41,11 +43,11 @@ async function mapPausing<T, R>(items: T[], { pause }: BidOptions, work: (item: 
   return results;
 }
 
-async function readPanels(pages: Page[], options: BidOptions): Promise<Panel[]> {
+async function readPanels(pages: Line[][], options: BidOptions): Promise<Panel[]> {
   const panels: Panel[] = [];
   const titles = new Set<string>();
   await mapPausing(pages, options, (page, index) => {
-    for (const lines of toPanels(linesOf(page))) {
+    for (const lines of toPanels(page)) {
       const before = panels.at(-1);
       const last = before?.anchors.filter(({ style }) => style === 'column').at(-1);
       let rows = toRows(lines);
@@ -84,20 +86,6 @@ function baseOf(readings: Reading[], titles: string[], ownBase: string): string 
   return home && titles.some((title) => title.split(/\W/).includes(home)) ? home : ownBase;
 }
 
-/** A total that nearly every flying line has is more likely misread than missing on the rest. */
-function warnOfGaps(lines: BidLine[]): void {
-  const flying = lines.filter(({ kind }) => kind === 'flying');
-  for (const [total, name] of [
-    ['creditMinutes', 'credit'],
-    ['daysOff', 'days off'],
-  ] as const) {
-    const lacking = flying.filter((line) => line[total] === null);
-    if (lacking.length > flying.length / 2) continue;
-    for (const line of lacking)
-      if (line.warnings.length === 0) line.warnings.push(`Its ${name} could not be found, unlike the other lines’.`);
-  }
-}
-
 /** A number with nothing else is no line, unless it stands in a table of lines or says what kind it is. */
 function isLine({ draft, days, creditMinutes, daysOff }: Reading, titled: boolean): boolean {
   if (draft.style === 'column')
@@ -114,12 +102,13 @@ function isLine({ draft, days, creditMinutes, daysOff }: Reading, titled: boolea
 
 /** Reads a line package. Null when it holds no lines. */
 export async function readBids(pages: Page[], options: BidOptions): Promise<BidPackage | null> {
-  const panels = await readPanels(pages, options);
+  const { bodies, footers } = cutFooters(await mapPausing(pages, options, linesOf));
+  const panels = await readPanels(bodies, options);
   const { blocks, titles, rest, unread } = toBlocks(panels, ({ rows }) => rows.some(({ text }) => startsPairing(text)));
   if (blocks.length === 0) return null;
 
   const restPages = distinct(rest.map(({ page }) => page));
-  const restRows = (await mapPausing(restPages, options, (page) => pairingRows(linesOf(pages[page - 1])))).flat();
+  const restRows = (await mapPausing(restPages, options, (page) => pairingRows(bodies[page - 1] ?? []))).flat();
   const notices = distinct(
     rest.flatMap(({ rows }) =>
       rows
@@ -132,7 +121,7 @@ export async function readBids(pages: Page[], options: BidOptions): Promise<BidP
   const calendarAt = (today: DateKey) =>
     readCalendar(
       titles.slice(0, SAMPLE),
-      notices,
+      [...notices, ...footers.filter((text) => /20\d\d/.test(text)).slice(0, SAMPLE)],
       sample.flatMap(({ rows }) => rows.map(({ text }) => text)),
       today,
     );
@@ -144,6 +133,7 @@ export async function readBids(pages: Page[], options: BidOptions): Promise<BidP
   const periods = possiblePeriods(calendar, gridSpan(drafts));
   const prose = distinct([
     ...titles,
+    ...footers,
     ...drafts.flatMap(({ remarks }) => remarks),
     ...panels.flatMap(({ rows }) =>
       rows.filter(({ sentence, text }) => sentence || /=|TIMES/.test(text)).map(({ text }) => text),
@@ -182,9 +172,7 @@ export async function readBids(pages: Page[], options: BidOptions): Promise<BidP
   const parts = [...groupBy(readings, ({ draft }) => `${draft.style} ${draft.section}`)];
   const settle = (period: DateSpan) => ({
     period,
-    rules: new Map(
-      parts.map(([part, lines]) => [part, timeline ? { agreeing: 0 } : chooseOffRule(lines, period, base)]),
-    ),
+    rules: new Map(parts.map(([part, lines]) => [part, chooseOffRule(lines, period, base, timeline)])),
   });
   const { period, rules } =
     lowest(periods.map(settle), (one) => -sumOf([...one.rules.values()], ({ agreeing }) => agreeing)) ??
@@ -197,9 +185,12 @@ export async function readBids(pages: Page[], options: BidOptions): Promise<BidP
       ({ stops, days }) => stops.length > 0 || days.some(({ airports }) => airports.length > 0),
     ),
   };
-  const lines = await mapPausing(readings, options, (reading) =>
-    toLine(reading, { ...settled, rule: rules.get(`${reading.draft.style} ${reading.draft.section}`)?.rule }),
-  );
+  const read = await mapPausing(readings, options, (reading) => ({
+    reading,
+    line: toLine(reading, { ...settled, rule: rules.get(`${reading.draft.style} ${reading.draft.section}`)?.rule }),
+  }));
+  const lines = read.map(({ line }) => line);
+  warnOfLeftovers(read, base);
   warnOfGaps(lines);
 
   unread.push(

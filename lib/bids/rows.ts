@@ -2,18 +2,10 @@ import { lowest } from '../lists';
 import { centreOf, startsCell, toCells, type Line, type Word } from '../pdf';
 import { MONTH } from './dates';
 import { findDayHeaders, isWeek, type DayHeader } from './dayHeaders';
+import { spreadDayStrings } from './dayStrings';
 import { headingsOver, readHeadings, type Heading } from './headings';
 import { piecesOf, rowText, splitEach } from './pieces';
-import {
-  AIRPORT_LIST,
-  LABEL,
-  LINE_LABEL,
-  LINE_NUMBER,
-  markOf,
-  PAGE_NUMBER,
-  SENTENCE_WORD,
-  type Total,
-} from './vocabulary';
+import { AIRPORT_LIST, LABEL, LINE_LABEL, LINE_NUMBER, markOf, SENTENCE_WORD, type Total } from './vocabulary';
 
 /** A printed row, parted into what stands under day columns, what stands under headings, and the rest. */
 export interface Row {
@@ -27,6 +19,8 @@ export interface Row {
   printed: Word[];
   grid: Word[];
   columns: Partial<Record<Total | 'lineNo', string>>;
+  /** Every column's text, since two headings may name the same total. */
+  cells?: { heading: Heading; text: string }[];
   side: Word[];
   /** The folded text of `side`. */
   text: string;
@@ -34,18 +28,18 @@ export interface Row {
 
 /** "Line 12", at the start of a cell or a few words into its row. */
 export const LABELLED_NUMBER = new RegExp(
-  `(?<=^(?:\\S+ ){0,5}|\\t(?:\\S+ )?)${LINE_LABEL}[\\s:#>=-]*(${LINE_NUMBER})(?![A-Z0-9]|[-:./]\\d| ${MONTH}(?! 20))`,
+  `(?=${LINE_LABEL})(?<=^(?:\\S+ ){0,5}|\\t(?:\\S+ )?)${LINE_LABEL}[\\s:#>=-]*(${LINE_NUMBER})(?![A-Z0-9]|[-:./]\\d| ${MONTH}(?! 20))`,
 );
 
-const LABEL_END = new RegExp(`${LABEL.source}|^DAYS$|[:=]$`);
-const MAY_START_HEADINGS = /[A-Z]{4}|\w\W+\w|^(LN|NO|CR|OFF|BID|#)/;
+const endsLabel = (text: string) => /^DAYS$|[:=]$/.test(text) || LABEL.test(text);
+const NAMES_LINES = new RegExp(LINE_LABEL);
+const MAY_START_HEADINGS = /[A-Z]{4}|\w\W+\w|^(LN|NO|CR|OFF|BID|AVG|TOT|#)/;
 
-/** In font sizes: how far stacked headings stand from one another, and a footer at least from the text above it. */
+/** In font sizes: how far stacked headings stand from one another. */
 const HEADING_REACH = 1.7;
-const FOOTER_GAP = 2;
 
 const isRule = ({ words }: Line) =>
-  words.every(({ text }) => /^[-_=+|─━═┼]+$/.test(text)) && words.some(({ text }) => text.length > 8);
+  words.every(({ text }) => /^[-_=+|.·~─━═┼]+$/.test(text)) && words.some(({ text }) => text.length > 8);
 
 /** A remark in a later cell, or after a line's number, does not make the row a sentence. */
 function isSentence(words: Word[], afterSentence: boolean): boolean {
@@ -55,21 +49,9 @@ function isSentence(words: Word[], afterSentence: boolean): boolean {
   return afterSentence || LABELLED_NUMBER.exec(rowText(opening))?.index !== 0;
 }
 
-function withoutFooter(lines: Line[]): Line[] {
-  const [above, last] = lines.slice(-2);
-  if (!above || !last) return lines;
-  const text = rowText(last.words);
-  // A lone number from 28 up may be the last day of a calendar.
-  const isFooter =
-    PAGE_NUMBER.test(text) &&
-    (/\D/.test(text)
-      ? text.includes('PAGE') || last.y - above.y > FOOTER_GAP * last.size
-      : last.y - above.y > 3 * FOOTER_GAP * last.size);
-  return isFooter ? lines.slice(0, -1) : lines;
-}
-
 /** A line's title or totals may run across the day columns. Day codes such as OFF are not labels there. */
 function isCaption(words: Word[]): boolean {
+  if (!words.some(({ text }) => /[A-Za-z]/.test(text))) return false;
   const text = rowText(words);
   if (LABELLED_NUMBER.test(text)) return true;
   const parts = text.split(LABEL);
@@ -78,7 +60,7 @@ function isCaption(words: Word[]): boolean {
     return (
       index % 2 === 1 &&
       (/^: \d/.test(after) ||
-        (!markOf(label) && label !== 'DAY OFF' && (label.length > 5 || /^[.:\s]+\d+[:.]\d/.test(after))))
+        (!markOf(label) && label !== 'DAY OFF' && (label.length > 5 || /^[.:=\s]+(\d+[:.H]\d|\d{4})/.test(after))))
     );
   });
   return labels.length > 0 && new Set(labels).size === labels.length;
@@ -90,7 +72,7 @@ function underColumns({ columns, pitch, spare }: DayHeader, words: Word[]): Word
   const under = words.filter((word) => centreOf(word) > left && centreOf(word) < right);
   // A label and its value stay together where one of them strays over the grid's edge.
   const isTotal = (label?: Word, value?: Word) =>
-    label && value && !startsCell(label, value) && /^\d/.test(value.text) && LABEL_END.test(label.text.toUpperCase());
+    label && value && !startsCell(label, value) && /^\d/.test(value.text) && endsLabel(label.text.toUpperCase());
   const start = under[0] ? words.indexOf(under[0]) : words.length;
   if (isTotal(under.at(-1), words[start + under.length])) under.pop();
   if (isTotal(words[start - 1], under[0])) under.shift();
@@ -125,7 +107,7 @@ function partAtGrid(lines: Line[], carried?: DayHeader): Row[] {
 
 const mayHead = ({ sentence, text }: Row) =>
   !sentence &&
-  !/(^|\s)[A-Z#]{0,3}-?\d/.test(text) &&
+  !/(^|\s)(?!PP|WK)[A-Z#]{0,3}-?\d/.test(text) &&
   (!AIRPORT_LIST.test(text) || LABEL.test(text) || /\b(BID|NUM|NBR|AVG|TOT)\b/.test(text));
 
 /** The table headings that begin at a row, and the rows that they take up. */
@@ -140,7 +122,7 @@ function headingsAt(rows: Row[], index: number): { headings: Heading[]; band: Ro
       break;
     band.push(row);
   }
-  if (band.length === 0) return undefined;
+  if (!band.some(({ text }) => NAMES_LINES.test(text) || LABEL.test(text))) return undefined;
   const end = index + band.length;
   const overGrid = rows
     .slice(Math.max(0, index - 1), end + 1)
@@ -166,7 +148,10 @@ function partAtHeadings(rows: Row[], carried?: Heading[]): void {
     const over = headingsOver(row.side, headings);
     row.headings = headings;
     for (const heading of new Set(over)) {
-      if (heading?.holds) row.columns[heading.holds] ??= rowText(row.side.filter((_, at) => over[at] === heading));
+      if (!heading?.holds) continue;
+      const text = rowText(row.side.filter((_, at) => over[at] === heading));
+      row.columns[heading.holds] ??= text;
+      (row.cells ??= []).push({ heading, text });
     }
     row.side = row.side.filter((_, at) => [undefined, 'lineNo', 'other'].includes(over[at]?.holds));
   });
@@ -174,7 +159,8 @@ function partAtHeadings(rows: Row[], carried?: Heading[]): void {
 
 /** `above` is the last row of the page before, for a table that does not repeat its headings. */
 export function toRows(lines: Line[], above?: Row): Row[] {
-  const rows = partAtGrid(withoutFooter(lines.filter((line) => line.words.length > 0 && !isRule(line))), above?.header);
+  const printed = spreadDayStrings(lines.filter((line) => !isRule(line))).filter(({ words }) => words.length > 0);
+  const rows = partAtGrid(printed, above?.header);
   partAtHeadings(rows, above?.headings);
   return rows;
 }

@@ -1,5 +1,6 @@
+import { clockText } from '../time';
 import { findDates } from './dates';
-import { LABEL, totalNamed, type Total } from './vocabulary';
+import { ANY_LABEL, LABEL, OVERALL, totalNamed, type Total } from './vocabulary';
 
 export interface PrintedTotal {
   total: Total;
@@ -13,7 +14,15 @@ const HOURS_UNIT = '(?:HOURS|HRS?|H)(?![A-Z])';
 const HOURS = `(\\d{1,5})(?:[:+](\\d\\d)(?::00)?|[.,](\\d\\d?)| ?${HOURS_UNIT} ?(\\d\\d?) ?(?:MINS?|M)\\b| ?H ?(\\d\\d))?(?!\\d|[:.]\\d)(?: ?${HOURS_UNIT})?`;
 const ONLY_HOURS = new RegExp(`^${HOURS}\\*?$`);
 const VALUE_AFTER = new RegExp(`^[\\s:=>.#(-]*(${HOURS})(?![A-Z])`);
-const VALUE_BEFORE = new RegExp(`(^|[^A-Z\\s:]\\s|\\t|\\(|(\\s))(${HOURS}) $`);
+const VALUE_BEFORE = new RegExp(`(^|[^A-Z\\s:]\\s|\\t|\\(|(\\s))(${HOURS}) (?:OF )?$`);
+/** "Block/Credit: 60:00/70:00". */
+const PAIRED = new RegExp(`\\b(${ANY_LABEL}) ?/ ?(${ANY_LABEL})[\\s:=]+([\\d:.]+) ?/ ?(?=\\d)`, 'g');
+/** A list ends at the next label, known or not. */
+const NEXT_LABEL = /\s[A-Z]{4,}:.*/;
+const TRANSLATION = /^ ?\/ ?[A-Z]+( [A-Z]+)*/;
+
+export const inHours = (label: string, value: string): string =>
+  /\b(MINUTES|MINS)\b|\(MIN\)/.test(label) && /^\d+$/.test(value) ? clockText(Number(value)) : value;
 
 /** How many dates a text starts with, before any other word. */
 function leadingDates(text: string): number {
@@ -24,16 +33,18 @@ function leadingDates(text: string): number {
 
 /** "14" is a count, and "1, 2, 8-10" or "03 MAR" is a list. */
 export function isDateList(text: string): boolean {
+  if (/^\d*$/.test(text)) return false;
   return leadingDates(text) > (findDates(text, true)[0]?.month ? 0 : 2) || /^\W*\d\d?-\d/.test(text);
 }
 
 /** The totals in a row's text. A value follows its label ("Credit: 78:30") or leads it ("14 days off"). */
 export function labelledTotals(text: string): PrintedTotal[] {
-  const parts = text.split(LABEL);
+  const parts = (/[A-Z] ?\/ ?[A-Z].*\d ?\//.test(text) ? text.replace(PAIRED, '$1: $3\t$2: ') : text).split(LABEL);
   const found: PrintedTotal[] = [];
   let before = parts[0] ?? '';
   for (let index = 1; index < parts.length; index += 2) {
-    const [label = '', after = ''] = [parts[index], parts[index + 1]];
+    const [label = '', rest = ''] = [parts[index], parts[index + 1]];
+    const after = TRANSLATION.test(rest) && !VALUE_BEFORE.test(before) ? rest.replace(TRANSLATION, '') : rest;
     const total = totalNamed(label) ?? 'other';
     const list = after.replace(/^[\s:=>.]+/, '');
     const following = VALUE_AFTER.exec(after);
@@ -44,16 +55,18 @@ export function labelledTotals(text: string): PrintedTotal[] {
     if (total === 'daysOff' && count && isDateList(dates))
       found.push({ total, value: count }, { total: 'offDates', value: dates });
     else if (total === 'daysOff' && !leads && /^\w/.test(list) && isDateList(list.split('\t')[0] ?? ''))
-      found.push({ total: 'offDates', value: list });
-    else if (total === 'layovers' || total === 'offDates') found.push({ total, value: list });
-    else if (leads) found.push({ total, value: leading });
+      found.push({ total: 'offDates', value: list.replace(NEXT_LABEL, '') });
+    else if (total === 'layovers' || total === 'offDates') found.push({ total, value: list.replace(NEXT_LABEL, '') });
+    else if (leads) found.push({ total, value: inHours(label, leading) });
     else if (following) {
-      found.push({
-        total,
-        value: following[1] ?? '',
-        overall: /^(TOT|TTL|MONTH|LINE)/.test(label) || /^TOTAL/.test(text),
-      });
-      before = after.slice(following[0].length).trimStart();
+      const value = inHours(label, following[1] ?? '');
+      const overall = OVERALL.test(label) || /^TOTAL/.test(text);
+      const beyond = after.slice(following[0].length);
+      found.push({ total, value, overall });
+      // In "Regular 14 days off 4 trips" either number could be the label's, so both are kept.
+      if (leading && /^ [A-Z]/.test(beyond) && /\D/.test(leading) === /\D/.test(value))
+        found.push({ total, value: leading, overall });
+      before = beyond.trimStart();
     }
   }
   return found;

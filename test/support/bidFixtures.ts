@@ -35,3 +35,17 @@ export async function reprint(name, seed) {
   }
   return document.save();
 }
+
+/** Reads pages of typewritten text under a title. A row that begins with "^" stands at the foot of its page. */
+export async function readTyped(...pages) {
+  const document = await PDFDocument.create();
+  const font = await document.embedFont(StandardFonts.Courier);
+  for (const text of pages) {
+    const page = document.addPage([842, 595]);
+    for (const [index, row] of ['CLT bid lines March 2027', ...text.split('\n')].entries()) {
+      const y = /^\s*\^/.test(row) ? 20 : 560 - index * 11;
+      page.drawText(row.replace('^', ''), { x: 20, y, size: 8, font });
+    }
+  }
+  return readPackage(await document.save());
+}
