@@ -36,6 +36,9 @@ const CORRECTIONS: Record<string, Partial<Place>> = {
   BSL: { city: 'Basel' },
   EAP: { city: 'Basel' },
   MLH: { city: 'Mulhouse' },
+  BAH: { city: 'Manama' },
+  HER: { city: 'Heraklion' },
+  MRU: { city: 'Mauritius' },
   KTI: { city: 'Phnom Penh' },
 };
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Chips, Column, ItemRow, SearchField, Sheet, Text } from '@/components/ui';
+import { Chips, Column, InputError, ItemRow, SearchField, Sheet, Text } from '@/components/ui';
 import { currenciesAt } from '@/lib/countries';
 import { distinct } from '@/lib/lists';
 import { currencyName, suggestCurrencies } from '@/lib/money';
@@ -54,11 +54,7 @@ export function CurrencyChoice({ iata, budgetCurrency = '', value, error, onChan
         value={value}
         onChange={(currency) => (currency ? choose(currency) : setSearching(true))}
       />
-      {error ? (
-        <Text variant="support" colour="danger" role="alert">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <InputError text={error} /> : null}
       {searching && <CurrencySheet onPick={choose} onClose={() => setSearching(false)} />}
     </Column>
   );

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { Button, Card, Column, IconTile, Notice, Row, Screen, Text, type IconName } from '@/components/ui';
+import { Button, Card, IconTile, Notice, Problem, Row, Screen, Text, type IconName } from '@/components/ui';
 import { useServices } from '@/hooks/useServices';
 import type { PdfLimits } from '@/lib/pdf';
 import { attempt } from '@/stores/feedback';
@@ -56,11 +56,7 @@ export function PdfImport({ noun, steps, limits, noTextMessage, incomingUri, alt
       <Text variant="title" role="heading" aria-level={2}>
         Choose your {noun} PDF
       </Text>
-      {problem && reading.step !== 'choosing' ? (
-        <Column role="alert">
-          <Notice tone="warning" title={reading.name} text={problem} />
-        </Column>
-      ) : null}
+      {problem && reading.step !== 'choosing' ? <Problem title={reading.name} text={problem} /> : null}
       <Card gap={16}>
         {steps.map(({ icon, text }) => (
           <Row key={text} gap={14}>

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useController, useForm, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { FormText } from '@/components/forms';
-import { Button, Column, IconButton, Row, Screen, Segments, Text } from '@/components/ui';
+import { Button, Column, IconButton, InputError, Row, Screen, Segments, Text } from '@/components/ui';
 import { useToday } from '@/hooks/useClock';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
@@ -34,11 +34,7 @@ function Scale({ control, name }: { control: CheckInControl; name: keyof typeof 
     <Column gap={6}>
       <Row spread wrap>
         <Text variant="strong">{label}</Text>
-        {error && (
-          <Text variant="support" colour="danger" role="alert">
-            {error.message}
-          </Text>
-        )}
+        {error && <InputError text={error.message} />}
       </Row>
       <Segments label={`${label}, from 1, ${low}, to 5, ${high}`} options={STEPS} value={value} onChange={onChange} />
       <Row spread style={{ paddingHorizontal: 4 }}>

@@ -1,6 +1,8 @@
 import { isSector, periodName, toPeriods, type Duty, type DutyPeriod } from '@/lib/duty';
 import { distinct } from '@/lib/lists';
-import { crossCheck, REST_GAP } from '@/lib/roster';
+// Not through the reader's index, which would load the whole parser at start-up.
+import { crossCheck } from '@/lib/roster/crossCheck';
+import { REST_GAP } from '@/lib/roster/instants';
 import type { Settings } from '@/lib/settings';
 import type { Database } from '@/services/db';
 import { factsOf, removeDuties, sameFacts, writeDuties } from '@/services/duties';
