@@ -4,11 +4,21 @@ import { fold } from '../text';
 import { twoDigits, type DateKey, type MonthKey } from '../time';
 import type { DateHints } from './dates';
 import type { TimeBasis } from './entry';
+import { airportZone } from './flightTime';
 import { MONTHS } from './languages';
 import type { TextLine } from './sheet';
 import { isHeading } from './shapes/headings';
 import { countOf, looksLikeSector } from './tokens';
-import { APPENDIX_HEADING, basisNoted, BLOCK_TOTAL, LEGEND_HEADING, lookUp, UNNOTED_BASES } from './vocabulary';
+import {
+  APPENDIX_HEADING,
+  basisNoted,
+  BLOCK_TOTAL,
+  DEADHEAD_WORDS,
+  DUTY_WORDS,
+  LEGEND_HEADING,
+  lookUp,
+  UNNOTED_BASES,
+} from './vocabulary';
 
 /** What a roster says about itself, outside its days. */
 export interface RosterNotes extends DateHints {
@@ -51,25 +61,41 @@ function monthOn({ text }: TextLine, today: DateKey): MonthKey | undefined {
   return digits ? (digits[3] ?? `${digits[2]}-${digits[1]}`) : undefined;
 }
 
-const UNDER_HEADING = /(?:^|\t|[,;:|] )([A-Z*][A-Z\d_/]{0,9})(?:\s?[-=:]\s|\t| (?=[A-Z][a-z]))([^\t,;|]+)/g;
+const UNDER_HEADING = /(?:^|\t|[,;:|] )([A-Z*][A-Z\d_/]{0,9})(?:\s?[-=:]\s|\t| (?=[A-ZÀ-Þ]?[a-zß-ÿ]))([^\t,;|]+)/g;
 const ANYWHERE = /(?:^|\s)([A-Z*][A-Z\d_/]{0,9})\s?=\s?(.{1,60}?)(?=[\t,;|]| \S+ ?=|$)/g;
+
+const holdsSector = (line: TextLine | undefined) =>
+  line && /\d\d[:.H]?\d\d\D.*\d[:.H]?\d\d/.test(line.text) && looksLikeSector(line.tokens);
+
+const namesDuty = (code: string, description: string) =>
+  !airportZone(code) &&
+  description.split(' ').length <= 4 &&
+  (lookUp(DUTY_WORDS, fold(description)) ?? DEADHEAD_WORDS.test(fold(description)));
 
 /** Reads "OFG - Golden Day Off", or a code in one cell with its description in the next. */
 function readLegend(lines: TextLine[]): RosterNotes['legend'] {
   const legend = new Map<string, string>();
-  let underHeading = false;
-  for (const line of lines) {
+  let [underHeading, afterTotals] = [false, false];
+  let end = lines.length;
+  while (end > 0 && !holdsSector(lines[end - 1])) end--;
+  for (const [index, line] of lines.entries()) {
     // A legend at the top, or at the foot of each page, ends where the days go on.
     underHeading =
-      LEGEND_HEADING.test(line.text) ||
-      (underHeading &&
-        !APPENDIX_HEADING.test(line.text) &&
-        !(/\d\d:?\d\d/.test(line.text) && looksLikeSector(line.tokens)));
-    const pattern = line.text.includes('=') ? ANYWHERE : underHeading && UNDER_HEADING;
+      LEGEND_HEADING.test(line.text) || (underHeading && !APPENDIX_HEADING.test(line.text) && !holdsSector(line));
+    // After the last flight a key needs no heading, if it follows the totals or is punctuated as one.
+    afterTotals ||= index >= end && BLOCK_TOTAL.test(line.text) && !isHeading(line);
+    const untitled =
+      !underHeading && index >= end && (afterTotals || /^\S+ ?[-:] /.test(line.text)) && !/\b\d|\d\d|=/.test(line.text);
+    const pattern = line.text.includes('=') ? ANYWHERE : (underHeading || untitled) && UNDER_HEADING;
     if (!pattern) continue;
     const cells = toCells(line.words).map(({ text }) => text);
     for (const [, code = '', description = ''] of cells.join('\t').matchAll(pattern))
-      if (!legend.has(code) && /^(?![A-Z]{3}$)\D{3}|^OFF$/.test(description)) legend.set(code, description);
+      if (
+        !legend.has(code) &&
+        /^(?![A-Z]{3}$)\D{3}|^OFF$/.test(description) &&
+        (!untitled || namesDuty(code, description))
+      )
+        legend.set(code, description);
   }
   return legend;
 }
@@ -81,8 +107,8 @@ function blockTotalOn(line: TextLine, below: TextLine | undefined): number | und
   if (!label || /\d:\d\d\W{1,4}(?:[A-Z]{3} )?\d\d:\d/.test(line.text.slice(0, label.index))) return undefined;
   let figure = /^\W*(\d{1,3})[:H.] ?(\d\d)\b/.exec(line.text.slice(label.index + label[0].length));
   if (!figure && below && !below.tokens.some(({ kind }) => kind === 'date') && !/\bDATE\b/.test(line.text)) {
-    const cell = toCells(line.words).find(({ text }) => BLOCK_TOTAL.test(fold(text)));
-    const under = cell && lowest(below.words, (word) => gapBetween(word, cell));
+    const start = line.words[line.text.slice(0, label.index).split(' ').length - 1];
+    const under = start && lowest(below.words, (word) => gapBetween(word, start));
     figure = /^(\d+):(\d\d)$/.exec(under?.text ?? '');
   }
   return figure ? Number(figure[1]) * 60 + Number(figure[2]) : undefined;

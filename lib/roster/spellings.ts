@@ -38,7 +38,7 @@ const NAME = '([A-Z]{3,10})(?![A-Z])\\.?';
 const DAY_NUMBER = '(\\d\\d?)(?: ?(?:ST|ND|RD|TH|ER|º)(?![A-Z]))?';
 const SUFFIX = '(?: ?\\(?(Z|UTC|GMT|LT|L)\\)?(?![A-Z0-9]))?(?![A-Z0-9])';
 const DAY_MARK =
-  '(?:\\s?\\(([+-]\\d)D?\\)|\\s?(\\+\\d)D?(?![\\d:])|(?: ?(-1))(?![\\d:.H]| ?[AP]M)|\\s?([⁺⁻]?\\s?[¹²³]))?';
+  '(?:\\s?\\([JD]?([+-]\\d)(?: ?DAYS?|[DJT])?\\)|\\s?(?:[JD](?=[+-])|(?=\\+))([+-]\\d)(?: ?DAYS?(?! OFF)|[DJT](?![A-Z]))?(?![\\d:])|(?: ?(-1))(?![\\d:.H]| ?[AP]M)|\\s?([⁺⁻]?\\s?[¹²³]))?';
 const DELAY = '(?:/\\d\\d:\\d\\d)';
 
 const means = (kind: Meaning['kind'], date?: PrintedDate, time?: PrintedTime, names?: Role): Meaning => ({
@@ -103,6 +103,8 @@ const WORD: Rule = [
   (match) => means('word', match[1] ? dateOf(match, match[1]) : undefined),
 ];
 
+const MONEY = '[$£€¥₹]';
+
 const FROM_DIGIT = compile([
   [`(\\d\\d?)[:H](\\d\\d)(?::00)?(?: ?([AP])(?:\\.?M\\.?|(?<! .)))?${SUFFIX}${DAY_MARK}`, clock],
   [
@@ -122,6 +124,8 @@ const FROM_DIGIT = compile([
     `(\\d\\d?)(?:/(\\d\\d?)|\\.(\\d\\d?)\\.)${END}`,
     (match) => means('date', dateOf(match, match[1], match[2] ?? match[3], undefined, !match[3])),
   ],
+  // Lengths of time and sums of money.
+  [`\\d\\d? ?H(?:RS?)? ?\\d\\d? ?M(?:INS?)?${END}|\\d+[.,]\\d\\d ?${MONEY}(?! ?\\d)`, () => means('aside')],
   [
     `${DAY_NUMBER}(?: DE | OF |[-./ ]{0,2}|\\t(?![A-Z]+\\.? \\d\\d?(?!\\d)))${NAME}(?:(?: DE |[-/, ]{0,2})(20\\d\\d)|[-/ ]?'?(\\d\\d)(?!\\.\\d))?${END}`,
     (match) => namedDate(match, match[1], match[2], match[3] ?? match[4]),
@@ -172,6 +176,7 @@ const FROM_SIGN = compile([
     () => means('aside'),
   ],
   ['\\((?:LOCAL|UTC|GMT|BASE|HORA|HEURE|ORTSZEIT)[A-Z ]{0,20}\\)', () => means('aside')],
+  [`${MONEY} ?\\d[\\d,.]*`, () => means('aside')],
   [`!(\\d\\d):?(\\d\\d)()${SUFFIX}${DAY_MARK}`, clock],
   ['[→↓←~»…]|>+|\\.\\.\\.', () => means('arrow')],
   ['[*✓✔●•]', () => means('mark')],

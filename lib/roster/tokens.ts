@@ -87,7 +87,8 @@ export function printedText(tokens: readonly Token[]): string {
   return text;
 }
 
-export const opensCell = ({ before }: Token): boolean => before.includes('\t');
+export const opensCell = ({ before }: Token): boolean =>
+  before !== ' ' && (before.includes('\t') || before.includes('|'));
 
 /** Could be an airport code. */
 export const isThreeLetters = ({ kind, text }: Token): boolean =>

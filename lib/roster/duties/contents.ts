@@ -148,6 +148,7 @@ export function nameColumns(rows: Parts[], dates: SettledDate[], codes: CodeBook
   const sectors = rows.filter(
     ({ places: [from, ...others], row }) =>
       from &&
+      !row.flows &&
       others.some(({ text }) => text !== from.text) &&
       !codes(from.text).known &&
       countOf(row.tokens, ({ time }) => time) >= 2,
@@ -156,6 +157,7 @@ export function nameColumns(rows: Parts[], dates: SettledDate[], codes: CodeBook
   const findings = readContents(sectors, dates);
   const isSector = new Set(sectors);
   return rows.map((parts) => {
+    if (parts.row.flows) return parts;
     const tokens = parts.row.tokens.map((token) => {
       const finding = findings.find((column) => gapBetween(column, token) < 0 && column.covers(token));
       if (!finding) return token;

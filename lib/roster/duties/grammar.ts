@@ -57,7 +57,9 @@ function daysCovered({ type, report, release }: Reading, date: DateKey, until: D
 function errorIn({ row, number, times }: Parts, { type, error }: Reading, settled: SettledDate | undefined) {
   if (!settled?.date) return settled?.text ? 'That date does not exist.' : 'The row has no date that can be read.';
   // Stray digits beside a sound time do no harm.
-  const standsAlone = (token: Token) => token.kind === 'badTime' || !times.some(({ role }) => role === token.role);
+  const standsAlone = (token: Token) =>
+    (token.kind === 'badTime' && (token.role || !token.text.includes('.'))) ||
+    !times.some(({ role }) => role === token.role);
   const badTime =
     type !== 'off' &&
     type !== 'marker' &&
@@ -113,7 +115,7 @@ function entriesOf(parts: Parts, reading: Reading, dates: SettledDate[]): Entry[
 /** A trip's id alone on a row is only the title of the duty that follows it. */
 const isTitle = ({ type, to, report, dep, arr, release, unknownCode, code = '' }: Entry) =>
   !(report ?? dep ?? arr ?? release) &&
-  (type === 'flight' ? !to : unknownCode && (DUTY_SPAN.test(code) || /\d{3}/.test(code)));
+  (type === 'flight' || type === 'deadhead' ? !to : unknownCode && (DUTY_SPAN.test(code) || /\d{3}/.test(code)));
 
 /** Words under a duty, such as "Day off" under "OFF" or "Line training" under a flight, only describe it. */
 const describes = (entry: Entry, above: Entry) =>

@@ -1,5 +1,8 @@
+import { commonest } from '../../lists';
 import type { CodeBook } from '../codes';
 import type { Entry } from '../entry';
+import { countOf, opensCell, type Token } from '../tokens';
+import { NO_TICK, TICK } from '../vocabulary';
 import type { Parts } from './parts';
 
 /** What one row says. */
@@ -10,19 +13,34 @@ export interface Habits {
   codes: CodeBook;
   stations: Set<string>;
   carriers: Set<string>;
+  /** A mark that nearly every sector has, and which so marks no deadhead. */
+  bullet: string | undefined;
 }
 
 export const carrierOf = (flightNo: string) => (/^\d+[A-Z]?$/.test(flightNo) ? '' : flightNo.slice(0, 2));
 
+/** A mark that nothing explains, standing where a deadhead's would. */
+export function findTick({ row: { tokens }, number, places }: Parts, bullet?: string): Token | undefined {
+  return tokens.find((token, index) => {
+    const { role, kind, text } = token;
+    if ((kind !== 'word' && kind !== 'mark') || text === bullet || !opensCell(token)) return false;
+    if (token === places[0] || token === places[1] || number.includes(token)) return false;
+    if (role === 'deadhead') return !NO_TICK.test(text) && token.printed !== places[0]?.printed;
+    return TICK.test(text) && (!role || (role !== 'ignored' && tokens[index + 1] === number[0]));
+  });
+}
+
 export function habitsOf(rows: Parts[], codes: CodeBook): Habits {
-  const habits = { codes, stations: new Set<string>(), carriers: new Set<string>() };
-  for (const {
-    flightNo,
-    places: [from, to],
-  } of rows) {
-    if (!flightNo || !from || !to || from.text === to.text || codes(from.text).known) continue;
-    habits.stations.add(from.text).add(to.text);
-    habits.carriers.add(carrierOf(flightNo));
+  const [stations, carriers] = [new Set<string>(), new Set<string>()];
+  const ticks: (string | undefined)[] = [];
+  for (const parts of rows) {
+    const [from, to] = parts.places;
+    if (!parts.flightNo || !from || !to || from.text === to.text || codes(from.text).known) continue;
+    stations.add(from.text).add(to.text);
+    carriers.add(carrierOf(parts.flightNo));
+    ticks.push(findTick(parts)?.text);
   }
-  return habits;
+  const usual = commonest(ticks);
+  const isBullet = countOf(ticks, (tick) => tick === usual) > Math.max(1, ticks.length * 0.7);
+  return { codes, stations, carriers, bullet: isBullet ? usual : undefined };
 }

@@ -1,10 +1,10 @@
-import { textOf } from '../../pdf';
+import { gapBetween, textOf } from '../../pdf';
 import { daysBetween } from '../../time';
 import type { CodeBook } from '../codes';
 import type { SettledDate } from '../dates';
 import type { Row } from '../shapes/shape';
 import { countOf, type Token } from '../tokens';
-import { AIRCRAFT_TYPE, NOT_A_DUTY } from '../vocabulary';
+import { AIRCRAFT_TYPE, FLIGHT_WORDS, GROUND_TRANSFER, HOTEL_WORDS, NO_TICK, NOT_A_DUTY } from '../vocabulary';
 import { partsOf, type Parts } from './parts';
 import { isEnding, isRemark } from './rowTimes';
 
@@ -36,7 +36,12 @@ const clocksOf = ({ times }: Parts) => times.map(({ minutes }) => minutes).join(
 
 const codeOf = ({ row, places }: Parts, codes: CodeBook): Token | undefined =>
   row.tokens.find(
-    (token) => !isRemark(token) && (codes(token.text).known || (token.kind === 'word' && !places.includes(token))),
+    (token) =>
+      !isRemark(token) &&
+      !token.time &&
+      !NO_TICK.test(token.text) &&
+      !FLIGHT_WORDS.test(token.text) &&
+      (codes(token.text).known || (token.kind === 'word' && !places.includes(token))),
   );
 
 /** Whether a row finishes the one before it: over midnight, or on the next line of a card. */
@@ -53,7 +58,7 @@ function finishes(first: Parts, second: Parts, daysApart: number, codes: CodeBoo
   if (starts && first.times.some(({ role }) => role !== 'report')) return false;
 
   const flies = first.flightNo ?? first.row.tokens.find(({ kind }) => kind === 'deadhead');
-  if (flies && !codes(code?.text ?? '').known) {
+  if (flies && !codes(code?.text ?? '')[second.flightNo ? 'type' : 'known']) {
     if (second.times.length > 0 && second.times.every(({ role }) => role === 'release' || role === 'report'))
       return false;
     if (
@@ -64,7 +69,7 @@ function finishes(first: Parts, second: Parts, daysApart: number, codes: CodeBoo
       routeOf(first) !== routeOf(second)
     )
       return false;
-    const repeated = daysApart > 0 && second.flightNo && routeOf(first) === routeOf(second);
+    const repeated = daysApart > 0 && second.flightNo && first.times.length > 0 && routeOf(first) === routeOf(second);
     return (
       Boolean(repeated) ||
       (second.times.length > 0 && !hasEnd(first)) ||
@@ -94,6 +99,9 @@ function isAside({ row: { tokens }, flightNo, places, times }: Parts, codes: Cod
   )
     return false;
   const own = tokens.filter((token) => !isRemark(token));
+  // A ride that reaches no other airport goes to or from the hotel.
+  if (!flightNo && GROUND_TRANSFER.test(own[0]?.text ?? ''))
+    return places.every(({ text }) => text === places[0]?.text);
   return (
     NOT_A_DUTY.test(textOf(own.length > 0 ? own : tokens)) &&
     !codes(own[0]?.text ?? '').type &&
@@ -120,6 +128,30 @@ const isReprint = (first: Parts, second: Parts) =>
   clocksOf(first) === clocksOf(second) &&
   second.times.length > 1;
 
+/** A line of nothing but the times above it, on another clock. */
+const isOtherClock = (first: Parts, { row, times }: Parts) =>
+  row.undated &&
+  times.length === row.tokens.length &&
+  times.length <= first.times.length &&
+  times.every(
+    ({ basis, token }) =>
+      basis &&
+      first.times.some(
+        (time) =>
+          time.basis !== basis &&
+          (time.minutes - (token.time?.minutes ?? 0)) % 15 === 0 &&
+          gapBetween(time.token, token) < 0,
+      ),
+  );
+
+/** A trip sheet's release is followed by the layover's length, hotel and telephone number, which can look like a sector. */
+function withoutLayover(row: Row): Row {
+  const { tokens } = row;
+  if (tokens[0]?.names !== 'release' || !tokens[1]?.time || tokens.some(({ names }) => names === 'report')) return row;
+  const end = tokens.findIndex(({ time }, index) => index > 0 && !time);
+  return end > 0 && HOTEL_WORDS.test(textOf(tokens)) ? { ...row, tokens: tokens.slice(0, end) } : row;
+}
+
 function joinedTokens(first: Parts, second: Parts): Token[] {
   // Where each half names one airport, the same one twice is a return to the origin.
   const mayRepeatWords = first.places.length > 1 || second.places.length > 1 || !first.flightNo;
@@ -133,11 +165,11 @@ function joinedTokens(first: Parts, second: Parts): Token[] {
 export function joinHalves(rows: Row[], dates: SettledDate[], codes: CodeBook): Parts[] {
   const joined: Parts[] = [];
   for (const row of rows) {
-    const parts = partsOf(row, dates, codes);
+    const parts = partsOf(withoutLayover(row), dates, codes);
     if (isAside(parts, codes)) continue;
     const first = joined.at(-1);
     const daysApart = first && daysApartOf(first, parts, dates);
-    if (first && daysApart === 1 && isReprint(first, parts)) continue;
+    if (first && (daysApart === 1 ? isReprint(first, parts) : daysApart === 0 && isOtherClock(first, parts))) continue;
     if (first && daysApart !== undefined && finishes(first, parts, daysApart, codes))
       joined[joined.length - 1] = partsOf({ ...first.row, tokens: joinedTokens(first, parts) }, dates, codes);
     else joined.push(parts);

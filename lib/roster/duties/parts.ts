@@ -3,7 +3,7 @@ import type { SettledDate } from '../dates';
 import { airportZone } from '../flightTime';
 import type { Row } from '../shapes/shape';
 import { countOf, isThreeLetters, opensCell, type Token } from '../tokens';
-import { AIRCRAFT_TYPE, FLIGHT_WORDS, NO_TICK, type Role } from '../vocabulary';
+import { AIRCRAFT_TYPE, DUTY_WORDS, FLIGHT_WORDS, lookUp, NO_TICK, type Role } from '../vocabulary';
 import { isEnding, isRemark, isTimeRole, readTimes, type RowTime } from './rowTimes';
 
 /** What a row is made of, before it is known what it means. */
@@ -81,9 +81,22 @@ function findFlightNumber(tokens: Token[], codes: CodeBook): Token[] {
 }
 
 /** Many codes and words are also airports, so with more than two candidates the least likely go first. */
-function findPlaces(tokens: Token[], codes: CodeBook): Token[] {
-  let candidates = tokens.filter((token) => isThreeLetters(token) && token.role !== 'ignored' && token.text !== 'FLT');
-  if (candidates.length < 2) return splitJoinedRoute(tokens) ?? candidates;
+function findPlaces(tokens: Token[], numbered: boolean, codes: CodeBook): Token[] {
+  let candidates = tokens.filter(
+    (token) => isThreeLetters(token) && token.role !== 'ignored' && token.text !== 'FLT' && token.text !== 'OPR',
+  );
+  // Beside a code in capitals, "The" and "Rio" are words. Beside one under From or To, so is another column's code.
+  if (
+    candidates.some(({ text, printed }) => text !== printed) &&
+    candidates.some(({ text, printed }) => text === printed)
+  )
+    candidates = candidates.filter(
+      ({ printed, before, role }) =>
+        !/^[A-Z][^A-Z]/.test(printed) || before.includes('-') || (numbered && isTimeRole(role)),
+    );
+  if (candidates.some(({ role }) => isTimeRole(role)))
+    candidates = candidates.filter(({ role, text }) => role !== 'duty' || airportZone(text));
+  if (candidates.length < 2) return (numbered && splitJoinedRoute(tokens)) || candidates;
   if (candidates.length === 2 && !isEnding(candidates[0]?.role) && !/dep|start/.test(candidates[1]?.role ?? ''))
     return candidates;
   const capitals = candidates.filter(({ text, printed }) => text === printed);
@@ -114,11 +127,15 @@ function findPlaces(tokens: Token[], codes: CodeBook): Token[] {
 /** "LHRJFK". */
 function splitJoinedRoute(tokens: Token[]): Token[] | undefined {
   const route = tokens.find(
-    ({ printed }) => printed.length === 6 && airportZone(printed.slice(0, 3)) && airportZone(printed.slice(3)),
+    ({ printed, kind, role }) =>
+      printed.length === 6 &&
+      kind === 'word' &&
+      !isRemark({ role }) &&
+      !lookUp(DUTY_WORDS, printed) &&
+      airportZone(printed.slice(0, 3)) &&
+      airportZone(printed.slice(3)),
   );
-  const numbered =
-    route && tokens.slice(0, tokens.indexOf(route)).some(({ kind }) => kind === 'flight' || kind === 'number');
-  return numbered ? [route.text.slice(0, 3), route.text.slice(3)].map((text) => ({ ...route, text })) : undefined;
+  return route && [route.text.slice(0, 3), route.text.slice(3)].map((text) => ({ ...route, text }));
 }
 
 export function partsOf(row: Row, dates: SettledDate[], codes: CodeBook): Parts {
@@ -130,7 +147,7 @@ export function partsOf(row: Row, dates: SettledDate[], codes: CodeBook): Parts 
     row,
     number,
     flightNo: number.map(({ text }) => text).join('') || undefined,
-    places: findPlaces(rest, codes),
+    places: findPlaces(rest, number.length > 0 && times.length > 0, codes),
     times,
     remarkedTimes:
       rangeEnd > 0

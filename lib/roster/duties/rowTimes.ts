@@ -30,7 +30,7 @@ function unpaddedTime({ kind, role, text }: Token, tokens: Token[]): PrintedTime
   return isSpelledOtherwise ? undefined : { minutes: Number(text[0]) * 60 + Number(text.slice(1)) };
 }
 
-/** A row's times, remarks aside. Where some have colons, four digits among the words are not one of them. */
+/** A row's times, remarks aside. Where some have colons, four digits or a decimal among the words are not. */
 export function readTimes(tokens: Token[], dates: SettledDate[]): RowTime[] {
   const hasColons = tokens.some(
     (token) => token.kind === 'time' && token.text.includes(':') && !isRemark(token) && token.role !== 'block',
@@ -50,7 +50,7 @@ export function readTimes(tokens: Token[], dates: SettledDate[]): RowTime[] {
     const role =
       label ?? (isTimeRole(token.role) || token.role === 'block' || isRemark(token) ? token.role : undefined);
     const { minutes, dayMark, signLost, basis } = time;
-    if (!isRemark({ role }) && (role || compact || kind === 'time'))
+    if (!isRemark({ role }) && (role || compact || (kind === 'time' && token.text[token.text.length - 3] !== '.')))
       times.push({
         minutes,
         dayMark,

@@ -1,8 +1,8 @@
 import type { CodeBook } from '../codes';
 import { airportZone } from '../flightTime';
-import { opensCell, type Token } from '../tokens';
-import { AIRCRAFT_TYPE, CANCELLED, FLIGHT_WORDS, GROUND_TRANSFER, NO_TICK, TICK } from '../vocabulary';
-import { carrierOf, type Habits, type Reading } from './habits';
+import { isThreeLetters, opensCell } from '../tokens';
+import { AIRCRAFT_TYPE, CANCELLED, FLIGHT_WORDS, GROUND_TRANSFER, TICK } from '../vocabulary';
+import { carrierOf, findTick, type Habits, type Reading } from './habits';
 import type { Parts } from './parts';
 import { isRemark, sectorTimes } from './rowTimes';
 
@@ -15,10 +15,11 @@ export function isDeadhead({ row: { tokens }, places, number }: Parts, codes: Co
       token === places[0] ||
       token === places[1] ||
       number.includes(token) ||
-      (role === 'ignored' && next !== number[0])
+      // Among colleagues' names it is about one of them.
+      (role === 'ignored' && next !== number[0] && !(opensCell(token) && (!next || opensCell(next))))
     )
       return false;
-    if (kind === 'deadhead' || (role === 'deadhead' && TICK.test(text))) return true;
+    if (kind === 'deadhead' || (role === 'deadhead' && (TICK.test(text) || text === '1'))) return true;
     if (text === '*' && next && !opensCell(next) && (next === places[0] || next === places[1])) return true;
     return (
       codes(text).deadhead &&
@@ -65,36 +66,38 @@ export function flies(
   return looksLikeFlight || deadhead || tokens.some((token) => FLIGHT_WORDS.test(token.text) && !isRemark(token));
 }
 
-/** A mark that nothing explains, standing where a deadhead's would. */
-function findTick({ row: { tokens }, number, places }: Parts): Token | undefined {
-  return tokens.find((token, index) => {
-    const { role, kind, text } = token;
-    if (text.length > 3 || !opensCell(token) || token === places[0] || token === places[1] || number.includes(token))
-      return false;
-    if (role === 'deadhead') return kind === 'word' && !NO_TICK.test(text);
-    return TICK.test(text) && (!role || (role !== 'ignored' && tokens[index + 1] === number[0]));
-  });
+/** "LHR-MAN-LHR". */
+function goesOn({ row: { tokens }, places: [, to] }: Parts): boolean {
+  const next = to && tokens[tokens.indexOf(to) + 1];
+  return Boolean(
+    next && next.before === to.before && /[-/]/.test(next.before) && isThreeLetters(next) && airportZone(next.text),
+  );
 }
 
-export function readSector(parts: Parts, deadhead: boolean, { carriers }: Habits): Reading | undefined {
+export function readSector(parts: Parts, deadhead: boolean, { carriers, bullet }: Habits): Reading | undefined {
   const { row, flightNo, places, times } = parts;
   const [from, to] = places.map(({ text }) => text);
   if (row.loose && Number(flightNo !== undefined) + Math.min(places.length, 2) + Math.min(times.length, 2) < 3)
     return undefined;
-  if (row.loose && times.length === 0 && row.tokens.every(isRemark)) return undefined;
+  if (
+    row.loose &&
+    times.length === 0 &&
+    (row.tokens.every(isRemark) || places.every(({ printed }) => /^[A-Z][^A-Z]/.test(printed)))
+  )
+    return undefined;
   const byRoad = !flightNo && row.tokens.some(({ text }) => GROUND_TRANSFER.test(text));
-  const tick = findTick(parts);
+  const tick = findTick(parts, bullet);
   const type: Reading['type'] = deadhead || byRoad ? 'deadhead' : 'flight';
   const sector: Reading = Object.assign({ type, flightNo, from, to }, sectorTimes(times, from, to));
 
   if (byRoad) sector.warning = 'This is a ground transfer. It is kept as a deadhead.';
   else if (row.tokens.some(({ text }) => text !== from && text !== to && CANCELLED.test(text)))
     sector.warning = 'The roster marks it as cancelled.';
+  else if (tick?.text === '?') sector.warning = `It is unclear which flight “${tick.printed}” belongs to.`;
   else if (tick && !deadhead) sector.warning = `The mark ${tick.printed} may mean a deadhead.`;
   else if (!flightNo && !deadhead && carriers.size > 0) sector.warning ??= 'No flight number is given.';
   if (!from || !to) sector.error = 'A flight needs two 3-letter airport codes.';
-  else if (places.length > 2 && places.slice(1, 3).every(({ before }) => /[-/]/.test(before)))
-    sector.error = 'The row holds several flights without the times of each.';
+  else if (goesOn(parts)) sector.error = 'The row holds several flights without the times of each.';
   else if (!sector.dep) sector.error = 'The flight has no departure time.';
   return sector;
 }

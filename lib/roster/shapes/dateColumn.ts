@@ -1,10 +1,13 @@
 import { lowest } from '../../lists';
 import { gapBetween } from '../../pdf';
 import { withWeekday, type PrintedDate } from '../dates';
+import { isRemark, isTimeRole } from '../duties/rowTimes';
 import { MONTHS, type Weekdays } from '../languages';
 import { periodOn } from '../notes';
 import { countOf, looksLikeSector, opensCell, type Token } from '../tokens';
+import { DUTY_SPAN } from '../vocabulary';
 import { dayMarksIn, trimDates, type DayMark } from './dayMarks';
+import type { ShapeContext } from './shape';
 import { toStacks, type Stack } from './stacks';
 import type { TableLine } from './table';
 
@@ -20,7 +23,8 @@ const LONGEST_TRIP = 35;
 /** How many days a column of bare numbers counts through; 0 if it does not count like days. */
 function daysCounted({ items }: Stack<Dated>): number {
   const steps = items.slice(1).map(({ mark }, index) => mark.date.day - (items[index]?.mark.date.day ?? 0));
-  const odd = countOf(steps, (step) => (step < 0 && step > -20) || step > 20);
+  const odd =
+    countOf(steps, (step) => (step < 0 && step > -20) || step > 20) + countOf(items, ({ mark }) => mark.date.day > 31);
   return odd <= steps.length / 12 ? countOf(steps, (step) => step > 0) : 0;
 }
 
@@ -46,7 +50,8 @@ function findDateColumn(all: Dated[]): Stack<Dated> | undefined {
     title.line.sheet === first.line.sheet;
   return numbers &&
     !countsTripDays &&
-    daysCounted(numbers) > Math.max(most, Number(numbers.items[0]?.mark.token.role !== 'date'))
+    daysCounted(numbers) >
+      Math.max(new Set(sure.map(({ line }) => line)).size, Number(numbers.items[0]?.mark.token.role !== 'date'))
     ? numbers
     : column;
 }
@@ -104,7 +109,9 @@ function findSpoilt(lines: TableLine[], marks: Map<TableLine, DayMark>): Set<Tab
     gapBetween(token, usual) < 0 &&
     token.kind !== 'reference' &&
     (/^\d|\d$/.test(token.text) || MONTHS.has(token.text));
-  const spoilt = lines.filter((line) => !marks.has(line) && line.tokens.some(intrudes));
+  const spoilt = lines.filter(
+    (line) => !marks.has(line) && line.tokens.some(intrudes) && !DUTY_SPAN.test(line.tokens[0]?.text ?? ''),
+  );
   const datesStandAlone = countOf([...marks.keys()], ({ tokens }) => tokens.some(({ time }) => time)) === 0;
   return new Set(
     !datesStandAlone && spoilt.length <= Math.max(1, marks.size / 8)
@@ -127,11 +134,23 @@ function withoutIds(tokens: Token[]): Token[] {
 }
 
 /** Takes the dates out of a table's lines, and gives each dated line its index among them. */
-export function takeDates(source: TableLine[], weekdays: Weekdays): { lines: TableLine[]; dates: PrintedDate[] } {
+export function takeDates(
+  source: TableLine[],
+  { weekdays, codes }: ShapeContext,
+): { lines: TableLine[]; dates: PrintedDate[] } {
   const all: Dated[] = [];
   for (const line of source) for (const mark of dayMarksIn(line.tokens, weekdays)) all.push({ line, mark });
   const marks = new Map<TableLine, DayMark>();
-  const dated = findDateColumn(all)?.items.filter(({ line, mark }) => !marks.has(line) && marks.set(line, mark)) ?? [];
+  const isFirst = ({ line, mark }: Dated) => !marks.has(line) && marks.set(line, mark);
+  // Ground duties may have a table of their own, with the dates in another place.
+  const datesItsRow = ({ line, mark: { token } }: Dated) =>
+    token.kind === 'date' &&
+    !isRemark(token) &&
+    (token.role === 'date' || isTimeRole(token.role) || opensCell(token)) &&
+    !line.tokens.some(({ time }) => time) &&
+    (token.role === 'date' || line.tokens.some(({ text }) => codes(text).type));
+  const dated = (findDateColumn(all)?.items ?? []).filter(isFirst);
+  for (const other of all) if (!marks.has(other.line) && datesItsRow(other) && isFirst(other)) dated.push(other);
   const freed = trimDates([...marks.values()], weekdays);
   const weekdayTokens = findWeekdays(dated, weekdays);
   const spoilt = findSpoilt(source, marks);

@@ -2,8 +2,8 @@ import { lowest } from '../../lists';
 import { minutesFrom } from '../flightTime';
 import { countOf, isThreeLetters, looksLikeSector, type Token } from '../tokens';
 import { takeDates } from './dateColumn';
+import { splitLongRows } from './longRows';
 import { onDay, type Layout, type Row, type ShapeContext } from './shape';
-import { splitStream } from './stream';
 import { readTable, type TableLine } from './table';
 import type { Sheet } from '../sheet';
 
@@ -128,35 +128,21 @@ function centred(lines: TableLine[]): Row[] {
   });
 }
 
-/** Some rosters print a whole day's flights on one line. */
-function splitLongRows(rows: Row[], { codes }: ShapeContext): Row[] {
-  const isPrinted = ({ role }: Token) => role !== 'ignored' && role !== 'words';
-  const isLong = ({ tokens }: Row) =>
-    tokens.length >= 9 &&
-    countOf(tokens, (token) => isThreeLetters(token) && isPrinted(token) && token.text === token.printed) >= 4 &&
-    countOf(tokens, (token) => token.time && isPrinted(token)) >= 4;
-  if (rows.every((row) => row.tokens.length > 0 && !isLong(row))) return rows;
-  return rows.flatMap((row) => {
-    const parts = isLong(row) ? splitStream(row.tokens.filter(isPrinted), codes) : [];
-    return countOf(parts, ({ tokens }) => looksLikeSector(tokens)) > 1 ? parts : row.tokens.length > 0 ? row : [];
-  });
-}
-
 /** Tables, lists and day headings: the dates run down the page. */
 export function* rowPerDay(sheets: Sheet[], context: ShapeContext): Iterable<Layout> {
   const table = readTable(sheets, context);
-  const level = takeDates(table.levelled, context.weekdays);
+  const level = takeDates(table.levelled, context);
   if (level.dates.length === 0) return;
   const arrangements = [{ ...level, group: topAligned }];
   if (!table.lines.some(({ tokens }) => tokens[0]?.names === 'report')) {
-    const printed = table.lines.length === table.levelled.length ? level : takeDates(table.lines, context.weekdays);
+    const printed = table.lines.length === table.levelled.length ? level : takeDates(table.lines, context);
     if (isCentred(printed.lines)) arrangements.unshift({ ...printed, group: centred });
     else if (printed.lines.some(({ day }) => day === undefined)) arrangements.push({ ...printed, group: centred });
   }
   for (const columns of table.headed ? (['headings', 'contents'] as const) : (['headings'] as const)) {
     for (const [index, { lines, dates, group }] of arrangements.entries()) {
       const longShot = columns === 'contents' || (group === centred && index > 0);
-      yield { dates, rows: splitLongRows(group(lines), context), columns, longShot };
+      yield { dates, rows: splitLongRows(group(lines), context.codes), columns, longShot };
     }
   }
 }

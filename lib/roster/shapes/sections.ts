@@ -3,7 +3,14 @@ import type { Weekdays } from '../languages';
 import { periodOn } from '../notes';
 import type { Sheet, TextLine } from '../sheet';
 import { looksLikeSector } from '../tokens';
-import { APPENDIX_HEADING, basisNoted, LEGEND_HEADING, PAGE_FURNITURE, TOTALS_HEADING } from '../vocabulary';
+import {
+  APPENDIX_HEADING,
+  basisNoted,
+  BLOCK_TOTAL,
+  LEGEND_HEADING,
+  PAGE_FURNITURE,
+  TOTALS_HEADING,
+} from '../vocabulary';
 import { dayMarksIn } from './dayMarks';
 import { headingLines, isHeading } from './headings';
 import type { ShapeContext } from './shape';
@@ -38,14 +45,16 @@ const holdsFlying = ({ tokens }: TextLine) =>
   tokens.some(({ names }, index) => (names === 'release' || names === 'report') && tokens[index + 1]?.time);
 
 /** Titles, notes and page numbers. Leave may be printed as a period too, but it has a code. */
-function isFurniture(line: TextLine, { codes }: ShapeContext): boolean {
+function isFurniture(line: TextLine, { codes, weekdays }: ShapeContext): boolean {
   const { text, tokens } = line;
   if (PAGE_FURNITURE.test(text)) return !looksLikeSector(tokens) || !tokens.some(({ kind }) => kind === 'flight');
-  if (hasTimes(line)) return false;
+  if (tokens[0]?.names === 'block' && BLOCK_TOTAL.test(text)) return !holdsFlying(line);
+  // Dates in cells of their own belong to the times under them.
+  if (hasTimes(line) || tokens.every(({ kind, before }) => kind === 'date' && before === '\t')) return false;
   const isNote = tokens.length > 1 && basisNoted(text) !== undefined;
   return periodOn(line)
     ? isNote || !tokens.some((token) => codes(token.text).type)
-    : isNote && !tokens.some(({ date }) => date);
+    : isNote && !tokens.find((token) => !weekdays.has(token.text))?.date;
 }
 
 /** A page's lines without what stands above its heading row, except for days and times. */

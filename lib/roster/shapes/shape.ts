@@ -13,6 +13,8 @@ export interface Row {
   trailing?: boolean;
   /** It takes its date from a row above. */
   undated?: boolean;
+  /** It was cut from lists, so where its tokens stand says nothing. */
+  flows?: boolean;
   /** The last day of a range, as an index into the layout's dates. */
   until?: number;
 }

@@ -4,6 +4,7 @@ import { looksLikeSector, type Token } from '../tokens';
 import { applyColumns, readColumns } from './headings';
 import { daySections } from './sections';
 import type { ShapeContext } from './shape';
+import { mendTallCells } from './tallCells';
 
 export interface TableLine {
   sheet: Sheet;
@@ -80,7 +81,7 @@ export function readTable(
   const sections = daySections(sheets, context);
   const saysSomething = ({ role, text, kind }: Token) =>
     (role !== 'ignored' || kind === 'label' || context.codes(text).type) && !RAISED_ORDINAL.test(text);
-  const lines: TableLine[] = [];
+  const printed: TableLine[] = [];
   for (const { heading, lines: body } of sections) {
     const sample: Token[] = [];
     for (const { line } of heading.length > 0 ? body.slice(0, SAMPLE_LINES) : [])
@@ -88,8 +89,9 @@ export function readTable(
     const columns = heading.length > 0 && body.length > 0 && readColumns(heading, sample);
     for (const { sheet, line } of body) {
       const tokens = columns ? applyColumns(line.tokens, columns) : line.tokens;
-      if (tokens.some(saysSomething)) lines.push({ sheet, y: line.y, size: line.size, tokens });
+      if (tokens.some(saysSomething)) printed.push({ sheet, y: line.y, size: line.size, tokens });
     }
   }
+  const lines = mendTallCells(printed, context.codes);
   return { lines, levelled: levelRows(lines), headed: sections.some(({ heading }) => heading.length > 0) };
 }
