@@ -21,9 +21,19 @@ function statedBases(entries: Entry[], noted: TimeBasis[]): { bases: TimeBasis[]
     (basis) => basis !== undefined,
   );
   const sideBySide = clocks.some((clock) => clock?.twin);
+  // Beside "CET", "GMT" is only the name of London's time.
+  const isPartial =
+    !sideBySide &&
+    sectors.some(({ dep, arr }) => dep?.basis && arr && !arr.basis) &&
+    sectors.some(({ dep }) => !dep?.basis);
   const agreed = noted.filter((basis) => own.includes(basis === 'base' ? 'station' : basis));
   return {
-    bases: own.length === 0 ? noted : agreed.length === 1 && !sideBySide ? agreed : distinct([...agreed, ...own]),
+    bases:
+      own.length === 0 || isPartial
+        ? noted
+        : agreed.length === 1 && !sideBySide
+          ? agreed
+          : distinct([...agreed, ...own]),
     sideBySide,
   };
 }

@@ -61,8 +61,9 @@ function monthOn({ text }: TextLine, today: DateKey): MonthKey | undefined {
   return digits ? (digits[3] ?? `${digits[2]}-${digits[1]}`) : undefined;
 }
 
-const UNDER_HEADING = /(?:^|\t|[,;:|] )([A-Z*][A-Z\d_/]{0,9})(?:\s?[-=:]\s|\t| (?=[A-ZÀ-Þ]?[a-zß-ÿ]))([^\t,;|]+)/g;
-const ANYWHERE = /(?:^|\s)([A-Z*][A-Z\d_/]{0,9})\s?=\s?(.{1,60}?)(?=[\t,;|]| \S+ ?=|$)/g;
+const UNDER_HEADING =
+  /(?:^|\t|[,;:|] )([A-Z*][A-Z\d_/]{0,9}|\([A-Z]\))(?:\s?[-=:]\s|\t| (?=[A-ZÀ-Þ]?[a-zß-ÿ]))([^\t,;|]+)/g;
+const ANYWHERE = /(?:^|\s)([A-Z*][A-Z\d_/]{0,9}|\([A-Z]\))\s?=\s?(.{1,60}?)(?=[\t,;|]| \S+ ?=|$)/g;
 
 const holdsSector = (line: TextLine | undefined) =>
   line && /\d\d[:.H]?\d\d\D.*\d[:.H]?\d\d/.test(line.text) && looksLikeSector(line.tokens);
@@ -85,7 +86,10 @@ function readLegend(lines: TextLine[]): RosterNotes['legend'] {
     // After the last flight a key needs no heading, if it follows the totals or is punctuated as one.
     afterTotals ||= index >= end && BLOCK_TOTAL.test(line.text) && !isHeading(line);
     const untitled =
-      !underHeading && index >= end && (afterTotals || /^\S+ ?[-:] /.test(line.text)) && !/\b\d|\d\d|=/.test(line.text);
+      !underHeading &&
+      index >= end &&
+      (afterTotals || /^(?:\S+ ?[-:)]|\*) /.test(line.text)) &&
+      !/\b\d|\d\d|=/.test(line.text);
     const pattern = line.text.includes('=') ? ANYWHERE : (underHeading || untitled) && UNDER_HEADING;
     if (!pattern) continue;
     const cells = toCells(line.words).map(({ text }) => text);

@@ -1,5 +1,6 @@
 import { textOf, toLines, type Line, type Word } from '../pdf';
 import { fold } from '../text';
+import { MAY_BE_DELIMITED, partCells } from './delimited';
 import { tokenize, type Token } from './tokens';
 
 /** No roster has a line or a word this long. Cutting there bounds the work that a hostile page can cause. */
@@ -30,33 +31,8 @@ export class TextLine implements Line {
 /** The lines of a page, or of one newspaper block, top to bottom. */
 export type Sheet = TextLine[];
 
-const RULE = /[|¦│┃║]/;
-/** In font sizes: this much off each side makes the width of a rule a gap between cells. */
-const RULE_MARGIN = 0.2;
-
-/** Cuts "|01MAR|ZQ1|", where a table's rules are typed. */
-function cutAtRules(word: Word): Word[] {
-  const { text, left, right, y, size } = word;
-  if (text.length === 1 || !RULE.test(text)) return [word];
-  const edgeAt = (position: number) => left + ((right - left) * position) / text.length;
-  let start = 0;
-  return text.split(RULE).flatMap((piece) => {
-    const [from, to] = [edgeAt(start) + RULE_MARGIN * size, edgeAt(start + piece.length) - RULE_MARGIN * size];
-    start += piece.length + 1;
-    return piece ? { text: piece, left: from, right: to, y, size } : [];
-  });
-}
-
-function toTextLine({ y, size, words }: Line): TextLine {
-  const line = new TextLine(
-    y,
-    size,
-    words.length > MOST_WORDS_ON_A_LINE ? words.slice(0, MOST_WORDS_ON_A_LINE) : words,
-  );
-  return RULE.test(line.text)
-    ? new TextLine(y, size, line.words.flatMap(cutAtRules).slice(0, MOST_WORDS_ON_A_LINE))
-    : line;
-}
+const toTextLine = ({ y, size }: Line, words: Word[]) =>
+  new TextLine(y, size, words.length > MOST_WORDS_ON_A_LINE ? words.slice(0, MOST_WORDS_ON_A_LINE) : words);
 
 /** A sentence ends in a time, and the next is left unfinished. */
 const WRAPPED_PROSE = /\d:\d\d(?: ?[AP]M| ?\(?\+\d\)?|[LZ])?\. [A-Z].*[^.]$/;
@@ -71,8 +47,9 @@ export function toSheet(words: Word[]): Sheet {
       WRAPPED_PROSE.test(above.text) &&
       line.y - above.y < 2 * line.size &&
       line.words.some(({ text }) => text.endsWith('.'));
-    if (above && wraps) sheet[sheet.length - 1] = toTextLine({ ...line, words: [...above.words, ...line.words] });
-    else sheet.push(toTextLine(line));
+    if (above && wraps) sheet[sheet.length - 1] = toTextLine(line, [...above.words, ...line.words]);
+    else sheet.push(toTextLine(line, line.words));
   }
-  return sheet;
+  const parted = partCells(sheet.filter(({ text }) => MAY_BE_DELIMITED.test(text)));
+  return parted.size > 0 ? sheet.map((line) => toTextLine(line, parted.get(line) ?? line.words)) : sheet;
 }

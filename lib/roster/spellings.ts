@@ -36,7 +36,8 @@ type Rule = [pattern: string, read: (match: Match) => Meaning | undefined];
 const END = '(?![A-Z0-9]|:\\d)';
 const NAME = '([A-Z]{3,10})(?![A-Z])\\.?';
 const DAY_NUMBER = '(\\d\\d?)(?: ?(?:ST|ND|RD|TH|ER|º)(?![A-Z]))?';
-const SUFFIX = '(?: ?\\(?(Z|UTC|GMT|LT|L)\\)?(?![A-Z0-9]))?(?![A-Z0-9])';
+const OFFSET = '[+-]\\d\\d?(?::?\\d\\d)?';
+const SUFFIX = `(?: ?HRS|(?<=:\\d\\d)H)?(?: ?\\(?(Z|(?:UTC|GMT)(?!${OFFSET})|LT|LCL|L)\\)?(?![A-Z0-9]))?(?![A-Z0-9])`;
 const DAY_MARK =
   '(?:\\s?\\([JD]?([+-]\\d)(?: ?DAYS?|[DJT])?\\)|\\s?(?:[JD](?=[+-])|(?=\\+))([+-]\\d)(?: ?DAYS?(?! OFF)|[DJT](?![A-Z]))?(?![\\d:])|(?: ?(-1))(?![\\d:.H]| ?[AP]M)|\\s?([⁺⁻]?\\s?[¹²³]))?';
 const DELAY = '(?:/\\d\\d:\\d\\d)';
@@ -106,11 +107,14 @@ const WORD: Rule = [
 const MONEY = '[$£€¥₹]';
 
 const FROM_DIGIT = compile([
+  // The offset of an ISO time is not the end of a range.
+  ['(?<=\\dT)(\\d\\d):(\\d\\d)(?::00)?[+-]\\d\\d:?\\d\\d', clock],
   [`(\\d\\d?)[:H](\\d\\d)(?::00)?(?: ?([AP])(?:\\.?M\\.?|(?<! .)))?${SUFFIX}${DAY_MARK}`, clock],
   [
     `(20\\d\\d)[-/.](\\d\\d?|[A-Z]{3})[-/.](\\d\\d?)(?:T(?=\\d)|${END})`,
     (match) => means('date', dateOf(match, match[3], MONTHS.get(match[2] ?? '') ?? match[2], match[1])),
   ],
+  [`(20\\d\\d)([01]\\d)([0-3]\\d)${END}`, (match) => means('date', dateOf(match, match[3], match[2], match[1]))],
   REFERENCE,
   [
     `(\\d\\d)(\\d\\d)()${SUFFIX}${DAY_MARK}`,
@@ -158,6 +162,8 @@ const FROM_LETTER = compile([
     (match) =>
       MONTHS.has(match[4] ?? '') || match[4] === 'DE' ? undefined : namedDate(match, match[2], match[1], match[3]),
   ],
+  ['DH(?=[A-Z][A-Z\\d]\\d)', () => means('deadhead')],
+  [`(?:UTC|GMT)${OFFSET}|THE(?= \\d)|NEXT DAY|N/A${END}`, () => means('aside')],
   // A title's year is not a time.
   [
     `${NAME}(?: DE|,)? 20\\d\\d(?!\\s*-?\\s*\\d{4})`,
@@ -170,16 +176,16 @@ const FROM_LETTER = compile([
 ]);
 
 const FROM_SIGN = compile([
+  ['[*✓✔●•]|\\([PD]\\)', () => means('mark')],
   // Aircraft types, indicators, running totals and telephone numbers.
   [
     '\\[[^\\][]{0,40}\\]|\\(\\d{3}\\) ?\\d{3}-\\d{4}|\\((?:[A-Z]|\\d\\d[A-Z0-9])\\)|\\+\\d[\\d -]{6,20}\\d(?!:)|-FEIRA',
     () => means('aside'),
   ],
   ['\\((?:LOCAL|UTC|GMT|BASE|HORA|HEURE|ORTSZEIT)[A-Z ]{0,20}\\)', () => means('aside')],
-  [`${MONEY} ?\\d[\\d,.]*`, () => means('aside')],
+  [`${MONEY} ?\\d[\\d,.]*|\\+\\d\\d?:\\d\\d`, () => means('aside')],
   [`!(\\d\\d):?(\\d\\d)()${SUFFIX}${DAY_MARK}`, clock],
   ['[→↓←~»…]|>+|\\.\\.\\.', () => means('arrow')],
-  ['[*✓✔●•]', () => means('mark')],
   // Words of other scripts are kept, so that a day which holds only such a word is asked about.
   ['[\\u0370-\\u1fff\\u3040-\\ud7ff]+', () => means('word')],
 ]);

@@ -1,7 +1,7 @@
 import { startsCell, type Extent, type Word } from '../pdf';
 import { fold } from '../text';
 import { meaningAt, type Meaning } from './spellings';
-import type { Role } from './vocabulary';
+import { AIRCRAFT_TYPE, type Role } from './vocabulary';
 
 export interface Token extends Omit<Meaning, 'end'>, Extent {
   /** In capitals without accents. */
@@ -93,6 +93,9 @@ export const opensCell = ({ before }: Token): boolean =>
 /** Could be an airport code. */
 export const isThreeLetters = ({ kind, text }: Token): boolean =>
   kind === 'word' && text.length === 3 && !/[^A-Z]/.test(text);
+
+export const isFlightNumber = ({ kind, text, role }: Token): boolean =>
+  (kind === 'flight' || (kind === 'number' && role !== 'date')) && !AIRCRAFT_TYPE.test(text);
 
 /** Surely meant as a time, unlike four bare digits. */
 export const isTime = (token: Token | undefined): boolean => token?.kind === 'time' || token?.kind === 'badTime';

@@ -53,16 +53,18 @@ const LODGING =
 const FIGURES =
   'ALLOWANCES?|PAY|PER DIEM|AMOUNT|DISTANCE|MILES|KM|NM|LDGS|LANDINGS|CUM(?:ULATIVE)?|^SR|SERIAL|PHONE|UPDATED';
 const DEADHEAD =
-  'DH[DC]?|D/H|DEAD[- ]?HEAD(?:ING)?|POSITION(?:ING|IERUNG|ERING)|POSI[CZ]IONAMI?ENTO|POSN|PAXING|AS (?:A )?PASSENGER|' +
+  'DH[DC]?|D/H|DEAD[- ]?HEAD(?:ING)?|POSITION(?:ING|IERUNG|ERING)|POSI[CZ]IONAMI?ENTO|POSITION ON|POSN|PAXING|NO[NT][- ]OPERATING|AS (?:A )?PASSENGER|' +
   'EXTRA A SERVICO|MISE EN PLACE|VUELO DE SITUACION';
 const TRANSFER = 'DESLOCAMENTO|GROUND TRANS(?:PORT|FER)';
 
 /** Words that name the time which follows them. */
 export const TIME_LABELS: [Role, string][] = [
   ['report', REPORT],
-  ['release', RELEASE],
+  ['release', `${RELEASE}|OFF(?<=\\d[,;.] OFF)(?= \\d\\d:?\\d\\d)`],
   ['dep', DEPARTURE],
   ['arr', ARRIVAL],
+  ['start', 'STARTS?|BEGIN[NS]?'],
+  ['end', 'END[ES]?|FINISH(?:ES)?'],
   ['block', BLOCK],
   ['ignored', `${OTHER_TIMES}|${LODGING}`],
   ['deadhead', `${DEADHEAD}|${TRANSFER}`],
@@ -70,6 +72,7 @@ export const TIME_LABELS: [Role, string][] = [
 
 /** Column headings. The first match decides. */
 export const HEADINGS: [Role, RegExp][] = [
+  ['duty', startingWith(`(?:DUTY|ACTIVITY|FLIGHT)[ /]+(?:A/C|AIRCRAFT|${LODGING})`)],
   ['ignored', containing(`${LODGING}|${FIGURES}|REST|A/C|AC|ACFT|AIRCRAFT|EQP|EQUIP(?:MENT)?|FLEET|REG|TAIL|GATE|^C$`)],
   ['release', containing(`${RELEASE}|CO`)],
   ['report', containing(`${REPORT}|CI`)],
@@ -100,6 +103,15 @@ export const HEADINGS: [Role, RegExp][] = [
   ],
 ];
 
+/** Headings over a length, or over the times at both of its ends. */
+export const SPAN_HEADINGS: [[Role, Role], RegExp][] = [
+  [
+    ['report', 'release'],
+    containing('DUTY (?:PERIOD|TIMES?|HOURS)|FDP|DIENSTZEIT|(?:CHECK|SIGN|DUTY)[- ]?[IO]N ?/ ?O(?:UT|FF)'),
+  ],
+  [['dep', 'arr'], containing(`${BLOCK}|FLIGHT TIMES`)],
+];
+
 /** Words that finish a heading and never begin one. */
 export const HEADING_TAIL = /^(?:\W.*|TIMES?\b.*|HOURS|HRS|NO\.?|NUMBER|STN.*|UTC|LT|LOCAL|[LZ])$/;
 
@@ -118,7 +130,7 @@ export const DEADHEAD_WORDS = containing(`${DEADHEAD}|PASSENGER|PASSIVE|PASSAG(?
 export const DEADHEAD_CODES = oneOf('PS|POS|PAX|TVL|MEP|PASSENGER|PASSIVE');
 export const GROUND_TRANSFER = containing(`${TRANSFER}|^TAXI|^LIMO`);
 /** What a ticked column holds, and an unticked one. */
-export const TICK = oneOf('[*✓✔●•XYPD]|YES|JA|OUI|SIM?|TRUE|WAHR|VRAI');
+export const TICK = oneOf('[*✓✔●•XYPD]|\\([PD]\\)|YES|JA|OUI|SIM?|TRUE|WAHR|VRAI');
 export const NO_TICK = oneOf('N|NO|NEIN|NON|NAO|NEE|FALS[EO]|FALSCH|FAUX|NE[IJ]|OPR?|OPERATING');
 
 export const CANCELLED = oneOf('CANCELL?ED|CNLD?|CXLD?|CANX|ANNULE|CANCELADO|CANCELLATO|GESTRICHEN');
@@ -157,7 +169,7 @@ export const DUTY_WORDS: [GroundType, RegExp][] = [
 
 /** Rows that start like this tell where the crew member sleeps, or annotate a duty, and are not duties. */
 export const NOT_A_DUTY = startingWith(
-  `${LODGING}|${OTHER_TIMES}|STBYPOINT|FDP_EXT|EXT_DTY|H\\d\\d?(?: [A-Z]{3})?$|REST \\d`,
+  `${LODGING}|${OTHER_TIMES}|STBYPOINT|FDP_EXT|EXT_DTY|H\\d\\d?(?: [A-Z]{3})?$|(?:MIN\\w* )?REST (?:\\d|IN|AT)`,
 );
 export const HOTEL_WORDS = containing(`${LODGING}|INN|SUITES|RESORT`);
 

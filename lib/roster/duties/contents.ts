@@ -168,7 +168,7 @@ export function nameColumns(rows: Parts[], dates: SettledDate[], codes: CodeBook
     const roles = tokens.filter(({ time }) => time).map(({ role }) => role);
     const fits =
       isSector.has(parts) ||
-      roles.length !== 2 ||
+      (roles.length !== 2 && !parts.times[1]?.token.before.includes('-')) ||
       (roles.every(isTimeRole) && (countOf(roles, isEnding) === 1 || roles[0] === roles[1]));
     return fits && findings.length > 0 ? partsOf({ ...parts.row, tokens }, dates, codes) : parts;
   });

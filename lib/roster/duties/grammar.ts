@@ -133,6 +133,35 @@ const withoutHeadings = (row: Row): Row => ({
   ),
 });
 
+/** Where a line under each duty sums up its report and release, moves that line above the duty's sectors. */
+function withSummariesFirst(entries: Entry[]): Entry[] {
+  const spansDuty = ({ type, report, release }: Entry) => type === 'marker' && report && release;
+  const isBareSector = (entry: Entry | undefined) => entry?.dep && !entry.report;
+  const first = entries.findIndex(spansDuty);
+  if (
+    !isBareSector(entries[first - 1]) ||
+    !entries.every((entry, index) => !spansDuty(entry) || (entry.undated && entries[index - 1]?.to))
+  )
+    return entries;
+  const ordered: Entry[] = [];
+  let start = 0;
+  for (const entry of entries) {
+    const opening = spansDuty(entry) ? ordered[start] : undefined;
+    if (opening?.date) {
+      const { date, undated } = opening;
+      ordered.splice(start, 0, {
+        ...entry,
+        date,
+        undated,
+        report: movedTo(date, entry.report),
+        release: movedTo(date, entry.release),
+      });
+    } else ordered.push(entry);
+    if (!isBareSector(entry)) start = ordered.length;
+  }
+  return ordered;
+}
+
 /** The one grammar: whatever shape the rows came from, it says what each one means. */
 export function toEntries({ rows, columns }: Layout, dates: SettledDate[], codes: CodeBook): Entry[] {
   const joined = joinHalves(columns === 'contents' ? rows.map(withoutHeadings) : rows, dates, codes);
@@ -150,5 +179,5 @@ export function toEntries({ rows, columns }: Layout, dates: SettledDate[], codes
       }
     }
   }
-  return entries;
+  return withSummariesFirst(entries);
 }

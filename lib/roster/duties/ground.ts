@@ -24,7 +24,7 @@ function phrasesIn(tokens: Token[]): Token[][] {
       (token.kind !== 'label' || tokens.some(({ time }) => time))
     )
       open = undefined;
-    else if (open && !opensCell(token) && token.role === open[0]?.role) open.push(token);
+    else if (open && !opensCell(token) && !/[:=]/.test(token.before) && token.role === open[0]?.role) open.push(token);
     else if (token.role !== 'deadhead' || token.text.length > 2) phrases.push((open = [token]));
   }
   return phrases.length < 2

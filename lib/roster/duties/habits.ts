@@ -23,7 +23,8 @@ export const carrierOf = (flightNo: string) => (/^\d+[A-Z]?$/.test(flightNo) ? '
 export function findTick({ row: { tokens }, number, places }: Parts, bullet?: string): Token | undefined {
   return tokens.find((token, index) => {
     const { role, kind, text } = token;
-    if ((kind !== 'word' && kind !== 'mark') || text === bullet || !opensCell(token)) return false;
+    if ((kind !== 'word' && kind !== 'mark') || text === bullet) return false;
+    if (!opensCell(token)) return kind === 'mark' && tokens[index - 1] === number.at(-1);
     if (token === places[0] || token === places[1] || number.includes(token)) return false;
     if (role === 'deadhead') return !NO_TICK.test(text) && token.printed !== places[0]?.printed;
     return TICK.test(text) && (!role || (role !== 'ignored' && tokens[index + 1] === number[0]));

@@ -3,10 +3,18 @@ import { daysBetween } from '../../time';
 import type { CodeBook } from '../codes';
 import type { SettledDate } from '../dates';
 import type { Row } from '../shapes/shape';
-import { countOf, type Token } from '../tokens';
-import { AIRCRAFT_TYPE, FLIGHT_WORDS, GROUND_TRANSFER, HOTEL_WORDS, NO_TICK, NOT_A_DUTY } from '../vocabulary';
+import { countOf, isTime, type Token } from '../tokens';
+import {
+  AIRCRAFT_TYPE,
+  DAILY_TOTAL,
+  FLIGHT_WORDS,
+  GROUND_TRANSFER,
+  HOTEL_WORDS,
+  NO_TICK,
+  NOT_A_DUTY,
+} from '../vocabulary';
 import { partsOf, type Parts } from './parts';
-import { isEnding, isRemark } from './rowTimes';
+import { isEnding, isRemark, isTimeRole } from './rowTimes';
 
 const MOST_TOKENS = 60;
 
@@ -34,24 +42,30 @@ const sharesNumber = (first: Parts, second: Parts) =>
 const routeOf = ({ places }: Parts) => `${places[0]?.text}${places[1]?.text}`;
 const clocksOf = ({ times }: Parts) => times.map(({ minutes }) => minutes).join();
 
-const codeOf = ({ row, places }: Parts, codes: CodeBook): Token | undefined =>
-  row.tokens.find(
-    (token) =>
-      !isRemark(token) &&
-      !token.time &&
-      !NO_TICK.test(token.text) &&
-      !FLIGHT_WORDS.test(token.text) &&
-      (codes(token.text).known || (token.kind === 'word' && !places.includes(token))),
+function codeOf({ row, places }: Parts, codes: CodeBook): Token | undefined {
+  const own = row.tokens.filter(
+    (token) => !isRemark(token) && !token.time && !NO_TICK.test(token.text) && !FLIGHT_WORDS.test(token.text),
   );
+  return (
+    own.find(({ text }) => codes(text).known) ?? own.find((token) => token.kind === 'word' && !places.includes(token))
+  );
+}
 
 /** Whether a row finishes the one before it: over midnight, or on the next line of a card. */
 function finishes(first: Parts, second: Parts, daysApart: number, codes: CodeBook): boolean {
   if (hasEnd(first) && !second.flightNo && (first.places.length > 1 || !first.flightNo)) return false;
   const [code, ownCode] = [codeOf(first, codes), codeOf(second, codes)];
+  // A card's labels and a city's name are words too, so only a code or a day of its own makes another duty.
   if (
     ownCode &&
     ownCode.text !== code?.text &&
-    (codes(ownCode.text).known || !first.flightNo || !(second.flightNo || isEnding(second.times[0]?.role)))
+    (codes(ownCode.text).known ||
+      !first.flightNo ||
+      !(
+        second.flightNo ||
+        isEnding(second.times[0]?.role) ||
+        (second.times.length < 2 && (second.row.undated || ownCode.text !== ownCode.printed))
+      ))
   )
     return false;
   const starts = second.times.some(({ role }) => role === 'dep' || role === 'start' || role === 'report');
@@ -87,18 +101,25 @@ function finishes(first: Parts, second: Parts, daysApart: number, codes: CodeBoo
     code !== undefined &&
     (first.times.length > 0
       ? second.times.every(({ role }) => isEnding(role))
-      : daysApart === 0 && !ownCode && second.places.length < 2 && second.times.length > 1)
+      : daysApart === 0 &&
+        !ownCode &&
+        second.places.length < 2 &&
+        (second.times.length > 1 || second.times[0]?.role === 'start'))
   );
 }
 
 /** A hotel, a pick-up or a note on a duty, unless the row holds a sector, a report or a release as well. */
-function isAside({ row: { tokens }, flightNo, places, times }: Parts, codes: CodeBook): boolean {
+function isAside({ row: { tokens, loose }, flightNo, places, times }: Parts, codes: CodeBook): boolean {
   if (flightNo && places.length > 1 && times.length > 1) return false;
   if (
     times.some(({ role, labelled }) => (labelled || tokens.length === 1) && (role === 'report' || role === 'release'))
   )
     return false;
   const own = tokens.filter((token) => !isRemark(token));
+  const sumsUp =
+    times.some(({ role, labelled }) => labelled && role === 'block') &&
+    !times.some(({ role, labelled }) => labelled && isTimeRole(role));
+  if (sumsUp && loose && DAILY_TOTAL.test(tokens[0]?.text ?? '') && !times[1]?.token.before.includes('-')) return true;
   // A ride that reaches no other airport goes to or from the hotel.
   if (!flightNo && GROUND_TRANSFER.test(own[0]?.text ?? ''))
     return places.every(({ text }) => text === places[0]?.text);
@@ -152,6 +173,15 @@ function withoutLayover(row: Row): Row {
   return end > 0 && HOTEL_WORDS.test(textOf(tokens)) ? { ...row, tokens: tokens.slice(0, end) } : row;
 }
 
+/** In a log of events, the label follows its time: "06:00 Check-in". */
+function withLabelFirst(row: Row): Row {
+  const { tokens } = row;
+  const at = tokens.findIndex((token) => isTimeRole(token.names) && !isRemark(token));
+  const [label, time] = [tokens[at], tokens.findIndex((token) => token.kind === 'time')];
+  if (!label || time < 0 || time > at || countOf(tokens, isTime) > 1) return row;
+  return { ...row, tokens: [...tokens.slice(0, time), label, ...tokens.slice(time, at), ...tokens.slice(at + 1)] };
+}
+
 function joinedTokens(first: Parts, second: Parts): Token[] {
   // Where each half names one airport, the same one twice is a return to the origin.
   const mayRepeatWords = first.places.length > 1 || second.places.length > 1 || !first.flightNo;
@@ -165,7 +195,7 @@ function joinedTokens(first: Parts, second: Parts): Token[] {
 export function joinHalves(rows: Row[], dates: SettledDate[], codes: CodeBook): Parts[] {
   const joined: Parts[] = [];
   for (const row of rows) {
-    const parts = partsOf(withoutLayover(row), dates, codes);
+    const parts = partsOf(withoutLayover(withLabelFirst(row)), dates, codes);
     if (isAside(parts, codes)) continue;
     const first = joined.at(-1);
     const daysApart = first && daysApartOf(first, parts, dates);

@@ -1,8 +1,10 @@
 import { isThreeLetters } from '../tokens';
-import { DUTY_SPAN, FLIGHT_WORDS } from '../vocabulary';
+import { DUTY_SPAN, FLIGHT_WORDS, type Role } from '../vocabulary';
 import type { Habits, Reading } from './habits';
 import type { Parts } from './parts';
-import { groundTimes, isRemark, pairTwins } from './rowTimes';
+import { groundTimes, isEnding, isRemark, pairTwins } from './rowTimes';
+
+const EDGES: Partial<Record<Role, Role>> = { start: 'report', end: 'release' };
 
 /** Reports and releases on a row of their own. A range runs from the report, or to the release. */
 export function readMarkers(
@@ -31,7 +33,14 @@ export function readMarkers(
   )
     return [{ type: 'marker', from, ...groundTimes(times) }];
 
-  const edges = times.filter(({ role }) => role === 'report' || role === 'release');
+  // "Start" and "End" with nothing else that could start or end are a flying duty's.
+  const isBare =
+    number.length === 0 &&
+    tokens.find(({ kind }) => kind !== 'mark')?.kind === 'label' &&
+    !words.some(({ text }) => codes(text).known);
+  const edges = times
+    .map((time) => (isBare && time.labelled ? { ...time, role: EDGES[time.role ?? 'words'] ?? time.role } : time))
+    .filter(({ role }) => role === 'report' || role === 'release');
   const labelled = edges.filter((time) => time.labelled);
   if (
     edges.length === 0 ||
@@ -42,10 +51,13 @@ export function readMarkers(
   const own = pairTwins(labelled.length > 0 ? labelled : edges);
   const [report, release] = (['report', 'release'] as const).map((role) => own.find((time) => time.role === role));
   const rangeEnd = release && times[times.findIndex(({ token }) => token === release.token) + 1];
-  const end =
-    rangeEnd && !rangeEnd.labelled && rangeEnd.basis === release.basis && rangeEnd.token.before.includes('-')
-      ? rangeEnd
-      : release;
+  const isRange =
+    rangeEnd &&
+    rangeEnd.basis === release.basis &&
+    (rangeEnd.labelled
+      ? rangeEnd.role === 'release' && isEnding(rangeEnd.token.role)
+      : rangeEnd.token.before.includes('-'));
+  const end = isRange ? rangeEnd : release;
   // A release before a report ends one duty and opens the next.
   return report && release && labelled.length > 0 && own.indexOf(release) < own.indexOf(report)
     ? [

@@ -161,7 +161,8 @@ export function sectorTimes(times: RowTime[], from?: string, to?: string): Times
 /** A ground duty runs from its report, or else its first time, to its release, or else its last. */
 export function groundTimes(times: RowTime[]): Times {
   const [first, second, third] = times;
-  if (!third && second?.token.before.includes('-')) return { report: first, release: second };
+  if (times.length < 4 && !isTimeRole(third?.role) && second?.token.before.includes('-'))
+    return { report: first, release: second };
   const { named, open } = byRole(times);
   const start = named.start ?? named.dep ?? (named.report && open.length < 2 ? undefined : open.shift());
   return {

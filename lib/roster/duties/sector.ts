@@ -23,7 +23,7 @@ export function isDeadhead({ row: { tokens }, places, number }: Parts, codes: Co
     if (text === '*' && next && !opensCell(next) && (next === places[0] || next === places[1])) return true;
     return (
       codes(text).deadhead &&
-      (token.text === token.printed || opensCell(token)) &&
+      (token.text === token.printed || opensCell(token) || token.before.endsWith('(')) &&
       (opensCell(token) || !isRemark(token))
     );
   });

@@ -1,14 +1,27 @@
 import { distinct, lowest } from '../../lists';
 import { centreOf, gapBetween, startsCell, textOf, toCells, type Extent, type Word } from '../../pdf';
 import { fold } from '../../text';
+import type { CodeBook } from '../codes';
 import type { TimeBasis } from '../entry';
 import type { Sheet, TextLine } from '../sheet';
-import { countOf, opensCell, tagged, type Token } from '../tokens';
-import { HEADING_BASES, HEADING_TAIL, HEADINGS, lookUp, WRAPPED_HEADING, type Role } from '../vocabulary';
+import { countOf, isFlightNumber, isThreeLetters, opensCell, tagged, type Token } from '../tokens';
+import {
+  HEADING_BASES,
+  HEADING_TAIL,
+  HEADINGS,
+  lookUp,
+  SPAN_HEADINGS,
+  WRAPPED_HEADING,
+  type Role,
+} from '../vocabulary';
 
 export interface Column extends Extent {
   role: Role | undefined;
   basis: TimeBasis | undefined;
+  /** What two times or airports in one of its cells are. */
+  pair: [Role, Role] | undefined;
+  /** The second of the pair is named under the first, as a record of two lines has them. */
+  stacked: boolean;
 }
 
 const FEWEST_HEADINGS = 3;
@@ -100,6 +113,16 @@ function reachOf(heading: Extent, before: Extent | undefined, after: Extent | un
   return { left, right };
 }
 
+const PAIRS: [Role, Role][] = [
+  ['report', 'release'],
+  ['dep', 'arr'],
+  ['start', 'end'],
+];
+
+/** "Report/Release", "STD - STA". */
+const pairNamedBy = (text: string) =>
+  PAIRS.find((pair) => pair.every((end) => HEADINGS.some(([role, words]) => role === end && words.test(text))));
+
 /** `body` is a sample of what stands under the headings. */
 export function readColumns(lines: TextLine[], body: Token[]): Column[] {
   const cells = lines.map((line, index) => splitHeadings(line, index > 0, body)).reduceRight(stack);
@@ -110,11 +133,23 @@ export function readColumns(lines: TextLine[], body: Token[]): Column[] {
     // A bare "UTC" repeats the column before it.
     const before = basis && columns.at(-1)?.role;
     const role = roleOf(cell) ?? (/^(?:report|dep|arr|release)$/.test(before ?? '') ? before : undefined);
-    columns.push({ ...reachOf(cell, cells[index - 1], cells[index + 1], figures), role, basis });
+    const text = fold(cell.text);
+    const named = /\W/.test(text) ? pairNamedBy(text) : undefined;
+    const stacked = named !== undefined && !lines.some((line) => line.text.includes(text));
+    const { left, right } = reachOf(cell, cells[index - 1], cells[index + 1], figures);
+    columns.push({
+      left,
+      right,
+      role: named ? undefined : role,
+      basis,
+      pair: named ?? lookUp(SPAN_HEADINGS, text),
+      stacked,
+    });
   }
   // With no column of their own, the times must be among the words.
   const hasTimes =
-    columns.some(({ role }) => role === 'dep' || role === 'start') || cells.some(({ text }) => /times/i.test(text));
+    columns.some(({ role, pair }) => role === 'dep' || role === 'start' || (pair && !role)) ||
+    cells.some(({ text }) => /times/i.test(text));
   return columns.map((column) => (column.role === 'words' && !hasTimes ? { ...column, role: undefined } : column));
 }
 
@@ -125,8 +160,25 @@ function headingOverCell(tokens: Token[], start: number, candidates: (Column | u
   return undefined;
 }
 
+function roleIn({ role, pair, stacked }: Column, tokens: Token[], at: number, isSecondLine: () => boolean) {
+  const [before, token, next] = [tokens[at - 1], tokens[at], tokens[at + 1]];
+  if (!pair || !token || !(token.time ?? (!role && isThreeLetters(token)))) return role;
+  const arePair = (first?: Token, second?: Token) =>
+    first && second && !opensCell(second) && first.kind === second.kind && (!role || second.before.includes('-'));
+  if (arePair(before, token)) return pair[1];
+  if (arePair(token, next)) return pair[0];
+  return stacked ? pair[Number(isSecondLine())] : role;
+}
+
 /** Gives each token its column's role, and each time its column's clock. */
-export function applyColumns(tokens: Token[], columns: Column[]): Token[] {
+export function applyColumns(tokens: Token[], columns: Column[], codes: CodeBook): Token[] {
+  const isSecondLine = () =>
+    !tokens.some(
+      (token) =>
+        token.kind === 'date' ||
+        (isFlightNumber(token) && !token.time) ||
+        (codes(token.text).type && token.text === token.printed),
+    );
   let column: Column | undefined;
   let index = 0;
   const gapTo = (candidate: Column | undefined, token: Token) => (candidate ? gapBetween(candidate, token) : Infinity);
@@ -140,6 +192,11 @@ export function applyColumns(tokens: Token[], columns: Column[]): Token[] {
       column = isUnder || time ? nearest : (headingOverCell(tokens, at, [nearest, columns[index + 1]]) ?? nearest);
     else if (isUnder && !(time && tokens[at - 1]?.time && token.before.includes('-'))) column = nearest;
     const basis = column?.role === 'date' ? undefined : column?.basis;
-    return tagged(token, column?.role, token.day, time && basis && !time.basis ? { ...time, basis } : time);
+    return tagged(
+      token,
+      column?.pair ? roleIn(column, tokens, at, isSecondLine) : column?.role,
+      token.day,
+      time && basis && !time.basis ? { ...time, basis } : time,
+    );
   });
 }

@@ -1,5 +1,6 @@
 import type { CodeBook } from '../codes';
 import { isRemark } from '../duties/rowTimes';
+import { airportZone } from '../flightTime';
 import { countOf, isThreeLetters, looksLikeSector, type Token } from '../tokens';
 import { AIRCRAFT_TYPE } from '../vocabulary';
 import type { Row } from './shape';
@@ -19,8 +20,10 @@ function routeIn(tokens: Token[]): Token[] {
 
 /** "ZQ1 / ZQ2", "LHR-MAN-LHR" and "0700-0800 / 0900-1000": each cell lists its part of every sector. */
 function splitLists(tokens: Token[]): Token[][] | undefined {
-  const route = routeIn(tokens);
-  const inPairs = route[1]?.text === route[2]?.text && !route[2]?.before.includes('-');
+  const chain = routeIn(tokens);
+  const isChained = chain.length > 2 && chain.slice(1).every(({ before }) => /[-/,]/.test(before));
+  const route = isChained ? chain : tokens.filter(isAirport);
+  const inPairs = isChained && route[1]?.text === route[2]?.text && !route[2]?.before.includes('-');
   const legs = inPairs ? route.length / 2 : route.length - 1;
   if (legs < 2) return undefined;
   const unnamed = tokens.filter(
@@ -37,6 +40,15 @@ function splitLists(tokens: Token[]): Token[][] | undefined {
     figures.filter(({ text }) => !AIRCRAFT_TYPE.test(text)),
   ].find(({ length }) => length === legs);
   if (!times || !numbers) return undefined;
+  // Three codes and two numbers could also be one sector with its trip and its hotel.
+  const isOneCarrier = numbers.every(
+    ({ kind, text }) => kind === 'flight' && numbers[0]?.text.startsWith(text.slice(0, 2)),
+  );
+  if (
+    !isChained &&
+    !(isOneCarrier && numbers[0]?.text !== numbers[1]?.text && route.every(({ text }) => airportZone(text)))
+  )
+    return undefined;
 
   const rows = numbers.map((): Token[] => []);
   let leg = 0;
@@ -57,7 +69,9 @@ function splitLists(tokens: Token[]): Token[][] | undefined {
 }
 
 const opensSentence = ({ before, time }: Token, index: number, tokens: Token[]) =>
-  before === '. ' && !time && tokens[index - 1]?.time;
+  before === '. '
+    ? !time && tokens[index - 1]?.time
+    : before === '; ' && tokens.slice(0, index).some((one) => one.time);
 
 function splitRow(row: Row, codes: CodeBook): Row[] | Row {
   const stop = row.tokens.findIndex(opensSentence);

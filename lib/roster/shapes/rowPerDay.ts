@@ -1,4 +1,5 @@
 import { lowest } from '../../lists';
+import { daysAfter, type PrintedDate } from '../dates';
 import { minutesFrom } from '../flightTime';
 import { countOf, isThreeLetters, looksLikeSector, type Token } from '../tokens';
 import { takeDates } from './dateColumn';
@@ -128,6 +129,20 @@ function centred(lines: TableLine[]): Row[] {
   });
 }
 
+/** A list may start with its latest day, and then each day's own rows may run either way. */
+function inTimeOrder(rows: Row[], dates: PrintedDate[]): Row[][] {
+  const days: { date: PrintedDate; rows: Row[] }[] = [];
+  let backward = 0;
+  for (const row of rows) {
+    const [date, day] = [dates[row.tokens[0]?.day ?? -1], days.at(-1)];
+    if (date && date.day !== day?.date.day) {
+      days.push({ date, rows: [row] });
+      if (day && daysAfter(date, day.date) < daysAfter(day.date, date)) backward++;
+    } else day?.rows.push(row);
+  }
+  return backward > days.length * 0.7 ? [days.reverse().flatMap((day) => day.rows), [...rows].reverse()] : [rows];
+}
+
 /** Tables, lists and day headings: the dates run down the page. */
 export function* rowPerDay(sheets: Sheet[], context: ShapeContext): Iterable<Layout> {
   const table = readTable(sheets, context);
@@ -142,7 +157,8 @@ export function* rowPerDay(sheets: Sheet[], context: ShapeContext): Iterable<Lay
   for (const columns of table.headed ? (['headings', 'contents'] as const) : (['headings'] as const)) {
     for (const [index, { lines, dates, group }] of arrangements.entries()) {
       const longShot = columns === 'contents' || (group === centred && index > 0);
-      yield { dates, rows: splitLongRows(group(lines), context.codes), columns, longShot };
+      for (const rows of inTimeOrder(group(lines), dates))
+        yield { dates, rows: splitLongRows(rows, context.codes), columns, longShot };
     }
   }
 }

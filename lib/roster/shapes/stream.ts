@@ -42,7 +42,7 @@ function findCompactTimes(stream: Token[], codes: CodeBook): Token[] {
 function isAside(token: Token, index: number, stream: Token[], codes: CodeBook): boolean {
   const [before, next] = [stream[index - 1], stream[index + 1]];
   const opensDay = before?.day !== token.day;
-  if (token.kind === 'mark') return opensDay || codes(next?.text ?? '').type === 'off';
+  if (token.kind === 'mark') return opensDay || token.text.length > 1 || codes(next?.text ?? '').type === 'off';
   if (token.kind === 'word' && token.text.length === 1)
     return codes(token.text).known && !(opensDay && codes(token.text).type) && !isTime(next);
   return isNumber(token) && !opensDay && AIRCRAFT_TYPE.test(token.text) && !leadsRoute(token, next, stream[index + 2]);

@@ -1,6 +1,6 @@
 import { gapBetween } from '../../pdf';
 import type { Sheet } from '../sheet';
-import { looksLikeSector, type Token } from '../tokens';
+import { isThreeLetters, looksLikeSector, type Token } from '../tokens';
 import { applyColumns, readColumns } from './headings';
 import { daySections } from './sections';
 import type { ShapeContext } from './shape';
@@ -64,7 +64,12 @@ function levelRows(lines: TableLine[]): TableLine[] {
       line.y - row.y < 3 * line.size;
     if (
       overlaps &&
-      !tokens.some((one) => row.tokens.some((other) => (one.time || other.time) && gapBetween(one, other) < 0))
+      !tokens.some((one) =>
+        row.tokens.some(
+          (other) =>
+            (one.time || other.time) && !isThreeLetters(one) && !isThreeLetters(other) && gapBetween(one, other) < 0,
+        ),
+      )
     )
       row.tokens = [...row.tokens, ...tokens].sort((a, b) => a.left - b.left);
     else if (tokens.length > 0) rows.push({ sheet: line.sheet, y: line.y, size: line.size, tokens });
@@ -88,7 +93,7 @@ export function readTable(
       if (looksLikeSector(line.tokens)) sample.push(...line.tokens);
     const columns = heading.length > 0 && body.length > 0 && readColumns(heading, sample);
     for (const { sheet, line } of body) {
-      const tokens = columns ? applyColumns(line.tokens, columns) : line.tokens;
+      const tokens = columns ? applyColumns(line.tokens, columns, context.codes) : line.tokens;
       if (tokens.some(saysSomething)) printed.push({ sheet, y: line.y, size: line.size, tokens });
     }
   }

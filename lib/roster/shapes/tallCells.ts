@@ -3,8 +3,7 @@ import { lowest } from '../../lists';
 import { gapBetween } from '../../pdf';
 import type { CodeBook } from '../codes';
 import { isTimeRole } from '../duties/rowTimes';
-import { countOf, isThreeLetters, opensCell, type Token } from '../tokens';
-import { AIRCRAFT_TYPE } from '../vocabulary';
+import { countOf, isFlightNumber, isThreeLetters, opensCell, type Token } from '../tokens';
 import type { TableLine } from './table';
 
 /** In font sizes: how far apart the lines of one cell may be. */
@@ -35,13 +34,11 @@ function joinDatesToTimes(line: TableLine, near: TableLine[]): void {
   for (const other of row.slice(1)) other.tokens = [];
 }
 
-const isFlightNumber = ({ kind, text, role }: Token) =>
-  (kind === 'flight' || (kind === 'number' && role !== 'date')) && !AIRCRAFT_TYPE.test(text);
-
 /** "Deadhead" on a line with no sector belongs to the nearest one. Midway between two, it puts both in doubt. */
 function moveDeadheadMark(line: TableLine, mark: Token, near: TableLine[], codes: CodeBook): void {
   const others = line.tokens.filter((token) => token !== mark);
-  const explains = ({ kind, text }: Token) => kind === 'deadhead' || codes(text).deadhead || codes(text).known;
+  const explains = ({ kind, text }: Token) =>
+    kind === 'deadhead' || kind === 'mark' || codes(text).deadhead || codes(text).known;
   if (others.some((token) => token.time ?? (isFlightNumber(token) || explains(token)))) return;
   if (countOf(others, (token) => isThreeLetters(token) && token.text === token.printed) > 1) return;
   const [owner, rival] = near
