@@ -1,10 +1,9 @@
-import { findAirport } from '../airports';
 import { distinct, groupBy, lowest } from '../lists';
 import { isCalendarWord } from './dates';
 import { isWeek } from './dayHeaders';
 import { LABELLED_NUMBER, type Row } from './rows';
 import { labelledTotals } from './totals';
-import { EXAMPLE, LINE_LABEL, LINE_NUMBER, PAIRING_LABEL, totalNamed } from './vocabulary';
+import { EXAMPLE, LINE_LABEL, LINE_NUMBER, namesAirport, PAIRING_LABEL, totalNamed } from './vocabulary';
 
 /** Where a line's number is printed: under a heading, after "Line", after another word such as the base, or by itself. */
 export interface Anchor {
@@ -55,10 +54,10 @@ export function findAnchors(rows: Row[]): Anchor[] {
     if (labelled) return anchor('labelled', labelled[0], labelled[1]);
 
     const [printed, word, number] = LEADING_NUMBER.exec(row.text) ?? PREFIXED_NUMBER.exec(row.text) ?? [];
-    if (!printed || (word && (totalNamed(word) || (isCalendarWord(word) && !findAirport(word))))) return [];
+    if (!printed || (word && (totalNamed(word) || (isCalendarWord(word) && !namesAirport(word))))) return [];
     const beside =
       gridded && index >= firstHead - 1 && (row.side[0]?.left ?? 0) < (row.header?.columns[0]?.centre ?? Infinity);
-    const titles = printed.startsWith('#') || (word && !findAirport(word));
+    const titles = printed.startsWith('#') || (word && !namesAirport(word));
     const totalled = () =>
       [
         row.text.slice(printed.length).trim(),
@@ -75,7 +74,7 @@ const variety = (anchors: Anchor[]) => distinct(anchors.map(({ number }) => numb
 
 /** "ONT 7" and "Sel 7" number lines, but "CVG 767" on every line names the fleet, and "Pos 3" does not count up. */
 function numberingPrefixed(prefixed: Anchor[], bare: Anchor[]): Anchor[] {
-  const based = prefixed.filter((anchor) => findAirport(labelOf(anchor)));
+  const based = prefixed.filter((anchor) => namesAirport(labelOf(anchor)));
   if (variety(based) * 3 > based.length && (variety(based) > 1 || bare.length === 0)) return based;
   const rising = [...groupBy(prefixed, labelOf).values()].filter((group) => {
     const falls = group.filter((anchor, index) => orderOf(anchor) < orderOf(group[index - 1] ?? anchor));

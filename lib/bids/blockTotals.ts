@@ -5,7 +5,7 @@ import type { Block } from './blocks';
 import { findDates } from './dates';
 import { isWeek } from './dayHeaders';
 import { toPhrases } from './headings';
-import { rowText } from './pieces';
+import { rowText, splitEach } from './pieces';
 import type { Row } from './rows';
 import { inHours, isDateList, labelledTotals, type PrintedTotal } from './totals';
 import { kindNamed, LABEL, NOTHING, OVERALL, totalNamed, totalsNamed } from './vocabulary';
@@ -133,7 +133,7 @@ export function readBlockTotals({ rows, anchor, anchorRow }: Block, timeline: bo
   for (const one of totals) if (one.total === 'layovers') one.value = keepCodes(one.value, rows);
   if (anchorRow.headings?.some(({ holds }) => holds === 'layovers')) totals.push({ total: 'layovers', value: '' });
   const strips = distinct(
-    rows.flatMap(({ header, heads }) => (header && !heads && !isWeek(header) ? header : [])),
+    splitEach(rows, ({ header, heads }) => (header && !heads && !isWeek(header) ? header : undefined)),
   ).length;
   const payPeriods = [...groupBy(totals, ({ total }) => total)].some(
     ([total, { length }]) => total !== 'other' && total !== 'layovers' && length === strips,

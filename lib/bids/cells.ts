@@ -1,11 +1,10 @@
-import { findAirport } from '../airports';
 import { groupBy } from '../lists';
 import { centreOf, startsCell, type Word } from '../pdf';
 import type { DateKey } from '../time';
 import { isWeek, type DayHeader } from './dayHeaders';
 import { piecesOf, rowText, splitEach } from './pieces';
 import type { Row } from './rows';
-import { kindNamed } from './vocabulary';
+import { kindNamed, namesAirport } from './vocabulary';
 
 /** What is printed for each date, in reading order. */
 export type Cells = Map<DateKey, string[]>;
@@ -23,7 +22,7 @@ export const RUNS_ON = '…';
 const TIMELINE_SHARE = 0.05;
 
 const isFusedAirports = (text: string) =>
-  /^([A-Z]{3}){2,}$/.test(text) && (text.match(/.../g) ?? []).every((code) => findAirport(code));
+  /^([A-Z]{3}){2,}$/.test(text) && (text.match(/.../g) ?? []).every((code) => namesAirport(code));
 
 /** Words that run across the columns, such as "Relief - not yet built", as opposed to one in each. */
 function isRemark(phrase: Word[], pitch: number): boolean {
@@ -109,7 +108,7 @@ function columnAt({ columns, pitch, spare }: DayHeader, x: number): number {
 
 /** "CLT-BOS" and "C12/BOS" are two tokens each, and "D/H" or "---" is one. */
 export const toTokens = (text: string): string[] =>
-  text.match(/\d\d?:\d\d|\b[A-Z]\/[A-Z]\b|\*?[A-Za-z0-9]+(?:\.\d*)?/g) ?? [text];
+  /^[A-Z\d]+$/.test(text) ? [text] : (text.match(/\d\d?:\d\d|\b[A-Z]\/[A-Z]\b|\*?[A-Za-z0-9]+(?:\.\d*)?/g) ?? [text]);
 
 /** The tokens of each column. On a timeline only the top row keeps to a day: the one on which its bar begins. */
 export function columnTokens({ header, words }: Band, timeline: boolean): string[][] {

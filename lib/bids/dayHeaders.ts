@@ -1,6 +1,7 @@
 import { lowest, sumOf } from '../lists';
 import { centreOf, gapBetween, startsCell, type Line, type Word } from '../pdf';
 import { fold } from '../text';
+import { twoDigits } from '../time';
 import { abbreviates, findDates, monthNamed, readingsOf } from './dates';
 import { piecesOf, splitEach } from './pieces';
 
@@ -28,6 +29,13 @@ const WEEK = 7;
 /** Fewer day numbers than this, only a space apart, are a list of dates. */
 const LONGEST_LIST = 20;
 
+const DAY_NUMBERS = new Map(
+  Array.from({ length: 31 }, (_, index) => index + 1).flatMap((day) => [
+    [String(day), day],
+    [twoDigits(day), day],
+  ]),
+);
+
 export const follows = (before: number, day: number): boolean =>
   before <= 31 && (day === before + 1 || (day === 1 && before >= 28));
 
@@ -35,16 +43,18 @@ export const isWeek = ({ columns }: DayHeader): boolean => columns.length <= WEE
 
 /** "14:15" is two days in a header, and "78:30" is not. */
 function divide(word: Word): Word | Word[] {
-  if (!/[:|]/.test(word.text)) return word;
+  if (!word.text.includes(':') && !word.text.includes('|')) return word;
   const [, before, after] = /^(\d+):(\d+)$/.exec(word.text) ?? [];
   return before && !follows(Number(before), Number(after)) ? word : piecesOf(word, /[^:|]+/g);
 }
 
 function asDays(word: Word): DayColumn | DayColumn[] | undefined {
-  const bare = /^\d\d?$/.test(word.text) ? word.text : /^[MTWFS]?(\d\d?)[MTWFS]?$/.exec(word.text)?.[1];
-  if (!bare && !/^(\d\d?-?[A-Za-z]{2,3}|[A-Za-z]{2,3}-?\d\d?|\d+([-/]\d+){1,2})$/.test(word.text)) return undefined;
-  const centre = centreOf(word);
-  if (bare) return Number(bare) >= 1 && Number(bare) <= 31 ? { word, centre, day: Number(bare) } : undefined;
+  const [bare, centre] = [DAY_NUMBERS.get(word.text), centreOf(word)];
+  if (bare) return { word, centre, day: bare };
+  if (!/^(\d\d?-?[A-Za-z]{2,3}|[A-Za-z]{2,3}-?\d\d?|\d+([-/]\d+){1,2})$/.test(word.text)) {
+    const day = DAY_NUMBERS.get(word.text.replace(/^[MTWFS]|[MTWFS]$/g, ''));
+    return day ? { word, centre, day } : undefined;
+  }
   return findDates(fold(word.text))
     .flatMap(readingsOf)
     .map(({ day, month }) => ({ word, centre, day, month }));
@@ -53,7 +63,7 @@ function asDays(word: Word): DayColumn | DayColumn[] | undefined {
 /** Consecutive days at a steady pace. A calendar may print other numbers between them. */
 function runFrom(days: DayColumn[], start: number): DayColumn[] {
   const run = days.slice(start, start + 1);
-  for (const next of days.slice(start + 1)) {
+  for (let at = start + 1, next; (next = days[at]); at++) {
     const first = run[0] ?? next;
     const last = run[run.length - 1] ?? next;
     const month = last.month && next.day === 1 ? (last.month % 12) + 1 : last.month;
@@ -128,12 +138,12 @@ function shortWeek(line: Line, full: DayHeader, step: number): DayHeader | undef
   return run.length > 0 ? toHeader(line, words, step > 0 ? run : run.reverse(), full.pitch) : undefined;
 }
 
-/** The longest run of a week or more of weekday names. */
+/** The longest run of a week or more of weekday names, which must hold a Wednesday. */
 function weekdaysIn(words: Word[]): { word: Word; weekday: number }[] {
+  if (words.length < WEEK || !words.some(({ text }) => /^w(e|\.?$)/i.test(text))) return [];
   const names = words.filter(({ text }) => /^[A-Za-z]\D{0,8}$/.test(text));
   if (names.length < WEEK) return [];
   const texts = names.map(({ text }) => text.toUpperCase());
-  if (!texts.some((text) => abbreviates(text, 0))) return [];
   for (let start = 0; start + WEEK <= texts.length && start < WEEK * 2; start++) {
     for (let first = 0; first < WEEK; first++) {
       let length = 0;

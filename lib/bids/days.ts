@@ -1,10 +1,10 @@
-import { distanceKm, findAirport } from '../airports';
+import { distanceKm } from '../airports';
 import { distinct } from '../lists';
 import type { DateKey } from '../time';
 import { RUNS_ON, type Cells } from './cells';
 import type { LineKind } from './line';
 import { splitEach } from './pieces';
-import { markOf, type Mark } from './vocabulary';
+import { markOf, namesAirport, type Mark } from './vocabulary';
 
 /** What one day of a line holds. */
 export interface Day {
@@ -54,14 +54,11 @@ export function readLegend(texts: string[]): Map<string, Mark> {
   );
 }
 
-export const markIn = (legend: Map<string, Mark>, token: string): Mark | undefined =>
-  legend.get(token.toUpperCase()) ?? markOf(token.toUpperCase());
-
 /** Tells a line's airports from its codes. SBA is standby on one line and Santa Barbara on another. */
 export function airportTest(groups: string[][], { legend, tripIds, stated }: DayContext): (token: string) => boolean {
   const tokens = distinct(splitEach(groups, (group) => group));
   const coded = (token: string) => legend.get(token) ?? markOf(token);
-  const candidates = tokens.filter((token) => /^[A-Z]{3}$/.test(token) && !tripIds.has(token) && findAirport(token));
+  const candidates = tokens.filter((token) => /^[A-Z]{3}$/.test(token) && !tripIds.has(token) && namesAirport(token));
   const plain = candidates.filter((token) => !coded(token));
   if (stated === 'reserve' && plain.length < 3) return () => false;
 
@@ -100,7 +97,9 @@ export function readDays(cells: Cells, isAirport: (token: string) => boolean, { 
     if (printed.length === 0) return { date, shows: 'blank', tokens: printed, airports: printed };
     const tokens = /^(DAY OFF|(OFF|REST|FREE) DAY)$/i.test(printed.join(' ')) ? ['OFF'] : printed;
     const airports = tokens.filter(isAirport);
-    const marks = tokens.map((token) => (tripIds.has(token) ? undefined : markIn(legend, token)));
+    const marks = tokens.map((token) =>
+      tripIds.has(token) ? undefined : (legend.get(token.toUpperCase()) ?? markOf(token.toUpperCase())),
+    );
     const day = (shows: Day['shows']) => ({ date, shows, tokens, airports });
     if (airports.length > 0 || tokens.includes(RUNS_ON)) return day('trip');
     const duty = (['reserve', 'open', 'ground'] as const).find((mark) => marks.includes(mark));

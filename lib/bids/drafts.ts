@@ -79,7 +79,9 @@ export function toDrafts(block: Block, timeline: boolean, dater: ReturnType<type
   for (const strip of toStrips(bands)) {
     const { dates, fits } = dater.datesOf(splitEach(strip, ({ header }) => header.columns));
     const tokens = splitEach<Band, string[]>(strip, (band) => columnTokens(band, timeline));
-    dates.forEach((date, index) => cells.set(date, [...(cells.get(date) ?? []), ...(tokens[index] ?? [])]));
+    dates.forEach((date, index) =>
+      cells.set(date, cells.get(date)?.concat(tokens[index] ?? []) ?? tokens[index] ?? []),
+    );
     if (!fits) warnings.push('The days printed over this line don’t match the calendar. Check its dates.');
   }
   const near = [

@@ -1,10 +1,9 @@
-import { findAirport } from '../airports';
 import { distinct } from '../lists';
 import { counted } from '../text';
 import type { DateKey, DateSpan } from '../time';
 import { settleTotal } from './blockTotals';
 import { listedDates } from './dates';
-import { airportTest, markIn, readDays, type Day } from './days';
+import { airportTest, readDays, type Day } from './days';
 import { datesOff, type OffRule } from './daysOff';
 import type { Draft } from './drafts';
 import { DAY_OFF, DAY_ON, DAY_UNKNOWN, type BidLine, type LineKind } from './line';
@@ -12,7 +11,7 @@ import { listedCells, spelledCells } from './listedDays';
 import type { Pairing } from './pairings';
 import { joinPairings, toPattern } from './pattern';
 import { toMinutes } from './totals';
-import { kindNamed, markOf, NOTHING, type Mark, type Total } from './vocabulary';
+import { kindNamed, markOf, namesAirport, NOTHING, type Mark, type Total } from './vocabulary';
 
 /** What holds for every line of a package. */
 export interface Conventions {
@@ -63,14 +62,12 @@ export function interpret(draft: Draft, conventions: Conventions) {
   if (!gridded && cells.size > 0) for (const date of dates) cells.set(date, cells.get(date) ?? []);
   const context = { legend, tripIds: new Set(draft.tripTimes.keys()), stated: draft.stated ?? draft.section };
   const isAirport = airportTest([...cells.values(), spanned], context);
-  const marksOff = () => [...cells.values()].some(([token]) => token && markIn(legend, token) === 'off');
-  const days = readDays(
-    timeline && !marksOff()
-      ? new Map([...cells].filter(([, tokens]) => tokens.some((token) => !isAirport(token))))
-      : cells,
-    isAirport,
-    context,
-  );
+  const printed = readDays(cells, isAirport, context);
+  // Between bars, an empty day may be off or away, unless the days off are marked.
+  const days =
+    timeline && !printed.some(({ shows }) => shows === 'off')
+      ? printed.filter(({ tokens, airports }) => tokens.length > airports.length)
+      : printed;
   const joined = joinPairings(timeline ? [] : days, pairings);
   for (const day of days) if (joined.has(day.date)) day.shows = 'trip';
   return { draft, gridded, days, joined, trips, stops: spanned.filter(isAirport), ...readTotals(draft, conventions) };
@@ -135,14 +132,14 @@ function strangeCodes({ draft, days }: Reading, layovers: string[], showsAirport
     return (
       (shows === 'unknown' || shows === 'trip') &&
       shape.test(code) &&
-      !findAirport(code) &&
+      !namesAirport(code) &&
       !markOf(code) &&
       !draft.tripTimes.has(code)
     );
   };
   return distinct([
     ...days.filter(isStrange).flatMap(({ tokens }) => tokens.slice(-1)),
-    ...layovers.filter((code) => !findAirport(code)),
+    ...layovers.filter((code) => !namesAirport(code)),
     ...(!kindShown && draft.kindCode && markOf(draft.kindCode) ? [draft.kindCode] : []),
   ]);
 }
@@ -190,7 +187,8 @@ export function toLine(reading: Reading, { period, dates, base, rule, showsAirpo
     showsAirports,
     reading.gridded || rule !== undefined || days.some(({ airports }) => airports.includes(base)),
   );
-  const kind = kindOf({ ...reading, days: working }, found, base);
+  const worked = { ...reading, days: working };
+  const kind = kindOf(worked, found, base);
   const count = letters.filter((letter) => letter === DAY_OFF).length;
   if (doubts.daysOff && !(offKnown && count === daysOff))
     warnings.push(`Its days off are unclear: the package prints “${doubts.daysOff}”.`);
@@ -201,7 +199,7 @@ export function toLine(reading: Reading, { period, dates, base, rule, showsAirpo
   if (valuesOf(draft, 'layovers').every(({ value }) => !value))
     warnings.push(...layoverDoubts(reading, found ?? [], base, offKnown));
 
-  const strange = strangeCodes({ ...reading, days: working }, found ?? [], kind === 'flying' && showsAirports);
+  const strange = strangeCodes(worked, found ?? [], kind === 'flying' && showsAirports);
   if (strange.length > 0) warnings.push(`Not a known airport or code: ${strange.join(', ')}.`);
 
   return {

@@ -1,9 +1,8 @@
-import { findAirport } from '../airports';
 import { distinct, groupBy } from '../lists';
 import { findDates, isCalendarWord } from './dates';
 import type { Reading } from './finish';
 import { DAY_OFF, DAY_UNKNOWN, type BidLine } from './line';
-import { kindNamed, LABEL, markOf } from './vocabulary';
+import { kindNamed, LABEL, markOf, namesAirport } from './vocabulary';
 
 const MOST_QUOTED = 4;
 const HOURS = /(?<![\d:.])\d{2,3}[:.H]\d\d(?![\d:]|\.\d)/g;
@@ -12,9 +11,9 @@ const TRIP_HOURS = 40;
 
 function strayAirports({ draft, days, stops }: Reading, line: BidLine, base: string, served: Set<string>): string[] {
   const text = draft.leftovers.join('\t');
-  if (!/\b[A-Z]{3}\b/.test(text)) return [];
-  const unlabelled = text.split(LABEL).filter((_, index) => index % 2 === 0);
-  return distinct(unlabelled.join('\t').match(/\b[A-Z]{3}\b/g) ?? []).filter(
+  const outsideLabels = (code: string) =>
+    text.split(LABEL).some((part, index) => index % 2 === 0 && part.includes(code));
+  return distinct(text.match(/\b[A-Z]{3}\b/g) ?? []).filter(
     (code) =>
       code !== base &&
       (line.layovers === null || served.has(code)) &&
@@ -25,7 +24,8 @@ function strayAirports({ draft, days, stops }: Reading, line: BidLine, base: str
       !stops.includes(code) &&
       !draft.tripTimes.has(code) &&
       !days.some(({ tokens }) => tokens.includes(code)) &&
-      findAirport(code) &&
+      namesAirport(code) &&
+      outsideLabels(code) &&
       draft.inCapitals(code),
   );
 }

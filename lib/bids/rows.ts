@@ -51,7 +51,8 @@ function isSentence(words: Word[], afterSentence: boolean): boolean {
 
 /** A line's title or totals may run across the day columns. Day codes such as OFF are not labels there. */
 function isCaption(words: Word[]): boolean {
-  if (!words.some(({ text }) => /[A-Za-z]/.test(text))) return false;
+  if (!words.some(({ text }) => /[A-Za-z]/.test(text)) || words.every(({ text }) => /^[A-Z]{3}$/.test(text)))
+    return false;
   const text = rowText(words);
   if (LABELLED_NUMBER.test(text)) return true;
   const parts = text.split(LABEL);
@@ -92,9 +93,8 @@ function partAtGrid(lines: Line[], carried?: DayHeader): Row[] {
     sentence = isSentence(words, sentence && y - (lines[index - 1]?.y ?? 0) < HEADING_REACH * size);
     let grid = header && !sentence ? underColumns(header, words) : [];
     if (grid.length > 0 && isCaption(grid)) grid = [];
-    const side = splitEach(
-      words.filter((word) => !grid.includes(word)),
-      (word) => (word.text.includes('|') ? piecesOf(word, /[^|]+/g) : word),
+    const side = splitEach(grid.length === words.length ? [] : words.filter((word) => !grid.includes(word)), (word) =>
+      word.text.includes('|') ? piecesOf(word, /[^|]+/g) : word,
     );
     const text = rowText(side);
     if (!starting && !sentence && LABELLED_NUMBER.test(text)) {
@@ -112,14 +112,11 @@ const mayHead = ({ sentence, text }: Row) =>
 
 /** The table headings that begin at a row, and the rows that they take up. */
 function headingsAt(rows: Row[], index: number): { headings: Heading[]; band: Row[] } | undefined {
+  if (!MAY_START_HEADINGS.test(rows[index]?.text ?? '')) return undefined;
   const band: Row[] = [];
   for (const row of rows.slice(index, index + 5)) {
     const above = band.at(-1);
-    if (
-      !mayHead(row) ||
-      (above ? row.grid.length > 0 || row.y - above.y > HEADING_REACH * row.size : !MAY_START_HEADINGS.test(row.text))
-    )
-      break;
+    if (!mayHead(row) || (above && (row.grid.length > 0 || row.y - above.y > HEADING_REACH * row.size))) break;
     band.push(row);
   }
   if (!band.some(({ text }) => NAMES_LINES.test(text) || LABEL.test(text))) return undefined;

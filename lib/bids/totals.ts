@@ -39,6 +39,7 @@ export function isDateList(text: string): boolean {
 
 /** The totals in a row's text. A value follows its label ("Credit: 78:30") or leads it ("14 days off"). */
 export function labelledTotals(text: string): PrintedTotal[] {
+  if (!LABEL.test(text)) return [];
   const parts = (/[A-Z] ?\/ ?[A-Z].*\d ?\//.test(text) ? text.replace(PAIRED, '$1: $3\t$2: ') : text).split(LABEL);
   const found: PrintedTotal[] = [];
   let before = parts[0] ?? '';

@@ -1,4 +1,5 @@
 // Every word that the bid reader knows, in capitals without accents. Most new airlines need only additions here.
+import { findAirport } from '../airports';
 import { distinct } from '../lists';
 import type { LineKind } from './line';
 
@@ -117,6 +118,8 @@ export const KIND_HEADING = anywhere('TYPE|KIND|CATEGORY|CAT|STATUS');
 export const LENGTH_HEADING = whole('DAYS|DYS|LENGTH|LEN');
 
 export const kindNamed = remembered((text) => firstMatch(KIND_WORDS, text));
+
+export const namesAirport = remembered((code) => Boolean(findAirport(code)));
 
 export const AIRPORT_LIST = /^([A-Z]{3}\b\W*)+$/;
 
