@@ -34,7 +34,7 @@ function Scale({ control, name }: { control: CheckInControl; name: keyof typeof 
     <Column gap={6}>
       <Row spread wrap>
         <Text variant="strong">{label}</Text>
-        {error && <InputError text={error.message} />}
+        {error?.message ? <InputError text={error.message} /> : null}
       </Row>
       <Segments label={`${label}, from 1, ${low}, to 5, ${high}`} options={STEPS} value={value} onChange={onChange} />
       <Row spread style={{ paddingHorizontal: 4 }}>

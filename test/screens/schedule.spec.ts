@@ -75,11 +75,34 @@ tour('import problems and revisions @import', async (app, shoot) => {
   );
   await expect(app.text('1 flagged')).toBeVisible();
   await shoot('import-flagged');
+  await app.choose('Day off');
   await app.press('Fix row');
   await shoot('import-fix');
+  await app.page.goto('/profile/answers');
+  await expect(app.text('What does XQZ mean?')).toBeVisible();
+  await shoot('roster-answers');
   await app.page.goto('/');
   await app.importRoster('revision-1');
   await app.previewRoster('revision-2');
   await app.text('3 added').scrollIntoViewIfNeeded();
   await shoot('import-revision');
+});
+
+tour('reading, and links that lead nowhere @import', async (app, shoot) => {
+  await app.start();
+  // A file that never finishes loading holds the screen still.
+  await app.page.evaluate(() => void (File.prototype.arrayBuffer = () => new Promise(() => {})));
+  await app.previewRoster('day-columns-1');
+  await expect(app.text('Reading the roster')).toBeVisible();
+  await shoot('import-reading');
+  const ends = {
+    'unknown-link': ['/nowhere', 'leads nowhere'],
+    'duty-gone': ['/duty/none', 'This duty is gone'],
+    'roster-answers-empty': ['/profile/answers', 'Nothing to remember'],
+  };
+  for (const [name, [path, text]] of Object.entries(ends)) {
+    await app.page.goto(path);
+    await expect(app.text(text)).toBeVisible();
+    await shoot(name);
+  }
 });
