@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, useFeedback } from '@/stores/feedback';
-import { GUTTER, PALETTES, RADIUS, WIDEST } from '@/theme';
+import { GUTTER, PALETTES, RADIUS, usePalette, WIDEST } from '@/theme';
 import { Button } from './Button';
-import { HeroCard } from './Card';
+import { Card } from './Card';
 import { useCover } from './Cover';
 import { createLayers } from './layers';
 import { SheetFrame } from './SheetFrame';
@@ -17,6 +17,7 @@ const useIsNewestHost = createLayers();
 
 function Toast() {
   const toast = useFeedback((state) => state.toast);
+  const { ink } = usePalette();
   const { bottom } = useSafeAreaInsets();
   useEffect(() => {
     if (!toast) return;
@@ -42,24 +43,25 @@ function Toast() {
         pointerEvents: toast.undo ? 'auto' : 'none',
       }}
     >
-      <HeroCard
+      <Card
         style={{
           flexDirection: 'row',
           alignItems: 'center',
+          backgroundColor: ink,
           minHeight: 52,
           borderRadius: RADIUS.field,
           // In the dark it has the colour of the cards beneath it.
           borderColor: PALETTES.dark.outline,
-          paddingVertical: 4,
+          paddingVertical: 6,
           paddingLeft: 16,
-          paddingRight: 4,
+          paddingRight: 6,
         }}
       >
-        <Text variant="compact" role="status" grow>
+        <Text variant="compact" colour="onInk" role="status" grow>
           {toast.text}
         </Text>
-        {toast.undo && <Button small kind="quiet" icon="history" label="Undo" onPress={undo} />}
-      </HeroCard>
+        {toast.undo && <Button small label="Undo" onPress={undo} />}
+      </Card>
     </View>
   );
 }

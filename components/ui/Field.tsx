@@ -118,7 +118,7 @@ export function PickField({
           <Text variant="caption" colour="soft">
             {label}
           </Text>
-          <Text variant="input" colour={value ? 'ink' : 'faint'} numberOfLines={1}>
+          <Text variant="input" colour={value ? 'ink' : 'faint'}>
             {value || placeholder}
           </Text>
         </Column>

@@ -17,7 +17,7 @@ function End({
 }) {
   return (
     <Column grow gap={2} align={align}>
-      <Text variant="compact" numberOfLines={1}>
+      <Text variant="compact" style={align === 'flex-end' && { textAlign: 'right' }}>
         {iata} · {cityOf(iata ?? '')}
       </Text>
       <Row gap={4}>

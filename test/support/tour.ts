@@ -34,6 +34,8 @@ export function tour(title, walk) {
     await walk(app, async (name) => {
       for (const phone of PHONES) {
         await page.setViewportSize(phone);
+        // Long enough for a save to end, and for lists that measure themselves to do it again.
+        await page.waitForTimeout(800);
         for (const colorScheme of ['dark', 'light'] as const) {
           await page.emulateMedia({ colorScheme });
           await page.waitForTimeout(150);
