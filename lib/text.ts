@@ -1,6 +1,6 @@
 /** Capitals without accents, for comparing what people type or print. */
 export function fold(text: string): string {
-  return /^[\t -~]*$/.test(text)
+  return !/[^\t -~]/.test(text)
     ? text.toUpperCase()
     : text
         .normalize('NFD')

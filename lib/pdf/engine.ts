@@ -8,7 +8,10 @@ type Listener = (event: { data: Message }) => void;
 /** Node 20 lacks this, and pdf.js needs it. It can go once Node 22 is the minimum. */
 function withResolvers<T>() {
   const deferred = {} as PromiseWithResolvers<T>;
-  deferred.promise = new Promise<T>((resolve, reject) => Object.assign(deferred, { resolve, reject }));
+  deferred.promise = new Promise<T>((resolve, reject) => {
+    deferred.resolve = resolve;
+    deferred.reject = reject;
+  });
   return deferred;
 }
 

@@ -37,12 +37,15 @@ export function refuseOversize(byteCount: number, limits: PdfLimits): void {
 /** A font with no character map gives control or private-use characters in place of text. */
 const UNREADABLE = /[\0-\x1f\x7f-\x9f\ue000-\uf8ff\ufffd]/;
 
-const WORDS_TO_JUDGE_BY = 300;
+const WORDS_TO_JUDGE_BY = 60;
 
-const hasReadableText = (pages: Page[]) =>
-  sumOf(pages, ({ words }) =>
-    sumOf(words.slice(0, WORDS_TO_JUDGE_BY), ({ text }) => (UNREADABLE.test(text) ? -1 : 1)),
-  ) > 0;
+function hasReadableText(pages: Page[]): boolean {
+  const step = Math.ceil(sumOf(pages, ({ words }) => words.length) / WORDS_TO_JUDGE_BY);
+  let lead = 0;
+  for (const { words } of pages)
+    for (let at = 0; at < words.length; at += step) lead += UNREADABLE.test(words[at]?.text ?? '') ? -1 : 1;
+  return lead > 0;
+}
 
 /** The positioned words of every page. Rejects with a PdfRefusal when the file cannot be read. */
 export async function extractPages(bytes: Uint8Array, { limits, password, onPage }: ExtractOptions): Promise<Page[]> {

@@ -1,7 +1,9 @@
-import { distinct } from '../lists';
+import { distinct, sumOf } from '../lists';
+import { MINUTE } from '../time';
 import type { TimeSettings } from './clocks';
 import { crossCheck, type CheckedReading } from './crossCheck';
-import { TIME_BASES, type Entry, type TimeBasis } from './entry';
+import { TIME_BASES, type Entry, type ReadDuty, type TimeBasis } from './entry';
+import { blockMisfit, minutesFrom, roughOffset } from './flightTime';
 import { countOf } from './tokens';
 
 export interface BasedReading extends CheckedReading {
@@ -41,18 +43,27 @@ function statedBases(entries: Entry[], noted: TimeBasis[]): { bases: TimeBasis[]
 const startsWithDayMark = ({ report, undated }: Entry, basis: TimeBasis) =>
   !undated && (report?.twin?.basis === basis ? report.twin : report)?.dayMark;
 
+/** Whether flights that were read in airport time would fit far worse on any one clock, be it UTC or the base's. */
+function needsLocalClocks(duties: ReadDuty[]): boolean {
+  const loss = sumOf(duties, ({ date, depIata, arrIata, depAt, arrAt }) => {
+    if (!depIata || !arrIata || !depAt || !arrAt) return 0;
+    const misfit = (shift: number) =>
+      Math.min(blockMisfit(depIata, arrIata, minutesFrom(shift, (arrAt - depAt) / MINUTE)), 2);
+    return misfit(roughOffset(depIata, date) - roughOffset(arrIata, date)) - misfit(0);
+  });
+  return loss > 5 * CLEAR_LEAD;
+}
+
 /** Reads the entries on the clock that the roster names, or else on the one whose block times fit best. */
 export function chooseBasis(entries: Entry[], noted: TimeBasis[], settings: TimeSettings): BasedReading | undefined {
   const { bases, sideBySide } = statedBases(entries, noted);
   const readings: (CheckedReading & { timesAre: TimeBasis })[] = [];
   for (const timesAre of bases.length > 0 ? bases : TIME_BASES) {
-    // Base time and UTC give the same block times, so when one has clearly lost, so has the other.
-    const [station, utc] = readings;
-    if (bases.length === 0 && station && utc && utc.doubt > station.doubt + 10 * CLEAR_LEAD) break;
     const reading = { timesAre, ...crossCheck(entries, timesAre, settings) };
     // Dates go by the clock on which no duty starts with a day mark.
     if (sideBySide) reading.doubt += 2 * CLEAR_LEAD * countOf(entries, (entry) => startsWithDayMark(entry, timesAre));
     readings.push(reading);
+    if (bases.length === 0 && timesAre === 'station' && needsLocalClocks(reading.duties)) break;
   }
   const least = Math.min(...readings.map(({ doubt }) => doubt));
   const [best, ...rivals] = readings.filter(({ doubt }) => doubt < least + CLEAR_LEAD);

@@ -5,16 +5,14 @@ import {
   DAY,
   HOUR,
   MINUTE,
-  offsetMinutes,
   placeTime,
   rollForward,
-  utcMidnight,
   type DateKey,
   type Instant,
   type PlacedTime,
 } from '../time';
 import type { Clock, TimeBasis } from './entry';
-import { airportZone, DAY_MINUTES } from './flightTime';
+import { airportZone, DAY_MINUTES, STEADY_DAYS, steadyMidnight } from './flightTime';
 
 export interface TimeSettings {
   baseIata: string;
@@ -30,16 +28,8 @@ export interface Moment {
   rolled?: boolean;
 }
 
-const FORTNIGHT = 14 * DAY;
-/** This far from any clock change, days can simply be added. */
-const STEADY_DAYS = 4;
-
 /** Reads wall times on one time basis. */
 export class Clocks {
-  private readonly midnights = new Map<DateKey, Instant>();
-  /** Each zone's offset by fortnight; null around a clock change. A roster asks for the same few many times over. */
-  private readonly offsets = new Map<string, Map<number, number | null>>();
-
   constructor(
     private readonly basis: TimeBasis,
     private readonly settings: TimeSettings,
@@ -75,30 +65,16 @@ export class Clocks {
   }
 
   private placeIn(date: DateKey, minutes: number, zone: string): PlacedTime {
-    const midnight = this.steadyMidnight(date, zone);
+    const midnight = steadyMidnight(date, zone);
     return midnight === null ? placeTime(date, minutes, zone) : { at: midnight + minutes * MINUTE };
   }
 
   private firstAfter(earliest: Instant, date: DateKey, minutes: number, zone: string): PlacedTime {
-    const at = (this.steadyMidnight(date, zone) ?? NaN) + minutes * MINUTE;
+    const at = (steadyMidnight(date, zone) ?? NaN) + minutes * MINUTE;
     const days = Math.ceil((earliest - at) / DAY);
     return Math.abs(days) < STEADY_DAYS - 1
       ? { at: at + days * DAY }
       : rollForward(earliest, minutes % DAY_MINUTES, zone);
-  }
-
-  private steadyMidnight(date: DateKey, zone: string): Instant | null {
-    let midnight = this.midnights.get(date);
-    if (midnight === undefined) this.midnights.set(date, (midnight = utcMidnight(date)));
-    const fortnight = Math.floor(midnight / FORTNIGHT);
-    const offsets = this.offsets.get(zone) ?? new Map<number, number | null>();
-    let offset = offsets.get(fortnight);
-    if (offset === undefined) {
-      const before = offsetMinutes(fortnight * FORTNIGHT - STEADY_DAYS * DAY, zone);
-      offset = before === offsetMinutes((fortnight + 1) * FORTNIGHT + STEADY_DAYS * DAY, zone) ? before : null;
-      this.offsets.set(zone, offsets.set(fortnight, offset));
-    }
-    return offset === null ? null : midnight - offset * MINUTE;
   }
 
   private zoneOf(clock: Clock, iata: string | null | undefined) {

@@ -14,10 +14,12 @@ const COLUMN_WIDTH = 100;
 export const MAY_BE_DELIMITED = /[|¦│┃║;]|,\S/;
 
 /** Cuts "|01MAR|ZQ1|", leaving each piece where it stands. */
-function cutAtRules({ text, left, right, y, size }: Word): Word[] {
+function cutAtRules(word: Word): Word[] | Word {
+  const { text, left, right, y, size } = word;
+  if (!RULE.test(text)) return word;
   const edgeAt = (position: number) => left + ((right - left) * position) / text.length;
   const pieces = text.split(RULE);
-  const margin = pieces.length > 1 ? RULE_MARGIN * size : 0;
+  const margin = RULE_MARGIN * size;
   let start = 0;
   return pieces.flatMap((piece) => {
     const [from, to] = [edgeAt(start) + margin, edgeAt(start + piece.length) - margin];

@@ -1,24 +1,50 @@
 import { distanceKm, findAirport } from '../airports';
-import { HOUR, offsetMinutes, utcMidnight, type DateKey } from '../time';
+import { DAY, HOUR, MINUTE, offsetMinutes, utcMidnight, type DateKey, type Instant } from '../time';
 
 const TAXI_AND_CLIMB_MINUTES = 35;
 const CRUISE_KM_PER_MINUTE = 14;
 
 export const DAY_MINUTES = 24 * 60;
 
-// Each airport and route is asked about many times while readings are weighed.
-const zones = new Map<string, string | undefined>();
-const distances = new Map<string, number | undefined>();
+const FORTNIGHT = 14 * DAY;
+/** This far from any clock change, days can simply be added. */
+export const STEADY_DAYS = 4;
 
-export function airportZone(iata: string): string | undefined {
-  if (iata.length === 3 && !zones.has(iata)) zones.set(iata, findAirport(iata)?.zone);
-  return zones.get(iata);
+/** Each airport, route and day is asked about many times while readings are weighed. */
+function remembered<Key, Value>(find: (key: Key) => Value): (key: Key) => Value {
+  const known = new Map<Key, Value>();
+  return (key) => {
+    let value = known.get(key);
+    if (value === undefined && !known.has(key)) known.set(key, (value = find(key)));
+    return value as Value;
+  };
+}
+
+const zoneByCode = remembered((iata: string) => findAirport(iata)?.zone);
+const distancesFrom = remembered((from: string | null) => remembered((to: string | null) => distanceKm(from, to)));
+const midnightOf = remembered(utcMidnight);
+const steadyOffsets = remembered((zone: string) =>
+  remembered((fortnight: number) => {
+    const before = offsetMinutes(fortnight * FORTNIGHT - STEADY_DAYS * DAY, zone);
+    return before === offsetMinutes((fortnight + 1) * FORTNIGHT + STEADY_DAYS * DAY, zone) ? before : null;
+  }),
+);
+
+export const airportZone = (iata: string): string | undefined => (iata.length === 3 ? zoneByCode(iata) : undefined);
+
+/** When a day starts in a zone; null around a clock change. */
+export function steadyMidnight(date: DateKey, zone: string): Instant | null {
+  const midnight = midnightOf(date);
+  const offset = steadyOffsets(zone)(Math.floor(midnight / FORTNIGHT));
+  return offset === null ? null : midnight - offset * MINUTE;
 }
 
 /** Minutes ahead of UTC around the middle of a day: good enough to weigh a reading, never to place a time. */
 export function roughOffset(iata: string | undefined, date: DateKey): number {
   const zone = iata && airportZone(iata);
-  return zone ? offsetMinutes(utcMidnight(date) + 12 * HOUR, zone) : 0;
+  if (!zone) return 0;
+  const midnight = midnightOf(date);
+  return steadyOffsets(zone)(Math.floor(midnight / FORTNIGHT)) ?? offsetMinutes(midnight + 12 * HOUR, zone);
 }
 
 /** How long it is from one time of day until the clock next shows another. */
@@ -30,9 +56,7 @@ export const minutesFrom = (earlier: number, later: number): number =>
  * long taxiing. It is 0 where the distance says nothing, as for a return to origin.
  */
 export function blockMisfit(from: string | null, to: string | null, minutes: number): number {
-  const route = `${from}${to}`;
-  if (!distances.has(route)) distances.set(route, distanceKm(from, to));
-  const km = distances.get(route);
+  const km = distancesFrom(from)(to);
   if (!km) return 0;
   const usual = TAXI_AND_CLIMB_MINUTES + km / CRUISE_KM_PER_MINUTE;
   return minutes < usual ? (usual - minutes) / (20 + usual * 0.17) : (minutes - usual) / (35 + usual * 0.22);

@@ -61,9 +61,12 @@ function monthOn({ text }: TextLine, today: DateKey): MonthKey | undefined {
   return digits ? (digits[3] ?? `${digits[2]}-${digits[1]}`) : undefined;
 }
 
-const UNDER_HEADING =
-  /(?:^|\t|[,;:|] )([A-Z*][A-Z\d_/]{0,9}|\([A-Z]\))(?:\s?[-=:]\s|\t| (?=[A-ZÀ-Þ]?[a-zß-ÿ]))([^\t,;|]+)/g;
-const ANYWHERE = /(?:^|\s)([A-Z*][A-Z\d_/]{0,9}|\([A-Z]\))\s?=\s?(.{1,60}?)(?=[\t,;|]| \S+ ?=|$)/g;
+const CODE = '([A-Z*#†][A-Z\\d_/]{0,9}|\\([A-Z]\\))';
+const UNDER_HEADING = new RegExp(
+  `(?:^|\\t|[,;:|·•] )${CODE}(?:\\s?[-=:]\\s|\\t| \\(?(?=[A-ZÀ-Þ]?[a-zß-ÿ]))((?:[^\\t,;|·•()]|\\([^\\t()]*\\))+)`,
+  'g',
+);
+const ANYWHERE = new RegExp(`(?:^|\\s)${CODE}\\s?=\\s?(.{1,60}?)(?=[\\t,;|·•]| \\S+ ?=|$)`, 'g');
 
 const holdsSector = (line: TextLine | undefined) =>
   line && /\d\d[:.H]?\d\d\D.*\d[:.H]?\d\d/.test(line.text) && looksLikeSector(line.tokens);
@@ -84,11 +87,11 @@ function readLegend(lines: TextLine[]): RosterNotes['legend'] {
     underHeading =
       LEGEND_HEADING.test(line.text) || (underHeading && !APPENDIX_HEADING.test(line.text) && !holdsSector(line));
     // After the last flight a key needs no heading, if it follows the totals or is punctuated as one.
-    afterTotals ||= index >= end && BLOCK_TOTAL.test(line.text) && !isHeading(line);
+    afterTotals ||= !underHeading && index >= end && BLOCK_TOTAL.test(line.text) && !isHeading(line);
     const untitled =
       !underHeading &&
       index >= end &&
-      (afterTotals || /^(?:\S+ ?[-:)]|\*) /.test(line.text)) &&
+      (afterTotals || /^(?:\S+ ?[-:)]|[*#†]) /.test(line.text)) &&
       !/\b\d|\d\d|=/.test(line.text);
     const pattern = line.text.includes('=') ? ANYWHERE : (underHeading || untitled) && UNDER_HEADING;
     if (!pattern) continue;
@@ -99,7 +102,7 @@ function readLegend(lines: TextLine[]): RosterNotes['legend'] {
         /^(?![A-Z]{3}$)\D{3}|^OFF$/.test(description) &&
         (!untitled || namesDuty(code, description))
       )
-        legend.set(code, description);
+        legend.set(code, description.trim());
   }
   return legend;
 }
@@ -127,8 +130,11 @@ function basisOn(line: TextLine): TimeBasis | undefined {
 const found = <T>(values: (T | undefined)[]) => values.filter((value) => value !== undefined);
 
 function firstFound<T>(lines: TextLine[], read: (line: TextLine) => T | undefined): T | undefined {
-  const line = lines.find(read);
-  return line && read(line);
+  for (const line of lines) {
+    const value = read(line);
+    if (value) return value;
+  }
+  return undefined;
 }
 
 export function readNotes(lines: TextLine[], today: DateKey): RosterNotes {
@@ -138,7 +144,7 @@ export function readNotes(lines: TextLine[], today: DateKey): RosterNotes {
   const bases = distinct(found(lines.map(basisOn)));
   return {
     today,
-    period: firstFound(title, periodOn),
+    period: firstFound(title, (line) => (/\d.+\d/.test(line.text) ? periodOn(line) : undefined)),
     titleMonth: firstFound(title, (line) => monthOn(line, today)),
     bases: bases.length > 0 ? bases : found(title.map(({ text }) => lookUp(UNNOTED_BASES, text))),
     legend: readLegend(lines),

@@ -44,6 +44,8 @@ const SHAPES: Shape[] = [columnPerDay, rowPerDay];
 /** A later reading must be this much better than an earlier one, which is likelier. */
 const CLEAR_LEAD = 0.5;
 const LONG_SHOT_LEAD = 25;
+/** Mending so few rows could not give a long shot its lead. */
+const FLAWS_OF_SOUND_READING = 2;
 const FEWEST_FLAWS_TO_DISTRUST = 6;
 
 function spanOf(dates: DateKey[], period: DateSpan | undefined, titleMonth: string | undefined): DateSpan | undefined {
@@ -85,8 +87,8 @@ const flawsIn = ({ duties, flagged }: Pick<Roster, 'duties' | 'flagged'>, entrie
   countOf(flagged, ({ unknownAirport }) => !unknownAirport) +
   countOf(duties, ({ warnings, entryIndex }) => warnings.length > Number(Boolean(entries[entryIndex]?.unknownCode)));
 
-const isFlawless = (candidate: Candidate) =>
-  candidate.duties.some(isSector) && flawsIn(candidate, candidate.entries) === 0;
+const hasFewFlaws = (candidate: Candidate, most: number) =>
+  countOf(candidate.duties, isSector) > 3 * most && flawsIn(candidate, candidate.entries) <= most;
 
 /** Reads a roster from a PDF's words. Undefined means that the pages hold no duties. */
 export function readRoster(pages: Page[], options: RosterOptions): Roster | undefined {
@@ -99,11 +101,16 @@ export function readRoster(pages: Page[], options: RosterOptions): Roster | unde
   let best: Candidate | undefined;
   search: for (const shape of SHAPES) {
     for (const layout of shape(sheets, { codes, weekdays })) {
+      if (layout.longShot && best && hasFewFlaws(best, FLAWS_OF_SOUND_READING)) break search;
       const candidate = readLayout(layout, notes, codes, options);
       if (candidate && (!best || candidate.doubt < best.doubt - (layout.longShot ? LONG_SHOT_LEAD : CLEAR_LEAD)))
         best = candidate;
       // A calendar without report times may only sum up a table that has them.
-      if (best && isFlawless(best) && (layout.columns ?? best.duties.every(({ reportEstimated }) => !reportEstimated)))
+      if (
+        best &&
+        hasFewFlaws(best, 0) &&
+        (layout.columns ?? best.duties.every(({ reportEstimated }) => !reportEstimated))
+      )
         break search;
     }
   }

@@ -50,6 +50,8 @@ export function toSheet(words: Word[]): Sheet {
     if (above && wraps) sheet[sheet.length - 1] = toTextLine(line, [...above.words, ...line.words]);
     else sheet.push(toTextLine(line, line.words));
   }
-  const parted = partCells(sheet.filter(({ text }) => MAY_BE_DELIMITED.test(text)));
+  const delimited = sheet.filter(({ text }) => MAY_BE_DELIMITED.test(text));
+  if (delimited.length < sheet.length / 4) return sheet;
+  const parted = partCells(delimited);
   return parted.size > 0 ? sheet.map((line) => toTextLine(line, parted.get(line) ?? line.words)) : sheet;
 }

@@ -1,8 +1,9 @@
 // How dates, times and flight numbers are spelled.
 import type { PrintedDate } from './dates';
 import type { PrintedTime } from './entry';
+import { airportZone } from './flightTime';
 import { MONTHS } from './languages';
-import { TIME_LABELS, type Role } from './vocabulary';
+import { DUTY_CODES, lookUp, TIME_LABELS, type Role } from './vocabulary';
 
 export interface Meaning {
   /**
@@ -40,6 +41,7 @@ const OFFSET = '[+-]\\d\\d?(?::?\\d\\d)?';
 const SUFFIX = `(?: ?HRS|(?<=:\\d\\d)H)?(?: ?\\(?(Z|(?:UTC|GMT)(?!${OFFSET})|LT|LCL|L)\\)?(?![A-Z0-9]))?(?![A-Z0-9])`;
 const DAY_MARK =
   '(?:\\s?\\([JD]?([+-]\\d)(?: ?DAYS?|[DJT])?\\)|\\s?(?:[JD](?=[+-])|(?=\\+))([+-]\\d)(?: ?DAYS?(?! OFF)|[DJT](?![A-Z]))?(?![\\d:])|(?: ?(-1))(?![\\d:.H]| ?[AP]M)|\\s?([⁺⁻]?\\s?[¹²³]))?';
+const HHMM = '[0-2]\\d[0-5]\\d';
 const DELAY = '(?:/\\d\\d:\\d\\d)';
 
 const means = (kind: Meaning['kind'], date?: PrintedDate, time?: PrintedTime, names?: Role): Meaning => ({
@@ -148,7 +150,12 @@ const FROM_DIGIT = compile([
   WORD,
 ]);
 
+const FILLER = `(?:UTC|GMT)${OFFSET}|THE(?= \\d)|(?:NEXT|ALL)[- ]DAY|N/A${END}`;
+const MEANINGFUL_WORDS = [...TIME_LABELS.map(([, words]) => words), ...MONTHS.keys(), FILLER].join('|');
+
 const FROM_LETTER = compile([
+  // Most words are only words, and one rule sees that sooner than all the rules below.
+  [`(?=[A-Z]{2,}(?![A-ZØ\\d_/]))(?!(?:${MEANINGFUL_WORDS})(?![A-Z]))[A-Z]+`, () => means('word')],
   [
     `(?:${TIME_LABELS.map(([, words]) => `(${words})`).join('|')})(?: TIME)?(?![A-Z_]|\\d(?!\\d?:|\\d{3}))`,
     (match) => {
@@ -163,7 +170,12 @@ const FROM_LETTER = compile([
       MONTHS.has(match[4] ?? '') || match[4] === 'DE' ? undefined : namedDate(match, match[2], match[1], match[3]),
   ],
   ['DH(?=[A-Z][A-Z\\d]\\d)', () => means('deadhead')],
-  [`(?:UTC|GMT)${OFFSET}|THE(?= \\d)|NEXT DAY|N/A${END}`, () => means('aside')],
+  [FILLER, () => means('aside')],
+  // "LHR0700 AMS0915".
+  [
+    `([A-Z]{3})(?=${HHMM}[LZ+\\d]{0,3}\\W{1,3}(?!\\1)[A-Z]{3}${HHMM})|([A-Z]{3})(?=${HHMM})(?<=(?!\\2)[A-Z]{3}${HHMM}[LZ+\\d]{0,3}\\W{1,3}...)`,
+    (match) => (airportZone(match[0] ?? '') ? means('word') : undefined),
+  ],
   // A title's year is not a time.
   [
     `${NAME}(?: DE|,)? 20\\d\\d(?!\\s*-?\\s*\\d{4})`,
@@ -175,11 +187,19 @@ const FROM_LETTER = compile([
   WORD,
 ]);
 
+/** Square brackets mostly hold aircraft types and running totals, but may hold a date, a duty or its report. */
+function saysSomething(text: string): boolean {
+  const { kind, names } = meaningAt(text, 0) ?? {};
+  return /date|deadhead|report|release/.test(names ?? kind ?? '') || lookUp(DUTY_CODES, text) !== undefined;
+}
+
 const FROM_SIGN = compile([
-  ['[*✓✔●•]|\\([PD]\\)', () => means('mark')],
-  // Aircraft types, indicators, running totals and telephone numbers.
+  ['\\*{2,}|\\.{4,}', () => means('aside')],
+  ['\\[([^\\][]{0,40})\\]', (match) => (saysSomething(match[1] ?? '') ? undefined : means('aside'))],
+  ['[*✓✔●•†]|#(?! ?\\d)|\\([PD]\\)', () => means('mark')],
+  // Aircraft types, indicators and telephone numbers.
   [
-    '\\[[^\\][]{0,40}\\]|\\(\\d{3}\\) ?\\d{3}-\\d{4}|\\((?:[A-Z]|\\d\\d[A-Z0-9])\\)|\\+\\d[\\d -]{6,20}\\d(?!:)|-FEIRA',
+    '\\(\\d{3}\\) ?\\d{3}-\\d{4}|\\((?:[A-Z]|\\d\\d[A-Z0-9])\\)|\\+\\d[\\d -]{6,20}\\d(?!:)|-FEIRA',
     () => means('aside'),
   ],
   ['\\((?:LOCAL|UTC|GMT|BASE|HORA|HEURE|ORTSZEIT)[A-Z ]{0,20}\\)', () => means('aside')],
@@ -195,8 +215,32 @@ const RULES_BY_CHARACTER = Array.from({ length: 128 }, (_, code) => {
   return /\d/.test(first) ? FROM_DIGIT : /[A-Z]/.test(first) ? FROM_LETTER : /[\s,:/]/.test(first) ? [] : FROM_SIGN;
 });
 
+const digitAt = (text: string, position: number) => text.charCodeAt(position) - '0'.charCodeAt(0);
+
+/** No suffix or day mark follows it. */
+const PLAIN_CLOCK = /(?<!T)\d\d:\d\d(?=$|\t(?![JD][+-])[\dA-Z]| ?- ?\d\d| (?![AP]M|UTC|GMT|LCL|HRS)[A-Z]{3})/y;
+
+/** Most times are a bare "06:45", which needs none of the rules. */
+function plainClockAt(text: string, position: number): Meaning | undefined {
+  PLAIN_CLOCK.lastIndex = position;
+  if (text[position + 2] !== ':' || !PLAIN_CLOCK.test(text)) return undefined;
+  const hour = digitAt(text, position) * 10 + digitAt(text, position + 1);
+  const minute = digitAt(text, position + 3) * 10 + digitAt(text, position + 4);
+  if (hour > 23 || minute > 59) return undefined;
+  const meaning = means('time', undefined, {
+    minutes: hour * 60 + minute,
+    basis: undefined,
+    dayMark: undefined,
+    signLost: false,
+  });
+  meaning.end = position + 5;
+  return meaning;
+}
+
 /** What starts at this position of a line, if anything does. */
 export function meaningAt(text: string, position: number): Meaning | undefined {
+  const plain = plainClockAt(text, position);
+  if (plain) return plain;
   for (const { pattern, read } of RULES_BY_CHARACTER[text.charCodeAt(position)] ?? FROM_SIGN) {
     pattern.lastIndex = position;
     const match = pattern.exec(text);

@@ -15,6 +15,7 @@ export interface Token extends Omit<Meaning, 'end'>, Extent {
   day: number;
 }
 
+const SPACE = 32;
 const ROUTE_ARROW = /([A-Z]{3} ?-?)[→>»](?= ?[A-Z]{3})/g;
 
 /** Folds without changing the length, so that positions in the result are positions in the original. */
@@ -50,7 +51,7 @@ export function tokenize(words: readonly Word[]): Token[] {
   const tokens: Token[] = [];
   const ruler = new Ruler(words);
   for (let start = 1, lastEnd = 0; start < text.length;) {
-    const meaning = meaningAt(text, start);
+    const meaning = text.charCodeAt(start) > SPACE ? meaningAt(text, start) : undefined;
     const end = meaning?.end ?? start + 1;
     if (meaning && meaning.kind !== 'aside') {
       tokens.push({

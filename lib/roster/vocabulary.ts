@@ -130,7 +130,7 @@ export const DEADHEAD_WORDS = containing(`${DEADHEAD}|PASSENGER|PASSIVE|PASSAG(?
 export const DEADHEAD_CODES = oneOf('PS|POS|PAX|TVL|MEP|PASSENGER|PASSIVE');
 export const GROUND_TRANSFER = containing(`${TRANSFER}|^TAXI|^LIMO`);
 /** What a ticked column holds, and an unticked one. */
-export const TICK = oneOf('[*✓✔●•XYPD]|\\([PD]\\)|YES|JA|OUI|SIM?|TRUE|WAHR|VRAI');
+export const TICK = oneOf('[*✓✔●•†#XYPD]|\\([PD]\\)|YES|JA|OUI|SIM?|TRUE|WAHR|VRAI');
 export const NO_TICK = oneOf('N|NO|NEIN|NON|NAO|NEE|FALS[EO]|FALSCH|FAUX|NE[IJ]|OPR?|OPERATING');
 
 export const CANCELLED = oneOf('CANCELL?ED|CNLD?|CXLD?|CANX|ANNULE|CANCELADO|CANCELLATO|GESTRICHEN');
@@ -169,7 +169,7 @@ export const DUTY_WORDS: [GroundType, RegExp][] = [
 
 /** Rows that start like this tell where the crew member sleeps, or annotate a duty, and are not duties. */
 export const NOT_A_DUTY = startingWith(
-  `${LODGING}|${OTHER_TIMES}|STBYPOINT|FDP_EXT|EXT_DTY|H\\d\\d?(?: [A-Z]{3})?$|(?:MIN\\w* )?REST (?:\\d|IN|AT)`,
+  `${LODGING}|${OTHER_TIMES}|STBYPOINT|FDP_EXT|EXT_DTY|H\\d\\d?(?: [A-Z]{3})?$|AWAY|DOWN ?ROUTE|(?:MIN\\w* |CREW )?REST (?!DAY)(?:(?:[A-Z]{3} ){0,2}\\d|IN|AT|PERIOD)`,
 );
 export const HOTEL_WORDS = containing(`${LODGING}|INN|SUITES|RESORT`);
 
@@ -177,7 +177,7 @@ export const HOTEL_WORDS = containing(`${LODGING}|INN|SUITES|RESORT`);
 export const DAILY_TOTAL = oneOf('F|D|FT|DT|BLOCK|BLK|DUTY|FDP|TOTAL');
 
 export const LEGEND_HEADING =
-  /^(?:[A-Z/ ]{0,30} )?(?:LEGEND[AE]?|LEYENDA)\b|^(?:DESCRIPTIONS|(?:ACTIVITY |DUTY )?CODES|CODE (?:DESCRIPTION|EXPLANATION|MEANING)S?|ABBREVIATIONS|KEY)\b/;
+  /^(?:[A-Z/ ]{0,30} )?(?:LEGEND[AE]?|LEYENDA)\b|^(?:DESCRIPTIONS|(?:ACTIVITY |DUTY )?CODES|CODE (?:DESCRIPTION|EXPLANATION|MEANING)S?|ABBREVIATIONS|KEY|EXPLANATIONS?|GLOSSARY|ABKURZUNGEN|FORKLARING(?:AR)?)\b/;
 
 /** Figures that may follow a week or a trip as well as the whole roster. */
 export const TOTALS_HEADING = startingWith('TOTAL HOURS AND|SUMMARY|STATISTICS|BLOCK HOURS|FLIGHT TIME');

@@ -17,7 +17,15 @@ export const DAY = 24 * HOUR;
 
 export const utcMidnight = (date: DateKey): Instant => Date.parse(`${date}T00:00:00Z`);
 
-export const utcDate = (at: Instant): DateKey => new Date(at).toISOString().slice(0, 10);
+export function utcDate(at: Instant): DateKey {
+  const date = new Date(at);
+  const year = date.getUTCFullYear();
+  // toISOString is several times slower, so it gets only the odd cases.
+  if (!(year >= 1000 && year <= 9999)) return date.toISOString().slice(0, 10);
+  const month = date.getUTCMonth() + 1;
+  const day = date.getUTCDate();
+  return `${year}${month < 10 ? '-0' : '-'}${month}${day < 10 ? '-0' : '-'}${day}`;
+}
 
 /** Null when the calendar has no such day. */
 export function makeDate(year: number, month: number, day: number): DateKey | null {

@@ -1,4 +1,4 @@
-import { tz } from 'moment-timezone';
+import { tz, type MomentZone } from 'moment-timezone';
 import { addDays, DAY, MINUTE, utcDate, utcMidnight, type DateKey, type Instant } from './calendar';
 
 export interface PlacedTime {
@@ -7,9 +7,14 @@ export interface PlacedTime {
   clockChange?: 'skipped' | 'doubled';
 }
 
-function rulesOf(zone: string) {
+const rulesByZone = new Map<string, MomentZone>();
+
+function rulesOf(zone: string): MomentZone {
+  const known = rulesByZone.get(zone);
+  if (known) return known;
   const rules = tz.zone(zone);
   if (!rules) throw new Error(`Unknown time zone: ${zone}`);
+  rulesByZone.set(zone, rules);
   return rules;
 }
 

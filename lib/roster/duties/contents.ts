@@ -146,10 +146,10 @@ const isNamed = ({ times }: Parts) =>
 /** Names the columns that no heading names by what they hold, and reads the rows' parts again. */
 export function nameColumns(rows: Parts[], dates: SettledDate[], codes: CodeBook): Parts[] {
   const sectors = rows.filter(
-    ({ places: [from, ...others], row }) =>
+    ({ places, places: { 0: from }, row }) =>
       from &&
       !row.flows &&
-      others.some(({ text }) => text !== from.text) &&
+      places.some(({ text }) => text !== from.text) &&
       !codes(from.text).known &&
       countOf(row.tokens, ({ time }) => time) >= 2,
   );
@@ -160,7 +160,7 @@ export function nameColumns(rows: Parts[], dates: SettledDate[], codes: CodeBook
     if (parts.row.flows) return parts;
     const tokens = parts.row.tokens.map((token) => {
       const finding = findings.find((column) => gapBetween(column, token) < 0 && column.covers(token));
-      if (!finding) return token;
+      if (!finding || (finding.role === token.role && !finding.basis)) return token;
       const { role, basis } = finding;
       return tagged(token, role, token.day, token.time && basis ? { ...token.time, basis } : token.time);
     });
@@ -170,6 +170,8 @@ export function nameColumns(rows: Parts[], dates: SettledDate[], codes: CodeBook
       isSector.has(parts) ||
       (roles.length !== 2 && !parts.times[1]?.token.before.includes('-')) ||
       (roles.every(isTimeRole) && (countOf(roles, isEnding) === 1 || roles[0] === roles[1]));
-    return fits && findings.length > 0 ? partsOf({ ...parts.row, tokens }, dates, codes) : parts;
+    return fits && tokens.some((token, index) => token !== parts.row.tokens[index])
+      ? partsOf({ ...parts.row, tokens }, dates, codes)
+      : parts;
   });
 }

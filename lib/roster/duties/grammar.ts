@@ -1,7 +1,7 @@
 import { addDays, datesIn, daysBetween, type DateKey } from '../../time';
 import type { CodeBook } from '../codes';
 import type { SettledDate } from '../dates';
-import type { Clock, Entry } from '../entry';
+import type { Entry } from '../entry';
 import { DAY_MINUTES } from '../flightTime';
 import type { Layout, Row } from '../shapes/shape';
 import { countOf, printedText, type Token } from '../tokens';
@@ -14,6 +14,7 @@ import { readMarkers } from './markers';
 import type { Parts } from './parts';
 import { isRemark, isTimeRole } from './rowTimes';
 import { flies, isDeadhead, readSector } from './sector';
+import { movedTo, withSpansFirst } from './spans';
 
 const LONGEST_RANGE = 92;
 
@@ -66,8 +67,6 @@ function errorIn({ row, number, times }: Parts, { type, error }: Reading, settle
     row.tokens.find((token) => isBadTime(token) && !number.includes(token) && standsAlone(token));
   return badTime ? `${badTime.printed} is not a time.` : error;
 }
-
-const movedTo = (date: DateKey, clock: Clock | undefined) => clock && { ...clock, date };
 
 function entriesOf(parts: Parts, reading: Reading, dates: SettledDate[]): Entry[] {
   const { tokens, undated, until = -1 } = parts.row;
@@ -133,35 +132,6 @@ const withoutHeadings = (row: Row): Row => ({
   ),
 });
 
-/** Where a line under each duty sums up its report and release, moves that line above the duty's sectors. */
-function withSummariesFirst(entries: Entry[]): Entry[] {
-  const spansDuty = ({ type, report, release }: Entry) => type === 'marker' && report && release;
-  const isBareSector = (entry: Entry | undefined) => entry?.dep && !entry.report;
-  const first = entries.findIndex(spansDuty);
-  if (
-    !isBareSector(entries[first - 1]) ||
-    !entries.every((entry, index) => !spansDuty(entry) || (entry.undated && entries[index - 1]?.to))
-  )
-    return entries;
-  const ordered: Entry[] = [];
-  let start = 0;
-  for (const entry of entries) {
-    const opening = spansDuty(entry) ? ordered[start] : undefined;
-    if (opening?.date) {
-      const { date, undated } = opening;
-      ordered.splice(start, 0, {
-        ...entry,
-        date,
-        undated,
-        report: movedTo(date, entry.report),
-        release: movedTo(date, entry.release),
-      });
-    } else ordered.push(entry);
-    if (!isBareSector(entry)) start = ordered.length;
-  }
-  return ordered;
-}
-
 /** The one grammar: whatever shape the rows came from, it says what each one means. */
 export function toEntries({ rows, columns }: Layout, dates: SettledDate[], codes: CodeBook): Entry[] {
   const joined = joinHalves(columns === 'contents' ? rows.map(withoutHeadings) : rows, dates, codes);
@@ -179,5 +149,5 @@ export function toEntries({ rows, columns }: Layout, dates: SettledDate[], codes
       }
     }
   }
-  return withSummariesFirst(entries);
+  return withSpansFirst(entries, habits);
 }

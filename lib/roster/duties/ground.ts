@@ -112,6 +112,8 @@ export function readGround(parts: Parts, { codes, stations }: Habits, lastStop?:
   const type = stated ?? (hinted === 'off' && isWorkingDay(span) ? undefined : hinted);
   const isLodging = description !== undefined && HOTEL_WORDS.test(fold(description));
   if (!type && (isLodging || code.role === 'ignored' || (code.text.length === 1 && known && !timed))) return undefined;
+  // A line of an untitled key.
+  if (row.loose && !timed && description && row.tokens[1]?.before.includes('-')) return undefined;
   if (isMereText(parts, stated !== undefined && !isRemark(code))) return undefined;
   if (
     row.loose &&

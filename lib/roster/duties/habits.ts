@@ -23,10 +23,10 @@ export const carrierOf = (flightNo: string) => (/^\d+[A-Z]?$/.test(flightNo) ? '
 export function findTick({ row: { tokens }, number, places }: Parts, bullet?: string): Token | undefined {
   return tokens.find((token, index) => {
     const { role, kind, text } = token;
-    if ((kind !== 'word' && kind !== 'mark') || text === bullet) return false;
+    if ((kind !== 'word' && kind !== 'mark') || (text === bullet && text !== '?')) return false;
     if (!opensCell(token)) return kind === 'mark' && tokens[index - 1] === number.at(-1);
     if (token === places[0] || token === places[1] || number.includes(token)) return false;
-    if (role === 'deadhead') return !NO_TICK.test(text) && token.printed !== places[0]?.printed;
+    if (role === 'deadhead') return !NO_TICK.test(text);
     return TICK.test(text) && (!role || (role !== 'ignored' && tokens[index + 1] === number[0]));
   });
 }
@@ -36,7 +36,8 @@ export function habitsOf(rows: Parts[], codes: CodeBook): Habits {
   const ticks: (string | undefined)[] = [];
   for (const parts of rows) {
     const [from, to] = parts.places;
-    if (!parts.flightNo || !from || !to || from.text === to.text || codes(from.text).known) continue;
+    if (!parts.flightNo || !from || !to || from.text === to.text || codes(from.text).known || to.text === 'OFF')
+      continue;
     stations.add(from.text).add(to.text);
     carriers.add(carrierOf(parts.flightNo));
     ticks.push(findTick(parts)?.text);

@@ -34,7 +34,8 @@ const hasEnd = ({ times }: Parts) =>
 const sharesNumber = (first: Parts, second: Parts) =>
   second.row.tokens.every(
     (token) =>
-      (token !== second.number.at(-1) &&
+      ((token !== second.number.at(-1) ||
+        (second.row.undated && AIRCRAFT_TYPE.test(token.text) && second.places.length < 2)) &&
         (token.kind !== 'flight' || isRemark(token) || AIRCRAFT_TYPE.test(token.text))) ||
       first.row.tokens.some(({ text }) => text === token.text),
   );
@@ -177,10 +178,19 @@ function withoutLayover(row: Row): Row {
 function withLabelFirst(row: Row): Row {
   const { tokens } = row;
   const at = tokens.findIndex((token) => isTimeRole(token.names) && !isRemark(token));
-  const [label, time] = [tokens[at], tokens.findIndex((token) => token.kind === 'time')];
+  const label = at > 0 ? tokens[at] : undefined;
+  const time = label ? tokens.findIndex((token) => token.kind === 'time') : -1;
   if (!label || time < 0 || time > at || countOf(tokens, isTime) > 1) return row;
   return { ...row, tokens: [...tokens.slice(0, time), label, ...tokens.slice(time, at), ...tokens.slice(at + 1)] };
 }
+
+/** An agenda prints a range of times above what happens then. */
+const timesIt = ({ row: { tokens }, times }: Parts, second: Parts) =>
+  times.length === 2 &&
+  tokens.length === 2 &&
+  times[1]?.token.before.includes('-') &&
+  second.times.length === 0 &&
+  second.row.tokens[0]?.day === tokens[0]?.day;
 
 function joinedTokens(first: Parts, second: Parts): Token[] {
   // Where each half names one airport, the same one twice is a return to the origin.
@@ -202,6 +212,8 @@ export function joinHalves(rows: Row[], dates: SettledDate[], codes: CodeBook): 
     if (first && (daysApart === 1 ? isReprint(first, parts) : daysApart === 0 && isOtherClock(first, parts))) continue;
     if (first && daysApart !== undefined && finishes(first, parts, daysApart, codes))
       joined[joined.length - 1] = partsOf({ ...first.row, tokens: joinedTokens(first, parts) }, dates, codes);
+    else if (first && timesIt(first, parts))
+      joined[joined.length - 1] = partsOf({ ...first.row, tokens: [...row.tokens, ...first.row.tokens] }, dates, codes);
     else joined.push(parts);
   }
   return joined;

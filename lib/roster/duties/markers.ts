@@ -19,7 +19,11 @@ export function readMarkers(
     return undefined;
   if (
     tokens.some(
-      (token) => codes(token.text).type && !isRemark(token) && tokens.indexOf(token) < tokens.indexOf(first.token),
+      (token) =>
+        codes(token.text).type &&
+        !token.names &&
+        !isRemark(token) &&
+        tokens.indexOf(token) < tokens.indexOf(first.token),
     )
   )
     return undefined;

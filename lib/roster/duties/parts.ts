@@ -146,7 +146,7 @@ export function partsOf(row: Row, dates: SettledDate[], codes: CodeBook): Parts 
   return {
     row,
     number,
-    flightNo: number.map(({ text }) => text).join('') || undefined,
+    flightNo: number.length > 1 ? number.map(({ text }) => text).join('') : number[0]?.text,
     places: findPlaces(rest, number.length > 0 && times.length > 0, codes),
     times,
     remarkedTimes:

@@ -13,6 +13,7 @@ export interface RowTime extends Clock {
 
 type Times = Pick<Entry, 'report' | 'dep' | 'arr' | 'release' | 'block'> & { warning?: string };
 
+export const SHORTEST_BRIEFING = 15;
 export const LONGEST_BRIEFING = 180;
 export const LONGEST_DEBRIEF = 60;
 /** Stands in on a row whose own date does not exist. Such a row is flagged, so it is never used. */

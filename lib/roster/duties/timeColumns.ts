@@ -3,7 +3,7 @@ import type { TimeBasis } from '../entry';
 import { blockMisfit, minutesFrom } from '../flightTime';
 import { countOf } from '../tokens';
 import type { Role } from '../vocabulary';
-import { LONGEST_BRIEFING, LONGEST_DEBRIEF } from './rowTimes';
+import { LONGEST_BRIEFING, LONGEST_DEBRIEF, SHORTEST_BRIEFING } from './rowTimes';
 
 /** A sector's airports, and how many minutes each is ahead of UTC. */
 export interface Leg {
@@ -24,7 +24,6 @@ export interface TimeColumn extends Naming {
 }
 
 const MOST_ROWS = 0.8;
-const SHORTEST_BRIEFING = 15;
 /** In sectors. */
 const LONGEST_DUTY = 7;
 const WORST_FIT = 0.9;

@@ -33,6 +33,7 @@ function repeatsOf({ words }: TextLine): number[] {
 /** Where a second run of days stands beside the first, each with duties of its own. */
 function laterDateColumns(lines: TextLine[], weekdays: Weekdays): number[] {
   const later = lines.flatMap(({ tokens }) => {
+    if (countOf(tokens, ({ date }) => date) < 2) return [];
     const marks = dayMarksIn(tokens, weekdays).filter(({ sure }) => sure);
     return marks.filter(({ date, token }, index) => {
       const before = marks[index - 1];
@@ -49,10 +50,15 @@ function laterDateColumns(lines: TextLine[], weekdays: Weekdays): number[] {
  * anything new, and each is put before the first trip that starts after it.
  */
 function mergeSideList([page = [], ...laterPages]: Sheet[], weekdays: Weekdays): Sheet[] | undefined {
+  if (page.length < FEWEST_LISTED_DAYS) return undefined;
+  const margin = Math.min(...page.slice(0, LINES_TO_SEARCH).map(({ words, size }) => (words[0]?.left ?? 0) + 2 * size));
   const opensHeading = (line: TextLine) =>
     line.words.find(
       (word, index) =>
-        index < 6 && /^(?:DY|DAY|DATE)$/i.test(word.text) && toSheet(line.words.slice(index)).some(isHeading),
+        word.left > margin &&
+        index < 6 &&
+        /^(?:DY|DAY|DATE)$/i.test(word.text) &&
+        toSheet(line.words.slice(index)).some(isHeading),
     );
   const heading = page.slice(0, LINES_TO_SEARCH).map(opensHeading).find(Boolean);
   const edge = heading ? heading.left - heading.size : 0;
@@ -96,7 +102,8 @@ export function unfoldBlocks(pages: Sheet[], weekdays: Weekdays): Sheet[] {
 
     const first = heading ? page.indexOf(heading) : top.findIndex(({ tokens }) => tokens[0]?.date ?? tokens[1]?.date);
     const body = page.slice(Math.max(first, 0));
-    const words = body.flatMap((line) => line.words);
+    const words: Word[] = [];
+    for (const line of body) words.push(...line.words);
     // Each block's text starts as far to the left of its heading as the first block's does.
     const margin = lowest(words, ({ left }) => left)?.left ?? 0;
     const origin = heading?.words[0]?.left ?? margin;

@@ -10,7 +10,7 @@ function byLines(cells: DayCell[], { codes }: ShapeContext): Row[] {
   const wraps = ([first, second]: Token[], above: Token[]) =>
     first &&
     (first.kind === 'arrow' ||
-      (first.time && /^(?:arrow|label)$/.test(above.at(-1)?.kind ?? '')) ||
+      (first.time && (above.at(-1)?.kind === 'arrow' || (above.at(-1)?.kind === 'label' && !above[0]?.time))) ||
       (!second && isThreeLetters(first) && !codes(first.text).known));
   return cells.flatMap(({ lines }, day) => {
     const rows: Row[] = [];

@@ -1,5 +1,6 @@
 import { lowest } from '../../lists';
 import { gapBetween } from '../../pdf';
+import type { CodeBook } from '../codes';
 import { withWeekday, type PrintedDate } from '../dates';
 import { isRemark, isTimeRole } from '../duties/rowTimes';
 import { MONTHS, type Weekdays } from '../languages';
@@ -14,6 +15,8 @@ import type { TableLine } from './table';
 interface Dated {
   line: TableLine;
   mark: DayMark;
+  /** Its place in reading order, which stacking loses. */
+  order: number;
 }
 
 /** The share of dated rows that must have a weekday in one place before SAT or SUN there stops being an airport. */
@@ -39,6 +42,7 @@ function findDateColumn(all: Dated[]): Stack<Dated> | undefined {
     all.filter(({ mark }) => mark.token.kind !== 'date' || !mark.date.year),
     ({ mark }) => ({ left: mark.left, right: mark.token.kind === 'date' ? mark.left + 1 : mark.right }),
   ).filter(({ items }) => countOf(items, ({ mark }) => mark.sure) < items.length / 2);
+  for (const { items } of bare) items.sort((a, b) => a.order - b.order);
   const numbers = lowest(bare, (stack) => -daysCounted(stack));
   // Under a title dated the 5th, day 1 is a trip's first day and not the month's.
   const [title, first] = [sure[0], numbers?.items[0]];
@@ -102,12 +106,13 @@ function rangeAt({ token, date }: DayMark, tokens: Token[], weekdays: Weekdays) 
 }
 
 /** Undated lines with something in the date column, where that is rare enough to be a spoilt date. */
-function findSpoilt(lines: TableLine[], marks: Map<TableLine, DayMark>): Set<TableLine> {
+function findSpoilt(lines: TableLine[], marks: Map<TableLine, DayMark>, codes: CodeBook): Set<TableLine> {
   const usual = [...marks.values()][Math.floor(marks.size / 2)];
   const intrudes = (token: Token) =>
     usual &&
     gapBetween(token, usual) < 0 &&
     token.kind !== 'reference' &&
+    !codes(token.text).known &&
     (/^\d|\d$/.test(token.text) || MONTHS.has(token.text));
   const spoilt = lines.filter(
     (line) => !marks.has(line) && line.tokens.some(intrudes) && !DUTY_SPAN.test(line.tokens[0]?.text ?? ''),
@@ -139,7 +144,8 @@ export function takeDates(
   { weekdays, codes }: ShapeContext,
 ): { lines: TableLine[]; dates: PrintedDate[] } {
   const all: Dated[] = [];
-  for (const line of source) for (const mark of dayMarksIn(line.tokens, weekdays)) all.push({ line, mark });
+  for (const line of source)
+    for (const mark of dayMarksIn(line.tokens, weekdays)) all.push({ line, mark, order: all.length });
   const marks = new Map<TableLine, DayMark>();
   const isFirst = ({ line, mark }: Dated) => !marks.has(line) && marks.set(line, mark);
   // Ground duties may have a table of their own, with the dates in another place.
@@ -153,7 +159,7 @@ export function takeDates(
   for (const other of all) if (!marks.has(other.line) && datesItsRow(other) && isFirst(other)) dated.push(other);
   const freed = trimDates([...marks.values()], weekdays);
   const weekdayTokens = findWeekdays(dated, weekdays);
-  const spoilt = findSpoilt(source, marks);
+  const spoilt = findSpoilt(source, marks, codes);
 
   const dates: PrintedDate[] = [];
   let tripStart: PrintedDate | undefined;
@@ -176,6 +182,9 @@ export function takeDates(
         tokens.filter((token) => token !== weekday && !range.spelling.includes(token)),
       );
     }
+    // A weekday or a month under its date.
+    else if (tokens[0]?.role === 'date' && (weekdays.has(tokens[0].text) || MONTHS.has(tokens[0].text)))
+      tokens = tokens.slice(1);
     const date = range ? tripStart : impliedDate(line);
     const day = date && dates.push(date) - 1;
     const until = range?.until && dates.push(range.until) - 1;

@@ -21,7 +21,11 @@ export function dayMarksIn(tokens: Token[], weekdays: Weekdays): DayMark[] {
     if (glued && weekday === undefined) return;
     const before = tokens[index - 1];
     const named = before && weekdays.has(before.text);
-    const sure = kind === 'date' || glued || named || weekdays.has(tokens[index + 1]?.text ?? '');
+    const sure =
+      kind === 'date' ||
+      glued ||
+      named ||
+      (weekdays.has(tokens[index + 1]?.text ?? '') && tokens[index + 2]?.kind !== 'date');
     marks.push({ token, date: withWeekday(date, weekday, printed), sure, left: (named ? before : token).left, right });
   });
   return marks;

@@ -63,6 +63,11 @@ function findBands(sheets: Sheet[], weekdays: Weekdays): Band[] {
   for (const sheet of sheets) {
     for (const [index, line] of sheet.entries()) {
       if (!open && (index > LINES_TO_SEARCH || (ended && !/^(?:\D{0,11}\d\d?\S{0,8} ){4}/.test(line.text)))) continue;
+      // Until a grid has begun, a line with a time is neither its dates nor its weekdays.
+      if (bands.length === 0 && /\d:\d\d/.test(line.text)) {
+        frontMatter.add(line.text);
+        continue;
+      }
       const marks = runOfDays(line, weekdays);
       const lastMarks = bands.at(-1)?.marks ?? [];
       // A month's first and last weeks may be short.

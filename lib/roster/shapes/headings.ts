@@ -1,4 +1,4 @@
-import { distinct, lowest } from '../../lists';
+import { lowest } from '../../lists';
 import { centreOf, gapBetween, startsCell, textOf, toCells, type Extent, type Word } from '../../pdf';
 import { fold } from '../../text';
 import type { CodeBook } from '../codes';
@@ -33,7 +33,11 @@ const ANY_HEADING = new RegExp(HEADINGS.map(([, { source }]) => source).join('|'
 
 const roleOf = ({ text }: { text: string }) => lookUp(HEADINGS, fold(text));
 const basisOf = ({ text }: { text: string }) => lookUp(HEADING_BASES, fold(text));
-const namedIn = (parts: Word[]) => distinct(parts.filter(roleOf).map(({ text }) => text)).length;
+
+function namesAtLeast(count: number, parts: Word[]): boolean {
+  const named = new Set<string>();
+  return parts.some((part) => roleOf(part) && named.add(part.text).size >= count);
+}
 
 export function isHeading(line: TextLine): boolean {
   if (line.words.length < FEWEST_HEADINGS || SENTENCE.test(line.text)) return false;
@@ -42,7 +46,8 @@ export function isHeading(line: TextLine): boolean {
 
 function namesColumns({ words }: TextLine): boolean {
   return (
-    namedIn(toCells(words)) >= FEWEST_HEADINGS || namedIn(words) >= Math.max(FEWEST_HEADINGS + 1, words.length / 6)
+    namesAtLeast(FEWEST_HEADINGS, toCells(words)) ||
+    namesAtLeast(Math.max(FEWEST_HEADINGS + 1, words.length / 6), words)
   );
 }
 

@@ -1,7 +1,7 @@
 import type { CodeBook } from '../codes';
 import { isRemark } from '../duties/rowTimes';
 import { airportZone } from '../flightTime';
-import { countOf, isThreeLetters, looksLikeSector, type Token } from '../tokens';
+import { countOf, isThreeLetters, isTime, looksLikeSector, type Token } from '../tokens';
 import { AIRCRAFT_TYPE } from '../vocabulary';
 import type { Row } from './shape';
 import { splitStream } from './stream';
@@ -68,28 +68,35 @@ function splitLists(tokens: Token[]): Token[][] | undefined {
   return rows;
 }
 
-const opensSentence = ({ before, time }: Token, index: number, tokens: Token[]) =>
-  before === '. '
-    ? !time && tokens[index - 1]?.time
-    : before === '; ' && tokens.slice(0, index).some((one) => one.time);
+const followsStop = ({ before }: Token) => before === '. ' || before === '; ';
 
-function splitRow(row: Row, codes: CodeBook): Row[] | Row {
+/** A clause with no time of its own only adds to the one before it. */
+function opensSentence(token: Token, index: number, tokens: Token[]): boolean {
+  if (!followsStop(token) || isRemark(token)) return false;
+  const next = tokens.find((other, at) => at >= index && (other.time ?? (at > index && followsStop(other))));
+  if (!next || (next !== token && followsStop(next))) return false;
+  return token.before === '; ' ? tokens.slice(0, index).some(isTime) : !token.time && isTime(tokens[index - 1]);
+}
+
+function splitRow(row: Row, codes: CodeBook): Row[] {
   const stop = row.tokens.findIndex(opensSentence);
   if (stop > 0)
     return [{ ...row, tokens: row.tokens.slice(0, stop) }].concat(
       splitRow({ ...row, tokens: row.tokens.slice(stop), loose: true, undated: true }, codes),
     );
-  if (row.tokens.length < 9) return row.tokens.length > 0 ? row : [];
-  if (countOf(row.tokens, (token) => !isRemark(token) && isAirport(token)) < 3) return row;
+  if (row.tokens.length < 9) return row.tokens.length > 0 ? [row] : [];
+  if (countOf(row.tokens, (token) => !isRemark(token) && isAirport(token)) < 3) return [row];
   const tokens = row.tokens.filter((token) => !isRemark(token));
   const listed = splitLists(tokens);
   if (listed) return listed.map((own, leg) => ({ tokens: own, undated: row.undated || leg > 0, flows: true }));
   const isLong = countOf(tokens, isAirport) >= 4 && countOf(tokens, ({ time }) => time) >= 4;
   const parts = isLong ? splitStream(tokens, codes) : [];
-  return countOf(parts, (part) => looksLikeSector(part.tokens)) > 1 ? parts : row;
+  return countOf(parts, (part) => looksLikeSector(part.tokens)) > 1 ? parts : [row];
 }
 
 /** Some rosters print a whole day's flights on one line. */
 export function splitLongRows(rows: Row[], codes: CodeBook): Row[] {
-  return ([] as Row[]).concat(...rows.map((row) => splitRow(row, codes)));
+  const split: Row[] = [];
+  for (const row of rows) split.push(...splitRow(row, codes));
+  return split;
 }

@@ -97,6 +97,6 @@ export function readTable(
       if (tokens.some(saysSomething)) printed.push({ sheet, y: line.y, size: line.size, tokens });
     }
   }
-  const lines = mendTallCells(printed, context.codes);
+  const lines = mendTallCells(printed, context);
   return { lines, levelled: levelRows(lines), headed: sections.some(({ heading }) => heading.length > 0) };
 }

@@ -3,7 +3,9 @@ import { lowest } from '../../lists';
 import { gapBetween } from '../../pdf';
 import type { CodeBook } from '../codes';
 import { isTimeRole } from '../duties/rowTimes';
+import type { Weekdays } from '../languages';
 import { countOf, isFlightNumber, isThreeLetters, opensCell, type Token } from '../tokens';
+import type { ShapeContext } from './shape';
 import type { TableLine } from './table';
 
 /** In font sizes: how far apart the lines of one cell may be. */
@@ -52,7 +54,23 @@ function moveDeadheadMark(line: TableLine, mark: Token, near: TableLine[], codes
     one.tokens = [...one.tokens, { ...mark, kind: 'mark', text: '?', role: 'deadhead' }];
 }
 
-export function mendTallCells(lines: TableLine[], codes: CodeBook): TableLine[] {
+/** Where each date stands under its weekday, the day starts at the weekday. */
+function raiseDates(lines: TableLine[], weekdays: Weekdays): void {
+  const isLoneWeekday = ({ tokens: [first, second] }: TableLine) =>
+    weekdays.has(first?.text ?? '') && (!second || (opensCell(second) && !second.date));
+  const first = lines.find((line) => line.tokens[0]?.date ?? isLoneWeekday(line));
+  if (!first || !isLoneWeekday(first)) return;
+  lines.forEach((line, index) => {
+    const below = lines[index + 1];
+    const [weekday, date] = [line.tokens[0], below?.tokens[0]];
+    if (!below || !weekday || !date?.date || !isLoneWeekday(line) || gapBetween(weekday, date) > 0) return;
+    line.tokens = [weekday, date, ...line.tokens.slice(1)];
+    below.tokens = below.tokens.slice(1);
+  });
+}
+
+export function mendTallCells(lines: TableLine[], { codes, weekdays }: ShapeContext): TableLine[] {
+  raiseDates(lines, weekdays);
   lines.forEach((line, index) => {
     if (countOf(line.tokens, datesATime) > 1) joinDatesToTimes(line, linesNear(lines, line, index));
     const mark = line.tokens.find(({ kind, role }) => kind === 'deadhead' && role !== 'ignored');
