@@ -112,7 +112,14 @@ export function PickField({
       <Tap
         aria-label={`${label}: ${value || 'not set'}`}
         onPress={onPress}
-        style={{ flex: 1, minHeight: 56, paddingHorizontal: 12, flexDirection: 'row', alignItems: 'center' }}
+        style={{
+          flex: 1,
+          minHeight: 56,
+          paddingHorizontal: 12,
+          paddingVertical: 8,
+          flexDirection: 'row',
+          alignItems: 'center',
+        }}
       >
         <Column grow gap={2}>
           <Text variant="caption" colour="soft">
