@@ -1,13 +1,21 @@
 import { distinct, groupBy, lowest } from '../lists';
 import { isCalendarWord } from './dates';
 import { isWeek } from './dayHeaders';
-import { LABELLED_NUMBER, type Row } from './rows';
+import type { Row } from './rows';
 import { labelledTotals } from './totals';
-import { EXAMPLE, LINE_LABEL, LINE_NUMBER, namesAirport, PAIRING_LABEL, totalNamed } from './vocabulary';
+import {
+  EXAMPLE,
+  LABELLED_NUMBER,
+  LINE_LABEL,
+  LINE_NUMBER,
+  namesAirport,
+  PAIRING_LABEL,
+  totalNamed,
+} from './vocabulary';
 
-/** Where a line's number is printed: under a heading, after "Line", after another word such as the base, or by itself. */
+/** Where a line's number is printed: under a heading, after "Line", after another word such as the base, before its totals or days, or alone above them. */
 export interface Anchor {
-  style: 'column' | 'labelled' | 'prefixed' | 'bare';
+  style: 'column' | 'labelled' | 'prefixed' | 'bare' | 'lone';
   row: number;
   number: string;
   /** The text that gave the number, with its label. */
@@ -42,7 +50,7 @@ export function findAnchors(rows: Row[]): Anchor[] {
   const gridded = rows.some(({ header }) => header && !isWeek(header));
   const firstHead = rows.findIndex(({ heads }) => heads);
   return rows.flatMap((row, index): Anchor | [] => {
-    if (row.sentence || !/\d/.test(row.text)) return [];
+    if (row.sentence || row.detail || !/\d/.test(row.text)) return [];
     const anchor = (style: Anchor['style'], printed = '', number = '') =>
       rows.slice(Math.max(0, index - 1), index + 1).some(({ text }) => EXAMPLE.test(text))
         ? ([] as [])
@@ -58,14 +66,15 @@ export function findAnchors(rows: Row[]): Anchor[] {
     const beside =
       gridded && index >= firstHead - 1 && (row.side[0]?.left ?? 0) < (row.header?.columns[0]?.centre ?? Infinity);
     const titles = printed.startsWith('#') || (word && !namesAirport(word));
-    const totalled = () =>
+    const totalled = (below: boolean) =>
       [
         row.text.slice(printed.length).trim(),
-        ...rows.slice(index + 1, titles ? index + TOTALS_REACH : 0).map(({ text }) => text),
+        ...rows.slice(index + 1, below ? index + TOTALS_REACH : 0).map(({ text }) => text),
       ]
         .flatMap(labelledTotals)
         .some(({ total }) => total === 'daysOff');
-    return beside || totalled() ? anchor(word ? 'prefixed' : 'bare', printed, number) : [];
+    if (beside || totalled(Boolean(titles))) return anchor(word ? 'prefixed' : 'bare', printed, number);
+    return !word && !/\d/.test(row.text.slice(printed.length)) && totalled(true) ? anchor('lone', printed, number) : [];
   });
 }
 
@@ -97,11 +106,13 @@ export function chooseAnchors(panels: { rows: Row[]; anchors: Anchor[] }[]): Anc
     ),
   );
   const styles = ['column', 'labelled', prefixed.size > 0 ? 'prefixed' : 'bare'];
+  if (!panels.some(({ anchors }) => anchors.some((one) => styles.includes(one.style) && !years.has(one))))
+    styles.push('lone');
   return panels.map(({ rows, anchors: found }) => {
     const anchors = found.filter((anchor) => (anchor.style === 'prefixed' ? prefixed.has(anchor) : !years.has(anchor)));
     const best = styles.find((style) => anchors.some((anchor) => anchor.style === style));
     const chosen = anchors.filter(({ style }) => style === best);
-    if (best !== 'bare') return chosen;
+    if (best !== 'bare' && best !== 'lone') return chosen;
     const margin = Math.min(...chosen.map(({ row }) => rows[row]?.side[0]?.right ?? Infinity));
     return chosen.filter(({ row }) => (rows[row]?.side[0]?.left ?? 0) < margin);
   });

@@ -4,7 +4,8 @@ import { fold } from '../text';
 import type { Block } from './blocks';
 import { findDates } from './dates';
 import { isWeek } from './dayHeaders';
-import { toPhrases } from './headings';
+import { joinMinutes, toPhrases } from './headings';
+import { isSector } from './pairings';
 import { rowText, splitEach } from './pieces';
 import type { Row } from './rows';
 import { inHours, isDateList, labelledTotals, type PrintedTotal } from './totals';
@@ -46,13 +47,13 @@ function totalsUnder(label: string, text: string): PrintedTotal[] {
 /** A row of labels, with their values in the row below or above. */
 function stackedTotals(row: Row, other: Row | undefined): PrintedTotal[] {
   if (!other || !LABEL.test(row.text) || /\b(DATE|DAY|PAIRING|TRIP)(\t|$)/.test(row.text)) return [];
-  const labels = toCells(row.side).flatMap((cell) => {
+  const labels = toCells(joinMinutes(row.side)).flatMap((cell) => {
     const phrases = toPhrases(row.side.filter((word) => gapBetween(word, cell) < 0));
     const whole = { ...cell, text: fold(cell.text) };
     return totalNamed(whole.text) ? whole : phrases.every(({ text }) => totalNamed(text)) ? phrases : [];
   });
   const found = labels.flatMap((label) =>
-    totalsUnder(label.text, fold(toCells(other.side).find((one) => gapBetween(one, label) < 0)?.text ?? '')).filter(
+    totalsUnder(label.text, fold(textOf(toCells(other.side).filter((one) => gapBetween(one, label) < 0)))).filter(
       ({ total, value }) => total === 'layovers' || total === 'offDates' || /^\d/.test(value),
     ),
   );
@@ -100,7 +101,9 @@ export function readBlockTotals({ rows, anchor, anchorRow }: Block, timeline: bo
       totals.push(listsDates && found.total === 'daysOff' ? { ...found, total: 'offDates' } : found);
     let text = texts[index] ?? '';
     if (row.sentence && row.y - (rows[index - 1]?.y ?? -Infinity) < 2 * row.size) leftovers.set(row, text);
-    if (row.sentence || row.side.length === 0) return;
+    if (row.detail) dayRows.push(row);
+    if (row.detail && !isSector(text)) leftovers.set(row, text);
+    if (row.sentence || row.detail || row.side.length === 0) return;
     if (timeline) text = withoutBars(text);
     // Fused with a bar's text, a label or its value takes that text's baseline.
     if (timeline && /:\s*$/.test(text))

@@ -26,6 +26,7 @@ export interface Block {
 
 /** A section's title holds on the next page if the numbers carry on within this. */
 const SECTION_STEP = 5;
+const FEWEST_TO_COMPARE = 3;
 
 const hasTotals = (row: Row) => !row.sentence && labelledTotals(row.text).some(({ total }) => total !== 'other');
 const isTitle = (row: Row) =>
@@ -68,7 +69,26 @@ function runOn(block: Block, rows: Row[], titles: Set<string>, repeatsHeader: bo
   const start = own.findIndex(
     (row) => continues(row) || hasTotals(row) || (findDates(row.text, true)[0]?.start ?? Infinity) < 5,
   );
-  return start < 0 || start > 3 ? [] : own.slice(start);
+  const tail = start < 0 || start > 3 ? [] : own.slice(start);
+  return repeatsHeader && tail.every(({ heads, grid }) => heads && grid.length === 0) ? [] : tail;
+}
+
+/** Where notes or another table follow a grid's last line: lower than any line reaches, and after a wider gap. */
+function trailerIn(own: Row[], others: Block[]): number {
+  const heightOf = (rows: Row[]) => (rows.at(-1)?.y ?? 0) - (rows[0]?.y ?? 0);
+  if (others.length < FEWEST_TO_COMPARE || !others.every(({ rows }) => rows.at(-1)?.header)) return -1;
+  const tallest = Math.max(...others.map(({ rows }) => heightOf(rows)));
+  const widest = Math.max(
+    ...others.flatMap(({ rows }) => rows.map((row, index) => (index > 0 ? gapAbove(rows, index) : row.size))),
+  );
+  return own.findIndex(
+    (row, index) =>
+      heightOf(own.slice(0, index + 1)) > tallest + row.size &&
+      gapAbove(own, index) > 1.5 * widest &&
+      !row.detail &&
+      !row.heads &&
+      !hasTotals(row),
+  );
 }
 
 /** Parts the panels into lines. `titles` are the rows above the lines, and `rest` the panels that hold none. */
@@ -113,7 +133,8 @@ export function toBlocks(panels: Panel[], isAppendix: (panel: Panel) => boolean)
     anchors.forEach((anchor, index) => {
       const anchorRow = rows[anchor.row];
       const own = rows.slice(starts[index], starts[index + 1]);
-      const end = own.findIndex((row) => anchorRow && row.y > anchorRow.y && isTitle(row));
+      const trailer = index === anchors.length - 1 ? trailerIn(own, blocks.slice(-4 * FEWEST_TO_COMPARE)) : -1;
+      const end = own.findIndex((row, at) => anchorRow && row.y > anchorRow.y && (at === trailer || isTitle(row)));
       if (anchorRow)
         blocks.push((open = { anchor, anchorRow, page, section, rows: end < 0 ? own : own.slice(0, end) }));
       if (end >= 0) own.slice(end).forEach(readTitle);

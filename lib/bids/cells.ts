@@ -4,7 +4,7 @@ import type { DateKey } from '../time';
 import { isWeek, type DayHeader } from './dayHeaders';
 import { piecesOf, rowText, splitEach } from './pieces';
 import type { Row } from './rows';
-import { kindNamed, namesAirport } from './vocabulary';
+import { kindNamed, namesAirport, totalNamed } from './vocabulary';
 
 /** What is printed for each date, in reading order. */
 export type Cells = Map<DateKey, string[]>;
@@ -28,7 +28,8 @@ const isFusedAirports = (text: string) =>
 function isRemark(phrase: Word[], pitch: number): boolean {
   const first = phrase[0];
   const last = phrase.at(-1);
-  if (!first || !last || last.right - first.left < 1.2 * pitch) return /^[A-Z][a-z]+:$/.test(first?.text ?? '');
+  if (!first || !last || last.right - first.left < 1.2 * pitch)
+    return /^[A-Z][a-z]+:$/.test(first?.text ?? '') && totalNamed(rowText(phrase.slice(0, -1))) !== 'layovers';
   if (!phrase.some(({ text }) => /^[A-Za-z]{4,}[.,:]?$/.test(text) && !isFusedAirports(text))) return false;
   if (new Set(rowText(phrase).match(/\b[A-Z]{5,}\b/g)).size > 1) return true;
   if (first === last) return /[a-z]/.test(first.text) || Boolean(kindNamed(first.text));

@@ -1,12 +1,16 @@
-import { lowest, sumOf } from '../lists';
-import { centreOf, gapBetween, startsCell, type Line, type Word } from '../pdf';
+import { lowest } from '../lists';
+import { centreOf, gapBetween, startsCell, toCells, type Extent, type Line, type Word } from '../pdf';
 import { fold } from '../text';
 import { twoDigits } from '../time';
-import { abbreviates, findDates, monthNamed, readingsOf } from './dates';
+import { alignColumns, centreWeeks } from './alignment';
+import { abbreviates, findDates, isCalendarWord, monthNamed, readingsOf } from './dates';
 import { piecesOf, splitEach } from './pieces';
+import { LINE_HEADING } from './vocabulary';
 
 export interface DayColumn {
   word: Word;
+  /** The number with the month or weekday that is printed beside it. */
+  label: Extent;
   centre: number;
   day: number;
   month?: number;
@@ -25,6 +29,17 @@ export interface DayHeader {
   others: Word[];
 }
 
+export interface Weekday {
+  word: Word;
+  weekday: number;
+}
+
+interface HeaderRow {
+  header?: DayHeader;
+  others?: Word[];
+  weekdays?: Weekday[];
+}
+
 const WEEK = 7;
 /** Fewer day numbers than this, only a space apart, are a list of dates. */
 const LONGEST_LIST = 20;
@@ -39,6 +54,9 @@ const DAY_NUMBERS = new Map(
 export const follows = (before: number, day: number): boolean =>
   before <= 31 && (day === before + 1 || (day === 1 && before >= 28));
 
+export const carriesOn = (before: DayHeader, next: DayHeader): boolean =>
+  follows(before.columns.at(-1)?.day ?? 0, next.columns[0]?.day ?? 0);
+
 export const isWeek = ({ columns }: DayHeader): boolean => columns.length <= WEEK;
 
 /** "14:15" is two days in a header, and "78:30" is not. */
@@ -50,14 +68,14 @@ function divide(word: Word): Word | Word[] {
 
 function asDays(word: Word): DayColumn | DayColumn[] | undefined {
   const [bare, centre] = [DAY_NUMBERS.get(word.text), centreOf(word)];
-  if (bare) return { word, centre, day: bare };
+  if (bare) return { word, label: word, centre, day: bare };
   if (!/^(\d\d?-?[A-Za-z]{2,3}|[A-Za-z]{2,3}-?\d\d?|\d+([-/]\d+){1,2})$/.test(word.text)) {
     const day = DAY_NUMBERS.get(word.text.replace(/^[MTWFS]|[MTWFS]$/g, ''));
-    return day ? { word, centre, day } : undefined;
+    return day ? { word, label: word, centre, day } : undefined;
   }
   return findDates(fold(word.text))
     .flatMap(readingsOf)
-    .map(({ day, month }) => ({ word, centre, day, month }));
+    .map(({ day, month }) => ({ word, label: word, centre, day, month }));
 }
 
 /** Consecutive days at a steady pace. A calendar may print other numbers between them. */
@@ -76,18 +94,24 @@ function runFrom(days: DayColumn[], start: number): DayColumn[] {
   return run;
 }
 
+const nameOf = ({ text }: Word) => fold(text).replace(/[.,]$/, '');
+
 function toHeader(line: Line, words: Word[], run: DayColumn[], pitch: number): DayHeader {
   const taken = new Set(run.map(({ word }) => word));
   const rest = words.filter((word) => !taken.has(word));
   const weekdays = weekdaysIn(rest).map(({ word }) => word);
-  const names = rest.filter(
-    (word) =>
-      weekdays.includes(word) || ((/[a-z]/.test(word.text) || run.length > WEEK) && monthNamed(fold(word.text))),
+  const beside = rest.filter(
+    (word) => isCalendarWord(nameOf(word)) && run.some((day) => gapBetween(day.word, word) < word.size),
   );
-  for (const name of names) {
-    const owner = lowest(run, ({ word }) => gapBetween(word, name));
-    if (!owner || gapBetween(owner.word, name) > name.size) continue;
-    owner.centre = (Math.min(name.left, owner.word.left) + Math.max(name.right, owner.word.right)) / 2;
+  // SAT and SUN are also airports, so weekdays count only where every day has one.
+  const names = beside.filter(
+    (word) => monthNamed(nameOf(word)) || (beside.length >= run.length && (run.length > 1 || word === words[0])),
+  );
+  for (const name of [...names, ...weekdays]) {
+    const owner = lowest(run, ({ label }) => gapBetween(label, name));
+    if (!owner || gapBetween(owner.label, name) > name.size) continue;
+    owner.label = { left: Math.min(name.left, owner.label.left), right: Math.max(name.right, owner.label.right) };
+    owner.centre = centreOf(owner.label);
     taken.add(name);
   }
   const end = (run.at(-1)?.centre ?? 0) + pitch;
@@ -104,14 +128,18 @@ function toHeader(line: Line, words: Word[], run: DayColumn[], pitch: number): D
 }
 
 function fullHeader(line: Line, words: Word[]): DayHeader | undefined {
+  // A wide table's last few days may spill onto a page of their own.
+  const fewest = LINE_HEADING.test(words[0]?.text.toUpperCase() ?? '') ? 2 : WEEK;
+  if (words.length < fewest) return undefined;
   const days = splitEach(words, asDays);
   let run: DayColumn[] = [];
-  for (let start = 0; start + Math.max(run.length + 1, WEEK) <= days.length; start++) {
+  for (let start = 0; start + Math.max(run.length, fewest) <= days.length; start++) {
     const found = runFrom(days, start);
-    if (found.length > run.length) run = found;
+    // Of two as long, the first starts with some other number: "Week 1".
+    if (found.length >= run.length) run = found;
   }
   const [first, second, last] = [run[0], run[1], run.at(-1)];
-  if (!first || !second || !last || run.length < WEEK) return undefined;
+  if (!first || !second || !last || run.length < (first.day > LONGEST_LIST ? fewest : WEEK)) return undefined;
   const between = words.slice(words.indexOf(first.word), words.indexOf(last.word) + 1);
   const spaced =
     between.some((word, index) => startsCell(between[index - 1] ?? word, word)) ||
@@ -120,17 +148,21 @@ function fullHeader(line: Line, words: Word[]): DayHeader | undefined {
   return toHeader(line, words, run, (last.centre - first.centre) / (run.length - 1));
 }
 
-/** The short week that comes before (-1) or after (1) a full one in a calendar. */
-function shortWeek(line: Line, full: DayHeader, step: number): DayHeader | undefined {
+/** The short row of days that comes before (-1) or after (1) a full one. */
+function shortHeader(line: Line, full: DayHeader, step: number): DayHeader | undefined {
   const words = splitEach(line.words, divide);
   const days = splitEach(words, asDays);
+  const named = toCells(words.filter((word) => isCalendarWord(nameOf(word)) || DAY_NUMBERS.has(word.text))).filter(
+    ({ text }) => /[a-z]/i.test(text),
+  );
+  const labelOf = (word: Word) => named.find((cell) => gapBetween(cell, word) < 0) ?? word;
   const slots = step > 0 ? full.columns : [...full.columns].reverse();
   const run: DayColumn[] = [];
-  for (const { centre } of slots) {
+  for (const { label } of slots) {
     const known = (run.at(-1) ?? slots.at(-1))?.day ?? 0;
     const next = days.find(
       ({ day, word }) =>
-        Math.abs(centreOf(word) - centre) < word.size && (step > 0 ? follows(known, day) : follows(day, known)),
+        gapBetween(labelOf(word), label) < word.size / 4 && (step > 0 ? follows(known, day) : follows(day, known)),
     );
     if (!next) break;
     run.push(next);
@@ -139,7 +171,7 @@ function shortWeek(line: Line, full: DayHeader, step: number): DayHeader | undef
 }
 
 /** The longest run of a week or more of weekday names, which must hold a Wednesday. */
-function weekdaysIn(words: Word[]): { word: Word; weekday: number }[] {
+function weekdaysIn(words: Word[]): Weekday[] {
   if (words.length < WEEK || !words.some(({ text }) => /^w(e|\.?$)/i.test(text))) return [];
   const names = words.filter(({ text }) => /^[A-Za-z]\D{0,8}$/.test(text));
   if (names.length < WEEK) return [];
@@ -155,51 +187,37 @@ function weekdaysIn(words: Word[]): { word: Word; weekday: number }[] {
   return [];
 }
 
-/** The middle of a day's box, if its number stands in the middle, at the left or at the right. */
-const PLACES: ((column: DayColumn, pitch: number) => number)[] = [
-  ({ centre }) => centre,
-  ({ word }, pitch) => word.left - word.size / 4 + pitch / 2,
-  ({ word }, pitch) => word.right + word.size / 4 - pitch / 2,
-];
-
-/** A calendar's day numbers may stand in a corner of their boxes, so move the columns to where the text fits them. */
-function centreWeeks(lines: Line[], headers: (DayHeader | undefined)[], weekdays: Word[]): void {
-  const weeks = headers.flatMap((header, index) => (header && isWeek(header) ? { header, index } : []));
-  const misfits = (place: (typeof PLACES)[number]) =>
-    sumOf(weeks, (week) => {
-      const { columns, pitch, others } = week.header;
-      const next = weeks[weeks.indexOf(week) + 1];
-      const inside = next && next.header.columns[0]?.day === (columns.at(-1)?.day ?? 0) + 1;
-      const words = [
-        ...others,
-        ...(columns.length === WEEK ? weekdays : []),
-        ...lines.slice(week.index + 1, inside ? next.index : 0).flatMap((line) => line.words),
-      ];
-      const fits = (word: Word, centre: number) => word.left > centre - pitch / 2 && word.right < centre + pitch / 2;
-      return words.filter((word) => !columns.some((column) => fits(word, place(column, pitch)))).length;
-    });
-  const place = lowest(PLACES, misfits);
-  for (const { header } of weeks)
-    for (const column of header.columns) column.centre = place?.(column, header.pitch) ?? 0;
-}
-
 /** For each line of a page: the day header that it is, or what is left of it if it names the weekdays or months. */
-export function findDayHeaders(lines: Line[]): { header?: DayHeader; others?: Word[] }[] {
+export function findDayHeaders(lines: Line[]): HeaderRow[] {
   const divided = lines.map(({ words }) => (words.length < 4 ? words : splitEach(words, divide)));
-  const headers = lines.map((line, index) =>
-    (divided[index]?.length ?? 0) < WEEK ? undefined : fullHeader(line, divided[index] ?? []),
-  );
+  const headers = lines.map((line, index) => fullHeader(line, divided[index] ?? []));
+  const remainders = new Map<number, number>();
+  let before: DayHeader | undefined;
   [...headers].forEach((full, index) => {
-    if (!full || !isWeek(full)) return;
-    for (const step of [-1, 1]) {
+    if (!full) return;
+    // Strips of ten days or a fortnight leave a few days over, as weeks do.
+    const folded =
+      before?.columns.length === full.columns.length && full.columns.length < LONGEST_LIST && carriesOn(before, full);
+    before = full;
+    for (const step of full.columns.length === WEEK ? [-1, 1] : folded ? [1] : []) {
       for (let at = index + step, line; (line = lines[at]) && !headers[at]; at += step) {
-        if ((headers[at] = shortWeek(line, full, step))) break;
+        const short = shortHeader(line, full, step);
+        const next = headers.find((header, later) => header && later > at);
+        const isTrip =
+          !isWeek(full) &&
+          (at === index + 1 ||
+            (next && next.columns[0]?.day !== 1 && carriesOn(full, next)) ||
+            short?.others.some(({ text }) => /\d/.test(text)));
+        if (!short || isTrip) continue;
+        headers[at] = short;
+        if (step > 0 && folded) remainders.set(at, index);
+        break;
       }
     }
   });
 
   const weekdayRows = divided.map(weekdaysIn);
-  const found = weekdayRows.map((weekdays, index) => {
+  const found = weekdayRows.map((weekdays, index): HeaderRow => {
     const [header, words = []] = [headers[index], divided[index]];
     const dated = header ?? headers[index + 1] ?? headers[index - 1];
     const middle = dated?.columns[3];
@@ -215,8 +233,30 @@ export function findDayHeaders(lines: Line[]): { header?: DayHeader; others?: Wo
     const names = mayNameMonths
       ? words.filter(({ text }) => monthNamed(text.toUpperCase()))
       : weekdays.map(({ word }) => word);
-    return names.length >= WEEK ? { others: words.filter((word) => !names.includes(word)) } : {};
+    if (names.length < WEEK) return {};
+    return {
+      others: words.filter((word) => !names.includes(word)),
+      weekdays: !dated && weekdays.length === WEEK ? weekdays : undefined,
+    };
   });
-  centreWeeks(lines, headers, weekdayRows.find(({ length }) => length === WEEK)?.map(({ word }) => word) ?? []);
+  // A last strip may be too short for its weekdays to be known by their order, but has them where the others do.
+  for (const [short, full] of remainders) {
+    for (const step of [-1, 1]) {
+      if (found[full + step]?.others && !headers[full + step] && !headers[short + step])
+        found[short + step] = {
+          others: divided[short + step]?.filter((word) => word.text.length > 1 && !isCalendarWord(nameOf(word))),
+        };
+    }
+  }
+  alignColumns(
+    lines.filter((_, index) => !found[index]?.others),
+    splitEach(headers, (header) => (header && header.columns.length !== WEEK ? header : undefined)),
+  );
+  if (headers.some((header) => header?.columns.length === WEEK))
+    centreWeeks(
+      lines,
+      headers.map((header) => (header && isWeek(header) ? header : undefined)),
+      weekdayRows.find(({ length }) => length === WEEK)?.map(({ word }) => word) ?? [],
+    );
   return found;
 }

@@ -4,7 +4,7 @@ import { numbersOf, type Anchor } from './anchors';
 import type { Block } from './blocks';
 import { readBlockTotals } from './blockTotals';
 import { columnTokens, toBands, toTokens, type Band, type Cells } from './cells';
-import { follows, type DayColumn } from './dayHeaders';
+import { carriesOn, type DayColumn } from './dayHeaders';
 import type { LineKind } from './line';
 import { readTripTimes, type TripTimes } from './pattern';
 import { dateColumns, type Calendar } from './period';
@@ -35,6 +35,8 @@ export interface Draft {
   remarks: string[];
   /** Its folded text that is neither a total nor in a day's cell. */
   leftovers: string[];
+  /** What stands under headings that are not in the vocabulary, as "HEADING: value". */
+  strays: string[];
   inCapitals: (word: string) => boolean;
   warnings: string[];
 }
@@ -63,8 +65,8 @@ export function createDater(calendar: Calendar) {
 function toStrips(bands: Band[]): Band[][] {
   const strips: Band[][] = [];
   for (const band of bands) {
-    const before = strips.at(-1)?.at(-1)?.header.columns.at(-1);
-    if (before && follows(before.day, band.header.columns[0]?.day ?? 0)) strips.at(-1)?.push(band);
+    const before = strips.at(-1)?.at(-1)?.header;
+    if (before && carriesOn(before, band.header)) strips.at(-1)?.push(band);
     else strips.push([band]);
   }
   return strips;
@@ -111,6 +113,7 @@ export function toDrafts(block: Block, timeline: boolean, dater: ReturnType<type
     tripTimes: readTripTimes([...remarks, ...block.rows].map(({ text }) => text).join(' ')),
     remarks: remarks.map(({ text }) => text),
     leftovers: [...leftovers, ...remarks.map(({ text }) => text)],
+    strays: splitEach(block.rows, ({ strays }) => strays),
     inCapitals: (word) => block.rows.some(({ printed }) => printed.some(({ text }) => text.includes(word))),
     warnings: [...warnings],
   }));
@@ -141,6 +144,7 @@ export function mergeDrafts(drafts: Draft[]): Draft[] {
       same.spanned = [...same.spanned, ...draft.spanned];
       same.dayRows = [...same.dayRows, ...draft.dayRows];
       same.leftovers = [...same.leftovers, ...draft.leftovers];
+      same.strays = [...same.strays, ...draft.strays];
       same.tripTimes = new Map([...draft.tripTimes, ...same.tripTimes]);
       same.stated ??= draft.stated;
       same.warnings.push(...draft.warnings);

@@ -7,7 +7,7 @@ import { airportTest, readDays, type Day } from './days';
 import { datesOff, type OffRule } from './daysOff';
 import type { Draft } from './drafts';
 import { DAY_OFF, DAY_ON, DAY_UNKNOWN, type BidLine, type LineKind } from './line';
-import { listedCells, spelledCells } from './listedDays';
+import { listedCells, spelledCells, withListedTrips } from './listedDays';
 import type { Pairing } from './pairings';
 import { joinPairings, toPattern } from './pattern';
 import { toMinutes } from './totals';
@@ -39,7 +39,7 @@ function readTotals(draft: Draft, { decimal, dates }: Conventions) {
   );
   const daysOff = settle(
     'daysOff',
-    (value) => Number(/^(\d+)(?:\.0+)? ?(?:DAYS?|D|\*)?$/.exec(value)?.[1]),
+    (value) => Number(/^(\d+)(?:\.0+)? ?(?:DAYS?|D|\*|(?:OF|\/) ?(?:2[89]|3[01]))?$/.exec(value)?.[1]),
     dates.length,
   );
   return {
@@ -56,7 +56,12 @@ export function interpret(draft: Draft, conventions: Conventions) {
   const { legend, pairings, period, dates, timeline } = conventions;
   const gridded = [...draft.cells.values()].some((tokens) => tokens.length > 0);
   const spelled = gridded ? undefined : spelledCells(draft.leftovers, dates);
-  const listed = spelled || gridded || timeline ? undefined : listedCells(draft.dayRows, period);
+  const listed =
+    spelled || timeline
+      ? undefined
+      : gridded
+        ? withListedTrips(draft.cells, draft.dayRows, period)
+        : listedCells(draft.dayRows, period);
   const [cells, trips] = [spelled ?? listed?.cells ?? draft.cells, listed?.trips ?? []];
   const spanned = [...draft.spanned, ...trips.flatMap(({ tokens }) => tokens)];
   if (!gridded && cells.size > 0) for (const date of dates) cells.set(date, cells.get(date) ?? []);

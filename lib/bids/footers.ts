@@ -1,9 +1,8 @@
 import { distinct, groupBy } from '../lists';
 import type { Line } from '../pdf';
 import { rowText } from './pieces';
-import { LABELLED_NUMBER } from './rows';
 import { labelledTotals } from './totals';
-import { kindNamed, markOf, PAGE_NUMBER } from './vocabulary';
+import { kindNamed, LABELLED_NUMBER, markOf, PAGE_NUMBER } from './vocabulary';
 
 const MOST_ROWS = 3;
 /** In font sizes: how far a footer stands at least from the text above it. */

@@ -1,7 +1,7 @@
 import { lowest } from '../lists';
 import { gapBetween, startsCell, toCells, type Extent, type Word } from '../pdf';
 import { rowText } from './pieces';
-import { LINE_HEADING, NUMBER_CELL, NUMBER_HEADING, totalNamed, type Total } from './vocabulary';
+import { LINE_HEADING, MINUTES_LABEL, NUMBER_CELL, NUMBER_HEADING, totalNamed, type Total } from './vocabulary';
 
 export interface Heading extends Extent {
   text: string;
@@ -21,6 +21,20 @@ function leadsNext(words: Word[], index: number): boolean {
     !totalNamed(rowText(words.slice(index, index + 1))) &&
     together !== totalNamed(rowText(words.slice(index + 1, index + 2)))
   );
+}
+
+const MINUTES_HEADING = new RegExp(`^${MINUTES_LABEL}$`, 'i');
+
+/** A column of minutes becomes part of the column of hours before it. */
+export function joinMinutes(words: Word[]): Word[] {
+  return toCells(words).reduce((kept, cell, index, cells) => {
+    const hours = cells[index - 1];
+    if (!hours || !MINUTES_HEADING.test(cell.text)) return kept;
+    if (!/^(HH?|credit|pay|block|away)$/i.test(totalNamed(hours.text.toUpperCase()) ?? hours.text)) return kept;
+    return kept
+      .filter((word) => gapBetween(word, cell) >= 0)
+      .map((word) => (word.right === hours.right ? { ...word, right: cell.right } : word));
+  }, words);
 }
 
 /** Narrow columns leave no more than a space between headings, so the vocabulary tells where each ends. */
@@ -59,7 +73,7 @@ export function toPhrases(words: Word[]): Heading[] {
  */
 export function readHeadings(rows: Word[][], overGrid: boolean, firstCell: Word | undefined): Heading[] | undefined {
   const headings: Heading[] = [];
-  for (const phrase of rows.flatMap(toPhrases)) {
+  for (const phrase of rows.map(joinMinutes).flatMap(toPhrases)) {
     const above = headings.find((heading) => gapBetween(heading, phrase) < 0);
     const text = `${above?.text} ${phrase.text}`;
     if (!above) headings.push(phrase);

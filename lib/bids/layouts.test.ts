@@ -1,23 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { readTyped } from '@/test/support/bidFixtures';
-import { clockText } from '../time';
-
-/** Each line as "number kind credit days-off layovers days warnings", without the working days at the end. */
-async function linesIn(...pages) {
-  return (await readTyped(...pages)).lines.map(({ lineNo, kind, creditMinutes, daysOff, layovers, days, warnings }) =>
-    [
-      lineNo,
-      kind,
-      creditMinutes ? clockText(creditMinutes) : '?',
-      daysOff ?? '?',
-      layovers?.join(),
-      days.replace(/^U+$|W+$/, ''),
-      ...warnings,
-    ]
-      .filter(Boolean)
-      .join(' '),
-  );
-}
+import { linesIn, readTyped } from '@/test/support/bidFixtures';
 
 describe('numbers and totals', () => {
   test.each(
@@ -58,6 +40,22 @@ describe('numbers and totals', () => {
         Line   PP1 Credit   PP2 Credit   Total Credit   Days off
         2026   30:00        40:00        70:00          14
         2027   31:00        40:00        71:00          15`,
+      'headings from a database': `
+        LINE_NO   TotalCredit   DAYS_OFF   Off blocks   Credit rank
+        2026      70:00         14 of 31   4            2
+        2027      71:00         15 of 31   5            1`,
+      'a printed CSV file': `
+        Line,Type,Notes,Credit,Days off
+        2026,Regular,"early,short",70:00,14
+        2027,Regular,late;long,71:00,15`,
+      'a number alone above its totals': `
+        2026
+        Credit 70:00
+        Days off 14
+
+        2027
+        Credit 71:00
+        Days off 15`,
       'credit in minutes': `
         Line   Credit (min)   Off
         2026   4200           14
@@ -67,6 +65,26 @@ describe('numbers and totals', () => {
     expect(await linesIn(page)).toEqual(['2026 flying 70:00 14', '2027 flying 71:00 15']);
   });
 });
+
+test.each([
+  'Line   Credit hrs   Min   Off\n1      78           5     14',
+  'Line   Cr (h)   Cr (m)   Off\n1      78       05       14',
+  '        Block       Credit\nLine   Hrs  Min    Hrs  Min    Off\n1      60   10     78   05     14',
+  'Line 1\nHours   Minutes   Days off\n78      5         14',
+  'Line 1   Credit hours: 78   Minutes: 5   Days off: 14',
+  'Line 1   Credit hrs 78   Credit mins 05   Days off 14',
+  'Line 1   Credit 78 hours 5 minutes   Days off 14',
+  'Line 1 CR 78 05 OFF 14',
+])('hours and minutes apart: %j', async (page) => {
+  expect(await linesIn(`\n${page}`)).toEqual(['1 flying 78:05 14']);
+});
+
+test.each(['Line 270301   Credit 70:00   Off 14', 'Line     Credit   Off\n270301   70:00    14'])(
+  'a long number: %j',
+  async (page) => {
+    expect(await linesIn(`\n${page}`)).toEqual(['270301 flying 70:00 14']);
+  },
+);
 
 test('running text may break anywhere', async () => {
   const words =
@@ -185,6 +203,16 @@ test.each([
   ['Line 1   Credit 70:00   Days at home 14', 'Check its days off: “DAYS AT HOME 14” was not understood.'],
   ['Line 1   Credit 70:00   Hotels: BOS, DEN', 'Check its layovers: “BOS, DEN” was not understood.'],
   ['Line   Credit   At leisure\n1      70:00    Mar 2, Mar 5', 'Check its dates: “MAR 2, MAR 5” was not understood.'],
+  [
+    'Line   Credit   Trips   Leisure\n1      70:00    9       14',
+    'Check its days off: “LEISURE: 14” was not understood.',
+  ],
+  ['Line 1   Credit 70:00   XD 14', 'Check its days off: “XD 14” was not understood.'],
+  ['Line   Credit   Leisure\n1      70:00    4-7', 'Check its dates: “LEISURE: 4-7” was not understood.'],
+  [
+    'Line   Type      Earned   Off\n1      Regular   70.5     14',
+    'Check its credit: “EARNED: 70.5” was not understood.',
+  ],
   ['Line   Type   Credit\n1      R      70:00', 'Not a known airport or code: R.'],
   ['Line 1 Regular 14 days off 4 trips', 'Its days off are unclear: the package prints “4, 14”.'],
   ['Line   Credit   Credit\n1      30:00    40:00', 'Its credit is unclear: the package prints “30:00, 40:00”.'],
@@ -195,4 +223,10 @@ test.each([
   ],
 ])('%j has a warning', async (page, warning) => {
   expect((await readTyped(`\n${page}`)).lines).toMatchObject([{ warnings: [warning] }]);
+});
+
+test('an airport that every line has under an unknown heading is no label', async () => {
+  expect(await linesIn('\nLine   Credit   Sleeps\n1      70:00    BOS\n2      70:00    BOS')).toEqual(
+    [1, 2].map((number) => `${number} flying 70:00 ? Check its layovers: “BOS” was not understood.`),
+  );
 });

@@ -1,13 +1,15 @@
 import { distinct, groupBy } from '../lists';
 import { findDates, isCalendarWord } from './dates';
+import { TRIP_HOURS } from './details';
 import type { Reading } from './finish';
 import { DAY_OFF, DAY_UNKNOWN, type BidLine } from './line';
-import { kindNamed, LABEL, markOf, namesAirport } from './vocabulary';
+import { AIRPORT_LIST, BESIDE_THE_POINT, kindNamed, LABEL, markOf, namesAirport, totalNamed } from './vocabulary';
 
 const MOST_QUOTED = 4;
 const HOURS = /(?<![\d:.])\d{2,3}[:.H]\d\d(?![\d:]|\.\d)/g;
-/** Fewer hours than this could be a time of day or one trip's credit. */
-const TRIP_HOURS = 40;
+const MOST_HOURS = 160;
+/** The share of a period that a line may have off. */
+const SHARE_OFF = { least: 0.2, most: 0.8 };
 
 function strayAirports({ draft, days, stops }: Reading, line: BidLine, base: string, served: Set<string>): string[] {
   const text = draft.leftovers.join('\t');
@@ -30,24 +32,46 @@ function strayAirports({ draft, days, stops }: Reading, line: BidLine, base: str
   );
 }
 
+/** Values under a heading, or after a label, that is not in the vocabulary. */
+function unknownValues({ draft }: Reading): { text: string; value: string }[] {
+  return [...draft.strays, ...draft.leftovers.flatMap((text) => text.split('\t'))].flatMap((text) => {
+    const [, label, value = ''] = /^([A-Z][A-Z/. ]*?)(?: ?[:=] ?| (?=\d))(\w.*)$/.exec(text) ?? [];
+    return !label || BESIDE_THE_POINT.test(label) || isCalendarWord(label) || totalNamed(label) ? [] : { text, value };
+  });
+}
+
 /** What was left over in a line and could be one of the things that it lacks. */
-function suspects({ draft, days }: Reading, line: BidLine): [string, string[]][] {
-  const datesIn = (text: string) => findDates(text).map(({ start, end }) => text.slice(start, end));
-  const text = draft.leftovers.join('\t');
-  const undated = line.days.includes(DAY_UNKNOWN) && !line.days.includes(DAY_OFF);
-  const dayList = () => [...datesIn(text), ...(text.match(/\b(\d\d?[-, ]+){4,}\d\d?\b|\S{20,}/g) ?? [])];
+function suspects(reading: Reading, line: BidLine): [string, string[]][] {
+  const text = reading.draft.leftovers.join('\t');
+  const orUnknown = (found: string[], fits: (value: string) => boolean) =>
+    found.length > 0 ? found : unknownValues(reading).flatMap((one) => (fits(one.value) ? one.text : []));
+  const between = (least: number, most: number) => (value: string) => Number(value) >= least && Number(value) <= most;
+  const marked = line.days.split(DAY_OFF).length - 1;
+
+  const credit = () =>
+    orUnknown(
+      (text.match(HOURS) ?? []).filter((one) => parseInt(one) > TRIP_HOURS),
+      between(TRIP_HOURS, MOST_HOURS),
+    );
+  const daysOff = () =>
+    orUnknown(
+      text.split('\t').filter((one) => /\b(OFF|FREE|REST|HOME)\b[A-Z :]* \d\d?\b/.test(one)),
+      marked > 0
+        ? between(marked, marked)
+        : between(SHARE_OFF.least * line.days.length, SHARE_OFF.most * line.days.length),
+    );
+  const dates = () =>
+    orUnknown(
+      [
+        ...findDates(text).map(({ start, end }) => text.slice(start, end)),
+        ...(text.match(/\b(\d\d?[-, ]+){4,}\d\d?\b|\S{20,}/g) ?? []),
+      ],
+      (value) => /^(\d\d?[-, ]+)+\d\d?$/.test(value),
+    );
   return [
-    [
-      'credit',
-      line.creditMinutes === null ? (text.match(HOURS) ?? []).filter((one) => parseInt(one) > TRIP_HOURS) : [],
-    ],
-    [
-      'days off',
-      line.daysOff === null
-        ? text.split('\t').filter((one) => /\b(OFF|FREE|REST|HOME)\b[A-Z :]* \d\d?\b/.test(one))
-        : [],
-    ],
-    ['dates', undated && days.length === 0 ? dayList() : []],
+    ['credit', line.creditMinutes === null ? credit() : []],
+    ['days off', line.daysOff === null ? daysOff() : []],
+    ['dates', marked === 0 && line.days.includes(DAY_UNKNOWN) && reading.days.length === 0 ? dates() : []],
   ];
 }
 
@@ -60,7 +84,9 @@ export function warnOfLeftovers(read: { reading: Reading; line: BidLine }[], bas
   const uses = groupBy(airports.flat(), (code) => code);
   const isLabel = (code: string) => (uses.get(code)?.length ?? 0) > Math.max(1, 0.6 * read.length);
   read.forEach(({ reading, line }, index) => {
-    const layovers = airports[index]?.filter((code) => !isLabel(code)) ?? [];
+    const isListed = (code: string) =>
+      unknownValues(reading).some(({ value }) => AIRPORT_LIST.test(value) && value.includes(code));
+    const layovers = airports[index]?.filter((code) => !isLabel(code) || isListed(code)) ?? [];
     for (const [name, texts] of [...suspects(reading, line), ['layovers', layovers] as const]) {
       if (texts.length > 0)
         line.warnings.push(`Check its ${name}: “${texts.slice(0, MOST_QUOTED).join(', ')}” was not understood.`);

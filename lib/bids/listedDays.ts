@@ -1,12 +1,15 @@
-import { gapBetween } from '../pdf';
+import { lowest } from '../lists';
+import { gapBetween, toCells } from '../pdf';
 import { addDays, datesIn, daysBetween, weekdayOf, type DateKey, type DateSpan } from '../time';
 import { RUNS_ON, toTokens, type Cells } from './cells';
-import { abbreviates, findDates, isRange, placeDate } from './dates';
+import { abbreviates, findDates, isRange, placeDate, type DateMention } from './dates';
+import { isTripId } from './days';
 import { rowText } from './pieces';
 import type { Row } from './rows';
-import { LENGTH_HEADING } from './vocabulary';
+import { LENGTH_HEADING, markOf, namesAirport } from './vocabulary';
 
 interface ListedTrip {
+  from: DateKey;
   tokens: string[];
   nights: number;
 }
@@ -26,16 +29,61 @@ export function spelledCells(texts: string[], dates: DateKey[]): Cells | undefin
   return spelled ? new Map(dates.map((date, index) => [date, [spelled.charAt(index)]])) : undefined;
 }
 
+/** "3-5 Mar", "Mar 3-5", and "3-5" at the start of a row. */
+const sharesMonth = (text: string, first?: DateMention, last?: DateMention) =>
+  first &&
+  last &&
+  (first.month ?? last.month ?? first.start === 0) &&
+  first.day < last.day &&
+  /^-$| TO /.test(text.slice(first.end, last.start)) &&
+  isRange(text, first, last);
+
+/** A calendar with no day numbers: under the weekdays, each week is led by its date or its number. */
+function weekCells(rows: Row[], period: DateSpan): Cells {
+  const cells: Cells = new Map();
+  let start: DateKey | undefined;
+  for (const { weekdays = [], side } of rows) {
+    const [first] = weekdays;
+    if (!first) continue;
+    const printed = toCells(side);
+    const lead = printed.filter(({ right }) => right < first.word.left - first.word.size);
+    const [[mention], week] = [findDates(rowText(lead)), /^(?:W[EK]* ?)?([1-6])$/.exec(rowText(lead))?.[1]];
+    const within = mention ? placeDate(mention, period, start) : week && addDays(period.from, 7 * (Number(week) - 1));
+    if (lead.length > 0) start = within ? addDays(within, -((weekdayOf(within) - first.weekday + 7) % 7)) : undefined;
+    if (!start) continue;
+    for (const cell of printed.slice(lead.length)) {
+      const date = addDays(start, weekdays.indexOf(lowest(weekdays, ({ word }) => gapBetween(word, cell)) ?? first));
+      cells.set(date, [...(cells.get(date) ?? []), ...cell.text.split(' ').flatMap(toTokens)]);
+    }
+  }
+  return cells;
+}
+
+/** A grid that shows no airports takes them from the list of its trips. */
+export function withListedTrips(grid: Cells, rows: Row[], period: DateSpan) {
+  const details = rows.filter(({ detail }) => detail);
+  const isAirport = (token: string) => namesAirport(token) && !markOf(token);
+  if (details.length === 0 || [...grid.values()].flat().some(isAirport)) return undefined;
+  const { cells, trips } = listedCells(details, period);
+  const own = new Map(
+    [...cells].filter(([date, tokens]) => tokens.some((id) => isTripId(id) && grid.get(date)?.includes(id))),
+  );
+  return { cells: new Map([...grid, ...own]), trips: trips.filter(({ from }) => own.has(from)) };
+}
+
 /** Days that are listed by date, one or several to a row. `trips` has what is printed for a whole trip at once. */
 export function listedCells(rows: Row[], period: DateSpan): { cells: Cells; trips: ListedTrip[] } {
-  const cells: Cells = new Map();
+  const cells = weekCells(rows, period);
+  if (cells.size > 0) return { cells, trips: [] };
   const trips: ListedTrip[] = [];
   const lengths = rows
     .find(({ text }) => !/\d/.test(text))
     ?.side.find(({ text }) => LENGTH_HEADING.test(text.toUpperCase()));
   const numbered =
-    rows.filter(({ text, headings }) => !headings && /^\d\d?(\s|$)/.test(text) && findDates(text)[0]?.start !== 0)
-      .length > 4;
+    rows.filter(
+      ({ text, headings }) =>
+        !headings && /^\d\d?(-\d\d?)?(\s|$)/.test(text) && (findDates(text)[0]?.start ?? Infinity) > 3,
+    ).length > 4;
   let previous: DateKey | undefined;
   const add = (date: DateKey, tokens: string[]) => cells.set(date, [...(cells.get(date) ?? []), ...tokens]);
 
@@ -49,8 +97,13 @@ export function listedCells(rows: Row[], period: DateSpan): { cells: Cells; trip
         .split(' ')
         .filter((word) => /[^:,;|]/.test(word))
         .flatMap(toTokens);
-    const mentions = findDates(text, numbered).filter(
-      ({ month, weekday, start }) => month || weekday !== undefined || start === 0,
+    const mentions = findDates(text, true).filter(
+      (one, index, all) =>
+        one.month ||
+        one.weekday !== undefined ||
+        (numbered && one.start === 0) ||
+        sharesMonth(text, one, all[index + 1]) ||
+        sharesMonth(text, all[index - 1], one),
     );
     // A day's later sectors need not repeat its date.
     if (mentions.length === 0 && previous && /\b[A-Z]{3}\W+[A-Z]{3}\b/.test(printed) && /\d/.test(text))
@@ -78,7 +131,7 @@ export function listedCells(rows: Row[], period: DateSpan): { cells: Cells; trip
       if (isWeekday(before.at(-1))) before.pop();
       else if (mention.weekday === undefined && isWeekday(tokens[0], to)) tokens.shift();
       add(from, [...before, ...tokens]);
-      if (to > from) trips.push({ tokens, nights: daysBetween(from, to) });
+      if (to > from) trips.push({ from, tokens, nights: daysBetween(from, to) });
       for (const date of datesIn({ from, to }).slice(1)) add(date, tokens.length === 1 ? tokens : [RUNS_ON]);
       previous = to;
     }

@@ -12,8 +12,8 @@ export interface Pairing {
   legs: Leg[];
 }
 
-const TIME = '(\\d\\d?:?\\d\\d)';
-const ID = '([A-Z]{0,3}\\d[A-Z0-9]{0,5})';
+export const TIME = '(\\d\\d?:?\\d\\d)';
+export const ID = '([A-Z]{0,3}\\d[A-Z0-9]{0,5})';
 const TITLE = new RegExp(
   `^(?:${PAIRING_LABEL})(?: ID| NO\\.?)?[\\s:#]*${ID}\\b|^#?${ID}\\s+(?:\\d+[- ]DAYS?\\b|(?:\\S+\\s+)?(?:${REPORT_LABEL})\\b)`,
 );
@@ -43,6 +43,8 @@ export function pairingRows(lines: Line[]): string[] {
 }
 
 export const startsPairing = (row: string): boolean => TITLE.test(row);
+
+export const isSector = (row: string): boolean => LEG.test(row);
 
 /** Pairings run on across columns and pages, so this takes the rows of them all. */
 export function readPairings(rows: string[]): Pairing[] {

@@ -6,6 +6,7 @@ import { toBlocks, type Panel } from './blocks';
 import { isTimeline, toBands } from './cells';
 import { readLegend } from './days';
 import { chooseOffRule } from './daysOff';
+import { spreadDelimited } from './delimited';
 import { createDater, mergeDrafts, toDrafts, type Draft } from './drafts';
 import { interpret, toLine, type Reading } from './finish';
 import { cutFooters } from './footers';
@@ -103,17 +104,18 @@ function isLine({ draft, days, creditMinutes, daysOff }: Reading, titled: boolea
 /** Reads a line package. Null when it holds no lines. */
 export async function readBids(pages: Page[], options: BidOptions): Promise<BidPackage | null> {
   const { bodies, footers } = cutFooters(await mapPausing(pages, options, linesOf));
-  const panels = await readPanels(bodies, options);
+  const panels = await readPanels(spreadDelimited(bodies), options);
   const { blocks, titles, rest, unread } = toBlocks(panels, ({ rows }) => rows.some(({ text }) => startsPairing(text)));
   if (blocks.length === 0) return null;
 
   const restPages = distinct(rest.map(({ page }) => page));
   const restRows = (await mapPausing(restPages, options, (page) => pairingRows(bodies[page - 1] ?? []))).flat();
+  const details = panels.flatMap(({ rows }) => rows.filter(({ detail }) => detail).map(({ text }) => text));
   const notices = distinct(
     rest.flatMap(({ rows }) =>
       rows
         .slice(0, TITLE_ROWS)
-        .filter(({ sentence }) => !sentence)
+        .filter(({ sentence, text }) => !sentence || /\bBID (PERIOD|MONTH)\b/.test(text))
         .map(({ text }) => text),
     ),
   ).slice(0, SAMPLE);
@@ -149,7 +151,7 @@ export async function readBids(pages: Page[], options: BidOptions): Promise<BidP
     decimal: dottedHours === 'decimal',
     timeline,
     legend: readLegend(prose),
-    pairings: groupBy(readPairings(restRows), ({ id }) => id),
+    pairings: groupBy(readPairings([...details, ...restRows]), ({ id }) => id),
     period: likeliest,
     dates: datesIn(likeliest),
   };

@@ -1,11 +1,20 @@
 import { lowest } from '../lists';
-import { centreOf, startsCell, toCells, type Line, type Word } from '../pdf';
-import { MONTH } from './dates';
-import { findDayHeaders, isWeek, type DayHeader } from './dayHeaders';
+import { centreOf, gapBetween, startsCell, toCells, type Line, type Word } from '../pdf';
+import { carriesOn, findDayHeaders, isWeek, type DayHeader, type Weekday } from './dayHeaders';
 import { spreadDayStrings } from './dayStrings';
+import { detailOf, type Detail } from './details';
 import { headingsOver, readHeadings, type Heading } from './headings';
 import { piecesOf, rowText, splitEach } from './pieces';
-import { AIRPORT_LIST, LABEL, LINE_LABEL, LINE_NUMBER, markOf, SENTENCE_WORD, type Total } from './vocabulary';
+import {
+  AIRPORT_LIST,
+  LABEL,
+  LABELLED_NUMBER,
+  LINE_LABEL,
+  markOf,
+  SENTENCE_WORD,
+  totalNamed,
+  type Total,
+} from './vocabulary';
 
 /** A printed row, parted into what stands under day columns, what stands under headings, and the rest. */
 export interface Row {
@@ -14,6 +23,9 @@ export interface Row {
   /** It belongs to a day header or to a table's headings. */
   heads: boolean;
   sentence: boolean;
+  detail?: Detail;
+  /** The weekdays over it, where they have no day numbers. */
+  weekdays?: Weekday[];
   header?: DayHeader;
   headings?: Heading[];
   printed: Word[];
@@ -21,15 +33,12 @@ export interface Row {
   columns: Partial<Record<Total | 'lineNo', string>>;
   /** Every column's text, since two headings may name the same total. */
   cells?: { heading: Heading; text: string }[];
+  /** The text under each unknown heading, after that heading. */
+  strays?: string[];
   side: Word[];
   /** The folded text of `side`. */
   text: string;
 }
-
-/** "Line 12", at the start of a cell or a few words into its row. */
-export const LABELLED_NUMBER = new RegExp(
-  `(?=${LINE_LABEL})(?<=^(?:\\S+ ){0,5}|\\t(?:\\S+ )?)${LINE_LABEL}[\\s:#>=-]*(${LINE_NUMBER})(?![A-Z0-9]|[-:./]\\d| ${MONTH}(?! 20))`,
-);
 
 const endsLabel = (text: string) => /^DAYS$|[:=]$/.test(text) || LABEL.test(text);
 const NAMES_LINES = new RegExp(LINE_LABEL);
@@ -45,7 +54,10 @@ const isRule = ({ words }: Line) =>
 function isSentence(words: Word[], afterSentence: boolean): boolean {
   const end = words.findIndex((word, index) => startsCell(words[index - 1] ?? word, word));
   const opening = end < 0 ? words : words.slice(0, end);
-  if (opening.filter(({ text }) => SENTENCE_WORD.test(text)).length < 2) return false;
+  // In capitals most of these words are also codes, so it takes more of them.
+  const shouted = opening.some(({ text }) => text === 'THE');
+  const count = opening.filter(({ text }) => SENTENCE_WORD.test(shouted ? text.toLowerCase() : text)).length;
+  if (count < (shouted ? 4 : 2)) return false;
   return afterSentence || LABELLED_NUMBER.exec(rowText(opening))?.index !== 0;
 }
 
@@ -80,19 +92,51 @@ function underColumns({ columns, pitch, spare }: DayHeader, words: Word[]): Word
   return under;
 }
 
+/** A short week may cover only the start of a caption. */
+function wholeCells(words: Word[], part: Word[]): Word[] {
+  const cells = toCells(words).filter((cell) => part.some((word) => gapBetween(word, cell) < 0));
+  return words.filter((word) => cells.some((cell) => gapBetween(word, cell) < 0));
+}
+
 function partAtGrid(lines: Line[], carried?: DayHeader): Row[] {
   const found = findDayHeaders(lines);
   let header = carried;
   let sentence = false;
+  let detail: Detail | undefined;
+  /** How the boxes of a calendar label their layovers, which in its last week could pass for a caption. */
+  const boxed = new Set<string>();
+  let weekdays: Weekday[] | undefined;
   /** Each line brings its own day header, below its title. */
   let ownHeaders = false;
+  const weekFollows = (week: DayHeader, index: number) => {
+    const at = found.findIndex((one, later) => later > index && one.header);
+    const next = found[at]?.header;
+    return (
+      next &&
+      carriesOn(week, next) &&
+      next.columns[0]?.day !== found.find((one) => one.header)?.header?.columns[0]?.day &&
+      !lines.slice(index, at).some(({ words }) => LABELLED_NUMBER.test(rowText(words)))
+    );
+  };
   return lines.map(({ y, size, words: all }, index) => {
     const { header: starting, others } = found[index] ?? {};
     const words = others ?? all;
     header = starting ?? header;
     sentence = isSentence(words, sentence && y - (lines[index - 1]?.y ?? 0) < HEADING_REACH * size);
-    let grid = header && !sentence ? underColumns(header, words) : [];
-    if (grid.length > 0 && isCaption(grid)) grid = [];
+    weekdays = header ? undefined : (found[index]?.weekdays ?? weekdays);
+    const inCalendar = header && isWeek(header) && weekFollows(header, index);
+    const belowDays = header && !others && !inCalendar && !found[index - 1]?.others;
+    detail = belowDays ? detailOf(words, detail) : undefined;
+    let grid = header && !sentence && !detail ? underColumns(header, words) : [];
+    if (inCalendar)
+      for (const word of grid) if (totalNamed(word.text.toUpperCase()) === 'layovers') boxed.add(word.text);
+    if (
+      grid[0] &&
+      !inCalendar &&
+      !boxed.has(grid[0].text) &&
+      isCaption(header && isWeek(header) ? wholeCells(words, grid) : grid)
+    )
+      grid = [];
     const side = splitEach(grid.length === words.length ? [] : words.filter((word) => !grid.includes(word)), (word) =>
       word.text.includes('|') ? piecesOf(word, /[^|]+/g) : word,
     );
@@ -101,7 +145,20 @@ function partAtGrid(lines: Line[], carried?: DayHeader): Row[] {
       ownHeaders ||= !header;
       if (header && grid.length === 0 && (ownHeaders || isWeek(header))) header = undefined;
     }
-    return { y, size, heads: Boolean(others), sentence, header, printed: all, grid, columns: {}, side, text };
+    return {
+      y,
+      size,
+      heads: Boolean(others),
+      sentence,
+      detail,
+      weekdays,
+      header,
+      printed: all,
+      grid,
+      columns: {},
+      side,
+      text,
+    };
   });
 }
 
@@ -141,14 +198,16 @@ function partAtHeadings(rows: Row[], carried?: Heading[]): void {
     const found = band.includes(row) ? undefined : headingsAt(rows, index);
     if (found) ({ headings, band } = found);
     row.heads ||= band.includes(row);
-    if (!headings || row.sentence || (row.heads && !/\d/.test(row.text))) return;
+    if (!headings || row.sentence || row.detail || (row.heads && !/\d/.test(row.text))) return;
     const over = headingsOver(row.side, headings);
     row.headings = headings;
     for (const heading of new Set(over)) {
-      if (!heading?.holds) continue;
+      if (!heading) continue;
       const text = rowText(row.side.filter((_, at) => over[at] === heading));
-      row.columns[heading.holds] ??= text;
-      (row.cells ??= []).push({ heading, text });
+      if (heading.holds) {
+        row.columns[heading.holds] ??= text;
+        (row.cells ??= []).push({ heading, text });
+      } else (row.strays ??= []).push(`${heading.text}: ${text}`);
     }
     row.side = row.side.filter((_, at) => [undefined, 'lineNo', 'other'].includes(over[at]?.holds));
   });

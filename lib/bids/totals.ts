@@ -1,6 +1,6 @@
 import { clockText } from '../time';
 import { findDates } from './dates';
-import { ANY_LABEL, LABEL, OVERALL, totalNamed, type Total } from './vocabulary';
+import { ANY_LABEL, LABEL, MINUTES_LABEL, OVERALL, totalNamed, type Total } from './vocabulary';
 
 export interface PrintedTotal {
   total: Total;
@@ -11,7 +11,7 @@ export interface PrintedTotal {
 }
 
 const HOURS_UNIT = '(?:HOURS|HRS?|H)(?![A-Z])';
-const HOURS = `(\\d{1,5})(?:[:+](\\d\\d)(?::00)?|[.,](\\d\\d?)| ?${HOURS_UNIT} ?(\\d\\d?) ?(?:MINS?|M)\\b| ?H ?(\\d\\d))?(?!\\d|[:.]\\d)(?: ?${HOURS_UNIT})?`;
+const HOURS = `(\\d{1,5})(?:[:+](\\d\\d)(?::00)?|[.,](\\d\\d?)| ?${HOURS_UNIT}(?:,| AND)?\\s?(\\d\\d?) ?(?:MINUTES|MINS?|M)\\b| ?H ?(\\d\\d))?(?!\\d|[:.]\\d)(?: ?${HOURS_UNIT})?`;
 const ONLY_HOURS = new RegExp(`^${HOURS}\\*?$`);
 const VALUE_AFTER = new RegExp(`^[\\s:=>.#(-]*(${HOURS})(?![A-Z])`);
 const VALUE_BEFORE = new RegExp(`(^|[^A-Z\\s:]\\s|\\t|\\(|(\\s))(${HOURS}) (?:OF )?$`);
@@ -21,8 +21,17 @@ const PAIRED = new RegExp(`\\b(${ANY_LABEL}) ?/ ?(${ANY_LABEL})[\\s:=]+([\\d:.]+
 const NEXT_LABEL = /\s[A-Z]{4,}:.*/;
 const TRANSLATION = /^ ?\/ ?[A-Z]+( [A-Z]+)*/;
 
-export const inHours = (label: string, value: string): string =>
-  /\b(MINUTES|MINS)\b|\(MIN\)/.test(label) && /^\d+$/.test(value) ? clockText(Number(value)) : value;
+const MINUTES_AFTER = new RegExp(`^[\\s,;]+${MINUTES_LABEL}[\\s:=]+(\\d\\d?)\\b|^\\s(\\d\\d)(?=\\t|$)`);
+/** "Credit hrs 78, credit mins 30" names its total twice. */
+const LABEL_REPEATED = /\b([A-Z]+)( \(?H[A-Z]*\W+\d+\W+)\1 (?=\(?M)/g;
+
+/** Rewrites a total that is given in minutes, or as hours and minutes apart. */
+export function inHours(label: string, value: string): string {
+  if (!/credit|pay|block|away/.test(totalNamed(label) ?? '')) return value;
+  const [, hours, minutes] = /^(\d+)\s(\d\d?)$/.exec(value) ?? [];
+  if (minutes) return `${hours}:${minutes.padStart(2, '0')}`;
+  return /(?<!HRS?.)\b(MINUTES|MINS)\b|\(MIN\)/.test(label) && /^\d+$/.test(value) ? clockText(Number(value)) : value;
+}
 
 /** How many dates a text starts with, before any other word. */
 function leadingDates(text: string): number {
@@ -40,7 +49,8 @@ export function isDateList(text: string): boolean {
 /** The totals in a row's text. A value follows its label ("Credit: 78:30") or leads it ("14 days off"). */
 export function labelledTotals(text: string): PrintedTotal[] {
   if (!LABEL.test(text)) return [];
-  const parts = (/[A-Z] ?\/ ?[A-Z].*\d ?\//.test(text) ? text.replace(PAIRED, '$1: $3\t$2: ') : text).split(LABEL);
+  const unpaired = /[A-Z] ?\/ ?[A-Z].*\d ?\//.test(text) ? text.replace(PAIRED, '$1: $3\t$2: ') : text;
+  const parts = unpaired.replace(LABEL_REPEATED, '$1$2').split(LABEL);
   const found: PrintedTotal[] = [];
   let before = parts[0] ?? '';
   for (let index = 1; index < parts.length; index += 2) {
@@ -60,9 +70,14 @@ export function labelledTotals(text: string): PrintedTotal[] {
     else if (total === 'layovers' || total === 'offDates') found.push({ total, value: list.replace(NEXT_LABEL, '') });
     else if (leads) found.push({ total, value: inHours(label, leading) });
     else if (following) {
-      const value = inHours(label, following[1] ?? '');
+      let beyond = after.slice(following[0].length);
+      // In "CR 78 30 OFF 14" the next label has a value of its own, so 30 is not one.
+      const closed = /^\W*[\d:.]+\W*$/.test(parts[index + 3] ?? '') ? beyond.trimEnd() : beyond;
+      const minutes =
+        total !== 'daysOff' && total !== 'other' && /^\d{1,3}$/.test(following[1] ?? '') && MINUTES_AFTER.exec(closed);
+      if (minutes) beyond = beyond.slice(minutes[0].length);
+      const value = inHours(label, minutes ? `${following[1]} ${minutes[1] ?? minutes[2]}` : (following[1] ?? ''));
       const overall = OVERALL.test(label) || /^TOTAL/.test(text);
-      const beyond = after.slice(following[0].length);
       found.push({ total, value, overall });
       // In "Regular 14 days off 4 trips" either number could be the label's, so both are kept.
       if (leading && /^ [A-Z]/.test(beyond) && /\D/.test(leading) === /\D/.test(value))

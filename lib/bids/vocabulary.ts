@@ -1,6 +1,7 @@
 // Every word that the bid reader knows, in capitals without accents. Most new airlines need only additions here.
 import { findAirport } from '../airports';
 import { distinct } from '../lists';
+import { MONTH } from './dates';
 import type { LineKind } from './line';
 
 const whole = (words: string) => new RegExp(`^(?:${words})$`);
@@ -9,11 +10,15 @@ const anywhere = (words: string) => new RegExp(`\\b(?:${words})\\b`);
 const NUMBER_WORD = 'NUMBER|NUM|NBR|NO|NR|ID|#';
 /** Bilingual packages print "Line / Ligne". */
 const TRANSLATION = ' ?/ ?[A-Z]{4,}';
-export const LINE_LABEL = `(?:(?:BID ?)?LINE(?: OF (?:TIME|FLYING))?|LN|LOT|ROSTER|SCHEDULE|SCHED|BID|BLOCK(?= ?(?:${NUMBER_WORD})))\\.?(?: ?(?:${NUMBER_WORD})\\.?)?(?:${TRANSLATION})?`;
+export const LINE_LABEL = `(?:(?:BID[ _]?)?LINE(?: OF (?:TIME|FLYING))?|LN|LOT|ROSTER|SCHEDULE|SCHED|BID|BLOCK(?= ?(?:${NUMBER_WORD})))\\.?(?:[ _]?(?:${NUMBER_WORD})\\.?)?(?:${TRANSLATION})?`;
 /** "7007-08" is two lines. */
-export const LINE_NUMBER = '(?:[A-Z]{1,3}(?:-[A-Z]{1,3})?-?)?\\d{1,5}(?:[A-Z]|-\\d{1,5})?';
+export const LINE_NUMBER = '(?:[A-Z]{1,3}(?:-[A-Z]{1,3})?-?)?\\d{1,7}(?:[A-Z]|-\\d{1,7})?';
 export const LINE_HEADING = whole(`${LINE_LABEL}:?`);
 export const NUMBER_CELL = whole(`(?:${LINE_LABEL} ?)?${LINE_NUMBER}`);
+/** "Line 12", at the start of a cell or a few words into its row. */
+export const LABELLED_NUMBER = new RegExp(
+  `(?=${LINE_LABEL})(?<=^(?:\\S+ ){0,5}|\\t(?:\\S+ )?)${LINE_LABEL}[\\s:#>=-]*(${LINE_NUMBER})(?![A-Z0-9]|[-:./]\\d| ${MONTH}(?! 20))`,
+);
 /** Heads the line numbers only where nothing better does. */
 export const NUMBER_HEADING = whole(`(?:${NUMBER_WORD})\\.?`);
 
@@ -25,7 +30,7 @@ const CARRY = 'C/[IO]|CARRY[- ]?(?:IN|OUT|OVER)';
 
 /** The first match decides. */
 const TOTAL_LABELS: [Total, string][] = [
-  ['offDates', `DATES? (?:OFF|${FREE})|(?:DAYS?[- ]OFF|OFF|FREE|REST|[GR]DO)[- ]DATES?|(?:OFF|FREE) ON`],
+  ['offDates', `DATES?[ _]?(?:OFF|${FREE})|(?:DAYS?[- ]OFF|OFF|FREE|REST|[GR]DO)[-_ ]?DATES?|(?:OFF|FREE) ON`],
   [
     'daysOff',
     `(?:DAYS?|DYS)[-_ ]?(?:OFF|${FREE})|(?:OFF|FREE|REST)[- ]?(?:DAYS?|DYS)|D[/.]? ?OFF|D[/.]O|[GR]DOS|[GR]?DO|OFF|FREE`,
@@ -44,17 +49,20 @@ const TOTAL_LABELS: [Total, string][] = [
   ['pay', 'PAY|PAID|VALUE|GUARANTEE|(?<!\\d ?)(?:HOURS|HRS)|(?:HOURS|HRS)(?=:| \\d+[:.])'],
 ];
 
-const WHOLE_LINE = '(?:TOTAL|TOT|TTL|MONTHLY|LINE|NO\\.? OF|NUMBER OF|#)\\.? ';
+const WHOLE_LINE = '(?:TOTAL|TOT|TTL|MONTHLY|LINE|NO\\.? OF|NUMBER OF|#)\\.?[ _]?';
 export const OVERALL = /^(?:TOT|TTL|MONTH|LINE)/;
 /** These make a label mean something else: "C/O CR", "weekends off", "credit per day". */
 const PART_BEFORE = `(?:${CARRY}|AVERAGE|AVG|MINIMUM|MAXIMUM|MAX|DAILY|TRIP|PAIRING|D/?H|DEADHEAD|SOFT|(?:W(?:EE)?KE?ND|(?:SATUR|SUN|HOLI)DAY)S?(?= (?:DAYS|OFF|FREE))|CONSECUTIVE|LONGEST)\\.? `;
-const PART_AFTER = ' ?(?:/ ?|PER )(?:DAY|DP|DUTY|TRIP)| AVERAGE| AVG| WINDOW| RANGE';
-const UNIT = '\\.? ?(?:HOURS|HRS?|MINUTES|MINS|TIME|TOTAL|VALUE|\\([A-Z:. ]+\\))';
+const PART_AFTER = ' ?(?:/ ?|PER )(?:DAY|DP|DUTY|TRIP)| AVERAGE| AVG| WINDOW| RANGE| RANK| BLOCKS';
+const UNIT =
+  ' H(?:H|RS?)?[ :/.]M(?:M|INS?)?| HH?|\\.?[ _]?(?:HOURS|HRS?|MINUTES|MINS|TIME|TOTAL|VALUE|\\([A-Z:. ]+\\))';
 
 export const ANY_LABEL = `(?:${WHOLE_LINE}|${PART_BEFORE}){0,2}(?:${TOTAL_LABELS.map(([, words]) => words).join('|')})(?:${UNIT}){0,2}(?:${PART_AFTER})?`;
 /** Splitting a row at this gives text, label, text and so on. */
 export const LABEL = new RegExp(`(?<![A-Z/])(${ANY_LABEL})(?![A-Z])`);
 const ONLY_A_LABEL = whole(`${ANY_LABEL}[.:]*`);
+/** Names the minutes of the hours before it. */
+export const MINUTES_LABEL = `(?:${ANY_LABEL}\\.?[ _])?\\(?M(?:M|INS?|INUTES)?\\)?\\.?`;
 const MEANINGS = TOTAL_LABELS.map(([total, words]): [Total, RegExp] => [
   total,
   whole(`(?:${WHOLE_LINE})*(?:${words})(?:${UNIT})*[.:]*`),
@@ -115,6 +123,10 @@ const KIND_WORDS: [LineKind, RegExp][] = [
 ];
 
 export const KIND_HEADING = anywhere('TYPE|KIND|CATEGORY|CAT|STATUS');
+/** Things that a package may print for a line, and that are none of its credit, days off and layovers. */
+export const BESIDE_THE_POINT = anywhere(
+  '(?:TRIP|PAIRING|SEQ(?:UENCE)?|ROTATION|TURN|FLIGHT|FLT|POS(?:ITION)?|W(?:EE)?KE?ND|RED-?EYE|DEADHEAD|DH|SLOT|LANG(?:UAGE)?|NOTE|REMARK)S?|SEN(?:IORITY)?|RANK|BASE|DOM(?:ICILE)?|FLEET|EQP|EQUIP(?:MENT)?|AIRCRAFT|A/C|SEAT|TYPE|PAGE|WEEK|DAY|DATE|ON|DIEM|LENGTH|MAX|LONGEST|RESERVE|RSV',
+);
 export const LENGTH_HEADING = whole('DAYS|DYS|LENGTH|LEN');
 
 export const kindNamed = remembered((text) => firstMatch(KIND_WORDS, text));

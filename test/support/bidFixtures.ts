@@ -3,6 +3,7 @@ import { PDFDocument, StandardFonts } from 'pdf-lib';
 import { BID_LIMITS, readBids } from '@/lib/bids';
 import { groupBy } from '@/lib/lists';
 import { centreOf, extractPages, toCells } from '@/lib/pdf';
+import { clockText } from '@/lib/time';
 import { dice } from './bidLines';
 
 export const answerFor = (name) => JSON.parse(readFileSync(`test/fixtures/bids/${name}.json`, 'utf8'));
@@ -48,4 +49,21 @@ export async function readTyped(...pages) {
     }
   }
   return readPackage(await document.save());
+}
+
+/** Each line as "number kind credit days-off layovers days warnings", without the working days at the end. */
+export async function linesIn(...pages) {
+  return (await readTyped(...pages)).lines.map(({ lineNo, kind, creditMinutes, daysOff, layovers, days, warnings }) =>
+    [
+      lineNo,
+      kind,
+      creditMinutes ? clockText(creditMinutes) : '?',
+      daysOff ?? '?',
+      layovers?.join(),
+      days.replace(/^U+$|W+$/, ''),
+      ...warnings,
+    ]
+      .filter(Boolean)
+      .join(' '),
+  );
 }

@@ -76,6 +76,7 @@ export const LAYOUTS = {
     ];
     const [numberAlign, textAlign] = beside ? [0, 0.5] : pick([0, 0], [0, 0.5], [0.5, 0.5], [1, 0]);
     const [lead, format] = [(weekdayOf(dates[0]) + int(0, 1)) % 7, pick('ddd', 'dd', 'dddd')];
+    const [named, plain] = beside ? ['D', 'D'] : pick(['D', 'D'], ['MMM D', 'D'], ['D MMM', 'D'], ['DD MMM', 'DD MMM']);
     const weekHeight = (3 - beside) * press.leading + 0.4;
     drawCards(random, press, lines, 46, (line, x, top) => {
       const y = caption(line, x, top);
@@ -85,7 +86,12 @@ export const LAYOUTS = {
         put(style.cased(printDate(addDays(dates[0], slot - lead), format)), slot, 0, 0.5);
       line.days.forEach((day, index) => {
         const down = 1.6 + Math.floor((lead + index) / 7) * weekHeight;
-        put(printDate(day.date, 'D'), lead + index, down, numberAlign);
+        put(
+          style.cased(printDate(day.date, !index || day.date.endsWith('01') ? named : plain)),
+          lead + index,
+          down,
+          numberAlign,
+        );
         cell(day).forEach((text, row) => put(text, lead + index, down + (row + 1 - beside) * press.leading, textAlign));
       });
       return y + 1.6 + Math.ceil((lead + dates.length) / 7) * weekHeight;
@@ -95,7 +101,7 @@ export const LAYOUTS = {
 
   'a strip of days under each line'(random, press, style, { lines, dates }) {
     const [caption, columns] = [captioner(random, press, style), dayColumns(random, style, dates)];
-    const strips = chunks(columns, random.pick(40, 40, 17));
+    const strips = chunks(columns, random.pick(40, 40, 17, 14, 10));
     for (const line of lines) {
       press.need(26);
       press.y = caption(line, 0, press.y);

@@ -50,7 +50,7 @@ export function drawTable({ pick, maybe }, press, columns, lines) {
   const fitted = columns.map(({ head }, index) =>
     Math.max(...[...head, ...cells.flatMap((row) => row[index])].map(press.widthOf)),
   );
-  const dayWidth = Math.max(...fitted.filter((_, index) => columns[index].isDay));
+  const dayWidth = pick(0, 0, 4) + Math.max(...fitted.filter((_, index) => columns[index].isDay));
   const drawRow = (row) => {
     const tallest = Math.max(...row.map((texts) => texts.length));
     let x = 0;

@@ -88,7 +88,7 @@ export async function openPress({ int, pick, maybe }, { month, period }) {
     /** Starts a page if this much does not fit, and says whether it did. */
     need(room) {
       if (page && press.y + room < height) return false;
-      const sides = [320 * size, (height + 6 + 2 * margin) * size];
+      const sides = [460 * size, (height + 6 + 2 * margin) * size];
       page = document.addPage(turned ? sides.reverse() : sides);
       if (turned) page.setRotation(degrees(90));
       press.put(`${BASE} Flight Attendant Bid Lines`, 0, 0);
