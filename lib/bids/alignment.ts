@@ -1,6 +1,7 @@
 import { lowest, sumOf } from '../lists';
 import { centreOf, toCells, type Extent, type Line, type Word } from '../pdf';
 import type { DayColumn, DayHeader } from './dayHeaders';
+import { splitEach } from './pieces';
 
 const SAMPLE_ROWS = 6;
 const FEWEST_FLUSH = 5;
@@ -20,14 +21,19 @@ export function centreWeeks(lines: Line[], headers: (DayHeader | undefined)[], w
       const { columns, pitch, others } = week.header;
       const next = weeks[weeks.indexOf(week) + 1];
       const inside = next && next.header.columns[0]?.day === (columns.at(-1)?.day ?? 0) + 1;
-      const words = [...others, ...lines.slice(week.index + 1, inside ? next.index : 0).flatMap((line) => line.words)];
-      const fits = (word: Word, centre: number) => word.left > centre - pitch / 2 && word.right < centre + pitch / 2;
-      const astray = (columns.length === weekdays.length ? weekdays : []).filter((word) =>
-        columns.every((column) =>
-          PLACES.every((own) => Math.abs(own({ word, label: word }, pitch) - place(column, pitch)) > word.size / 2),
-        ),
+      const below = lines.slice(week.index + 1, inside ? next.index : 0);
+      const centres = columns.map((column) => place(column, pitch));
+      const crosses = ({ left, right }: Word) =>
+        !centres.some((centre) => left > centre - pitch / 2 && right < centre + pitch / 2);
+      const floats = (word: Word) =>
+        PLACES.every((own) =>
+          centres.every((centre) => Math.abs(own({ word, label: word }, pitch) - centre) > word.size / 3),
+        );
+      const names = columns.length === weekdays.length ? weekdays : [];
+      return (
+        [...others, ...names, ...below.flatMap(({ words }) => words)].filter(crosses).length +
+        [...names, ...below.flatMap(({ words }) => toCells(words))].filter(floats).length / 10
       );
-      return astray.length + words.filter((word) => !columns.some((column) => fits(word, place(column, pitch)))).length;
     });
   const place = lowest(PLACES, misfits);
   for (const { header } of weeks)
@@ -41,17 +47,16 @@ export function alignColumns(lines: Line[], headers: DayHeader[]): void {
   const { columns = [], pitch = 0 } = headers[0] ?? {};
   const [first] = columns;
   if (!first) return;
-  const pairs = lines
-    .filter(({ y }) => y > first.word.y)
-    .slice(0, SAMPLE_ROWS)
-    .flatMap(({ words }) => toCells(words))
-    .map((cell) => ({ cell, at: (centreOf(cell) - first.centre) / pitch }))
-    .filter(({ at }) => at > -1 && at < columns.length);
+  const sample = lines.filter(({ y }) => y > first.word.y - 2 * first.word.size).slice(0, SAMPLE_ROWS);
+  const pairs = splitEach(
+    splitEach(sample, ({ words }) => toCells(words)),
+    (cell) => {
+      const column = columns[Math.round((centreOf(cell) - first.centre) / pitch)];
+      return column && { cell, label: column.label };
+    },
+  );
   const flush = EDGES.map(
-    (edge) =>
-      pairs.filter(
-        ({ cell, at }) => Math.abs(edge(cell) - edge((columns[Math.round(at)] ?? first).label)) < cell.size / 10,
-      ).length,
+    (edge) => pairs.filter(({ cell, label }) => Math.abs(edge(cell) - edge(label)) < cell.size / 10).length,
   );
   const most = Math.max(...flush);
   const place = most >= Math.max(FEWEST_FLUSH, pairs.length / 3) && PLACES[flush.indexOf(most)];

@@ -74,7 +74,9 @@ export function findAnchors(rows: Row[]): Anchor[] {
         .flatMap(labelledTotals)
         .some(({ total }) => total === 'daysOff');
     if (beside || totalled(Boolean(titles))) return anchor(word ? 'prefixed' : 'bare', printed, number);
-    return !word && !/\d/.test(row.text.slice(printed.length)) && totalled(true) ? anchor('lone', printed, number) : [];
+    return !word && !gridded && !/\d/.test(row.text.slice(printed.length)) && totalled(true)
+      ? anchor('lone', printed, number)
+      : [];
   });
 }
 

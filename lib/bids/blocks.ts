@@ -78,6 +78,7 @@ function trailerIn(own: Row[], others: Block[]): number {
   const heightOf = (rows: Row[]) => (rows.at(-1)?.y ?? 0) - (rows[0]?.y ?? 0);
   if (others.length < FEWEST_TO_COMPARE || !others.every(({ rows }) => rows.at(-1)?.header)) return -1;
   const tallest = Math.max(...others.map(({ rows }) => heightOf(rows)));
+  if (heightOf(own) <= tallest + (own[0]?.size ?? 0)) return -1;
   const widest = Math.max(
     ...others.flatMap(({ rows }) => rows.map((row, index) => (index > 0 ? gapAbove(rows, index) : row.size))),
   );

@@ -44,6 +44,7 @@ const WEEK = 7;
 /** Fewer day numbers than this, only a space apart, are a list of dates. */
 const LONGEST_LIST = 20;
 
+const HEADS_LINES = new RegExp(LINE_HEADING, 'i');
 const DAY_NUMBERS = new Map(
   Array.from({ length: 31 }, (_, index) => index + 1).flatMap((day) => [
     [String(day), day],
@@ -62,15 +63,19 @@ export const isWeek = ({ columns }: DayHeader): boolean => columns.length <= WEE
 /** "14:15" is two days in a header, and "78:30" is not. */
 function divide(word: Word): Word | Word[] {
   if (!word.text.includes(':') && !word.text.includes('|')) return word;
-  const [, before, after] = /^(\d+):(\d+)$/.exec(word.text) ?? [];
-  return before && !follows(Number(before), Number(after)) ? word : piecesOf(word, /[^:|]+/g);
+  const isTime =
+    /^\d+:\d+$/.test(word.text) && !follows(parseInt(word.text), Number(word.text.slice(word.text.indexOf(':') + 1)));
+  return isTime ? word : piecesOf(word, /[^:|]+/g);
 }
 
+const isDigit = (character = '') => character >= '0' && character <= '9';
+
 function asDays(word: Word): DayColumn | DayColumn[] | undefined {
+  if (!isDigit(word.text[0]) && !isDigit(word.text[word.text.length - 1])) return undefined;
   const [bare, centre] = [DAY_NUMBERS.get(word.text), centreOf(word)];
   if (bare) return { word, label: word, centre, day: bare };
   if (!/^(\d\d?-?[A-Za-z]{2,3}|[A-Za-z]{2,3}-?\d\d?|\d+([-/]\d+){1,2})$/.test(word.text)) {
-    const day = DAY_NUMBERS.get(word.text.replace(/^[MTWFS]|[MTWFS]$/g, ''));
+    const day = word.text.length < 4 && DAY_NUMBERS.get(word.text.replace(/^[MTWFS]|[MTWFS]$/g, ''));
     return day ? { word, label: word, centre, day } : undefined;
   }
   return findDates(fold(word.text))
@@ -129,7 +134,7 @@ function toHeader(line: Line, words: Word[], run: DayColumn[], pitch: number): D
 
 function fullHeader(line: Line, words: Word[]): DayHeader | undefined {
   // A wide table's last few days may spill onto a page of their own.
-  const fewest = LINE_HEADING.test(words[0]?.text.toUpperCase() ?? '') ? 2 : WEEK;
+  const fewest = HEADS_LINES.test(words[0]?.text ?? '') ? 2 : WEEK;
   if (words.length < fewest) return undefined;
   const days = splitEach(words, asDays);
   let run: DayColumn[] = [];
@@ -172,7 +177,11 @@ function shortHeader(line: Line, full: DayHeader, step: number): DayHeader | und
 
 /** The longest run of a week or more of weekday names, which must hold a Wednesday. */
 function weekdaysIn(words: Word[]): Weekday[] {
-  if (words.length < WEEK || !words.some(({ text }) => /^w(e|\.?$)/i.test(text))) return [];
+  if (
+    words.length < WEEK ||
+    !words.some(({ text }) => (text[0] === 'W' || text[0] === 'w') && /^w(e|\.?$)/i.test(text))
+  )
+    return [];
   const names = words.filter(({ text }) => /^[A-Za-z]\D{0,8}$/.test(text));
   if (names.length < WEEK) return [];
   const texts = names.map(({ text }) => text.toUpperCase());
@@ -191,6 +200,7 @@ function weekdaysIn(words: Word[]): Weekday[] {
 export function findDayHeaders(lines: Line[]): HeaderRow[] {
   const divided = lines.map(({ words }) => (words.length < 4 ? words : splitEach(words, divide)));
   const headers = lines.map((line, index) => fullHeader(line, divided[index] ?? []));
+  const firstDay = headers.find(Boolean)?.columns[0]?.day;
   const remainders = new Map<number, number>();
   let before: DayHeader | undefined;
   [...headers].forEach((full, index) => {
@@ -206,7 +216,7 @@ export function findDayHeaders(lines: Line[]): HeaderRow[] {
         const isTrip =
           !isWeek(full) &&
           (at === index + 1 ||
-            (next && next.columns[0]?.day !== 1 && carriesOn(full, next)) ||
+            (next && next.columns[0]?.day !== firstDay && carriesOn(full, next)) ||
             short?.others.some(({ text }) => /\d/.test(text)));
         if (!short || isTrip) continue;
         headers[at] = short;
@@ -249,7 +259,7 @@ export function findDayHeaders(lines: Line[]): HeaderRow[] {
     }
   }
   alignColumns(
-    lines.filter((_, index) => !found[index]?.others),
+    lines.filter((_, index) => !headers[index]),
     splitEach(headers, (header) => (header && header.columns.length !== WEEK ? header : undefined)),
   );
   if (headers.some((header) => header?.columns.length === WEEK))

@@ -1,7 +1,15 @@
 import { lowest } from '../lists';
 import { gapBetween, startsCell, toCells, type Extent, type Word } from '../pdf';
 import { rowText } from './pieces';
-import { LINE_HEADING, MINUTES_LABEL, NUMBER_CELL, NUMBER_HEADING, totalNamed, type Total } from './vocabulary';
+import {
+  LINE_HEADING,
+  MINUTES_LABEL,
+  NUMBER_CELL,
+  NUMBER_HEADING,
+  OVERALL,
+  totalNamed,
+  type Total,
+} from './vocabulary';
 
 export interface Heading extends Extent {
   text: string;
@@ -13,13 +21,15 @@ export interface Heading extends Extent {
 
 const LONGEST_PHRASE = 4;
 
-/** In "Credit Time Away", "Time" goes with the word after it, whose meaning it changes. */
+/** Whether a word goes with the one after it: "Credit | Time away", "Block | Total credit", "Weekends off | Days off". */
 function leadsNext(words: Word[], index: number): boolean {
   const together = words[index + 1] && totalNamed(rowText(words.slice(index, index + 2)));
   return (
     Boolean(together) &&
     !totalNamed(rowText(words.slice(index, index + 1))) &&
-    together !== totalNamed(rowText(words.slice(index + 1, index + 2)))
+    (together !== totalNamed(rowText(words.slice(index + 1, index + 2))) ||
+      OVERALL.test(rowText(words.slice(index))) ||
+      words[index - 1]?.text === words[index + 1]?.text)
   );
 }
 

@@ -50,7 +50,7 @@ export function isDateList(text: string): boolean {
 export function labelledTotals(text: string): PrintedTotal[] {
   if (!LABEL.test(text)) return [];
   const unpaired = /[A-Z] ?\/ ?[A-Z].*\d ?\//.test(text) ? text.replace(PAIRED, '$1: $3\t$2: ') : text;
-  const parts = unpaired.replace(LABEL_REPEATED, '$1$2').split(LABEL);
+  const parts = (/ \(?H/.test(text) ? unpaired.replace(LABEL_REPEATED, '$1$2') : unpaired).split(LABEL);
   const found: PrintedTotal[] = [];
   let before = parts[0] ?? '';
   for (let index = 1; index < parts.length; index += 2) {

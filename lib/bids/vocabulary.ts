@@ -30,7 +30,7 @@ const CARRY = 'C/[IO]|CARRY[- ]?(?:IN|OUT|OVER)';
 
 /** The first match decides. */
 const TOTAL_LABELS: [Total, string][] = [
-  ['offDates', `DATES?[ _]?(?:OFF|${FREE})|(?:DAYS?[- ]OFF|OFF|FREE|REST|[GR]DO)[-_ ]?DATES?|(?:OFF|FREE) ON`],
+  ['offDates', `DATES?[ _]?(?:OFF|${FREE})|DAYS?[- ]OFF DATES?|(?:OFF|FREE|REST|[GR]DO)[-_ ]?DATES?|(?:OFF|FREE) ON`],
   [
     'daysOff',
     `(?:DAYS?|DYS)[-_ ]?(?:OFF|${FREE})|(?:OFF|FREE|REST)[- ]?(?:DAYS?|DYS)|D[/.]? ?OFF|D[/.]O|[GR]DOS|[GR]?DO|OFF|FREE`,
