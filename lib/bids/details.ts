@@ -8,8 +8,7 @@ import { LABELLED_NUMBER, NUMBER_CELL, PAIRING_LABEL, RELEASE_LABEL, REPORT_LABE
 
 export type Detail = 'list' | 'pairings';
 
-/** In words. */
-const LONGEST_ROW = 20;
+const LONGEST_ROW = { words: 20, characters: 250 };
 /** Fewer hours than this could be a time of day or one trip's credit. */
 export const TRIP_HOURS = 40;
 
@@ -40,8 +39,8 @@ function resumesLines(text: string, above: Detail): boolean {
 
 /** The details that a row opens or carries on. */
 export function detailOf(words: Word[], above: Detail | undefined): Detail | undefined {
-  if (words.length > LONGEST_ROW || !(above || words.some(({ text }) => MAY_OPEN.test(text)))) return undefined;
-  const text = rowText(words);
+  if (words.length > LONGEST_ROW.words || !(above || words.some(({ text }) => MAY_OPEN.test(text)))) return undefined;
+  const text = rowText(words).slice(0, LONGEST_ROW.characters);
   if (OPENINGS.some((opening) => opening.test(text)))
     return startsPairing(text) && MAY_OPEN.test(text) ? 'pairings' : (above ?? 'list');
   return above && !resumesLines(text, above) ? above : undefined;
