@@ -71,8 +71,4 @@ export function toCells(words: readonly Word[]): Word[] {
 
 export const startsCell = (before: Word, word: Word): boolean => word.left - before.right > CELL_GAP * word.size;
 
-export function textOf(parts: readonly { text: string }[]): string {
-  let text = parts[0]?.text ?? '';
-  for (let at = 1; at < parts.length; at++) text += ` ${parts[at]?.text}`;
-  return text;
-}
+export const textOf = (parts: readonly { text: string }[]): string => parts.map(({ text }) => text).join(' ');

@@ -68,6 +68,16 @@ export function chooseBasis(entries: Entry[], noted: TimeBasis[], settings: Time
   const least = Math.min(...readings.map(({ doubt }) => doubt));
   const [best, ...rivals] = readings.filter(({ doubt }) => doubt < least + CLEAR_LEAD);
   if (!best) return undefined;
+  // A note may be about something else, such as the totals.
+  if (
+    noted.length > 0 &&
+    best.timesAre !== 'station' &&
+    countOf(best.duties, ({ warnings }) => warnings.length > 0) > 2
+  ) {
+    const unnoted = chooseBasis(entries, [], settings);
+    if (unnoted?.timesAre === 'station' && unnoted.doubt < best.doubt - 5 * CLEAR_LEAD)
+      return { ...unnoted, basisSource: 'assumed' };
+  }
   const settled = noted.length === 1 && noted[0] === best.timesAre;
   const disputed = (settled ? [] : best.duties).filter(({ reportAt }, index) =>
     rivals.some(({ duties }) => duties[index]?.reportAt !== reportAt),

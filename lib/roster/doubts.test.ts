@@ -125,3 +125,19 @@ test.each(Object.keys(HOSTILE_PAGES))('a huge page of %s gives no flight without
   const unwarned = roster?.duties.slice(1).filter(({ depAt, warnings }) => depAt && warnings.length === 0);
   expect(unwarned ?? []).toEqual([]);
 });
+
+test('ground duties far from the period and from every flight are warned of', async () => {
+  expect(await warningsIn([HEADING, OUT, BACK, '31 Mar|OFF', '20 Apr|CRM'])).toEqual([
+    'This date is far outside the roster’s period.',
+  ]);
+});
+
+test('a note that the block times contradict is set aside, and the user is asked', async () => {
+  const rows = [1, 3, 5, 7].map(
+    (day, leg) => `${day} Mar|ZQ${day}|${leg % 2 ? 'DXB-LHR|09:30|13:00' : 'LHR-DXB|09:00|20:00'}`,
+  );
+  expect(await readRows(rows, { titles: ['March 2027', 'Block times in UTC'] })).toMatchObject({
+    timesAre: 'station',
+    basisSource: 'assumed',
+  });
+});

@@ -22,7 +22,7 @@ function remembered<Key, Value>(find: (key: Key) => Value): (key: Key) => Value 
 
 const zoneByCode = remembered((iata: string) => findAirport(iata)?.zone);
 const distancesFrom = remembered((from: string | null) => remembered((to: string | null) => distanceKm(from, to)));
-const midnightOf = remembered(utcMidnight);
+export const midnightOf = remembered(utcMidnight);
 const steadyOffsets = remembered((zone: string) =>
   remembered((fortnight: number) => {
     const before = offsetMinutes(fortnight * FORTNIGHT - STEADY_DAYS * DAY, zone);

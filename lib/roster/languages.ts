@@ -1,5 +1,4 @@
 // Month and weekday names, in capitals without accents. To add a language, add a row.
-import { distinct } from '../lists';
 
 type Names = [months: string, weekdays: string];
 
@@ -59,10 +58,7 @@ export type Weekdays = Map<string, number>;
 
 const WEEKS: Weekdays[] = LANGUAGES.map(([, weekdays]) => new Map(numbered(weekdays, 0)));
 
-const ANY_WEEKDAY = new RegExp(
-  `(?<![A-ZØ])(?:${distinct(WEEKS.flatMap((names) => [...names.keys()])).join('|')})(?![A-ZØ])`,
-  'g',
-);
+const ANY_WEEKDAY = new Set(WEEKS.flatMap((names) => [...names.keys()]));
 const LINES_TO_SEARCH = 150;
 
 /** Weekdays clash with codes and airports (DO, FR, VIE, MAN), so only those of the text's own language count. */
@@ -70,7 +66,8 @@ export function weekdaysIn(lines: readonly { text: string }[]): Weekdays {
   const languages = WEEKS.map((names) => ({ names, days: new Set<number>() }));
 
   for (const { text } of lines.slice(0, LINES_TO_SEARCH)) {
-    for (const word of text.match(ANY_WEEKDAY) ?? []) {
+    for (const word of text.match(/[A-ZØ]{2,}/g) ?? []) {
+      if (!ANY_WEEKDAY.has(word)) continue;
       for (const { names, days } of languages) {
         const day = names.get(word);
         if (day !== undefined && days.add(day).size === 7) return names;

@@ -1,7 +1,7 @@
 import { isSector } from '../duty';
 import { distinct } from '../lists';
 import type { Page, PdfLimits } from '../pdf';
-import { addDays, inSpan, monthSpan, type DateKey, type DateSpan } from '../time';
+import { addDays, inSpan, monthSpan, widenSpan, type DateKey, type DateSpan } from '../time';
 import { chooseBasis, type BasedReading } from './basis';
 import { compareBlockTotal, type BlockTotal } from './blockTotal';
 import type { TimeSettings } from './clocks';
@@ -46,6 +46,8 @@ const CLEAR_LEAD = 0.5;
 const LONG_SHOT_LEAD = 25;
 /** Mending so few rows could not give a long shot its lead. */
 const FLAWS_OF_SOUND_READING = 2;
+/** In days. */
+const LONGEST_SPILL = 10;
 const FEWEST_FLAWS_TO_DISTRUST = 6;
 
 function spanOf(dates: DateKey[], period: DateSpan | undefined, titleMonth: string | undefined): DateSpan | undefined {
@@ -123,6 +125,16 @@ export function readRoster(pages: Page[], options: RosterOptions): Roster | unde
   if (flawsIn({ duties, flagged }, entries) >= Math.max(FEWEST_FLAWS_TO_DISTRUST, (duties.length + flagged.length) / 3))
     for (const { warnings } of duties)
       if (warnings.length === 0) warnings.push('Much of this roster could not be read with certainty.');
+  // Expiry dates and next month's leave can look like duties.
+  let { from, to } = best.span;
+  for (const { date } of duties.filter(isSector)) {
+    if (date < from) from = date;
+    if (date > to) to = date;
+  }
+  const near = widenSpan({ from, to }, LONGEST_SPILL);
+  for (const { date, warnings, entryIndex } of duties)
+    if (!inSpan(date, near) && warnings.length === 0 && !options.corrections?.[entryIndex])
+      warnings.push('This date is far outside the roster’s period.');
   return {
     timesAre,
     basisSource: options.timesAre ? 'chosen' : best.basisSource,

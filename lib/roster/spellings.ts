@@ -98,17 +98,23 @@ const REFERENCE: Rule = [
 ];
 /** "MON01" looks like a flight, so its digits are offered as a day too. */
 const FLIGHT: Rule = [
-  `(?:[A-ZØ]{2,3}(\\d\\d?)|(?:[A-Z]{2,3}|[A-Z]\\d|\\d[A-Z])\\d{1,4}[A-Z]?)${END}`,
+  `(?:[A-ZØ]{2,3}(\\d\\d?)|(?:[A-Z]{2,3}|[A-Z]\\d|\\d[A-Z])\\d{1,4}[A-Z]?)(?:${END}|(?<=\\d)(?=DH${END}))`,
   (match) => means('flight', match[1] ? dateOf(match, match[1]) : undefined),
 ];
 const WORD: Rule = [
-  `[A-Z]/[A-Z]${END}|(\\d\\d?)[A-Z]{2,3}${END}|[A-ZØ]+(?=\\d\\d:\\d\\d)|[A-ZØ0-9_]+`,
+  `[A-Z]/(?:[A-Z]|BY)${END}|(\\d\\d?)[A-Z]{2,3}${END}|[A-ZØ]+(?=\\d\\d:\\d\\d)|[A-ZØ0-9_]+`,
   (match) => means('word', match[1] ? dateOf(match, match[1]) : undefined),
 ];
 
 const MONEY = '[$£€¥₹]';
 
 const FROM_DIGIT = compile([
+  // In "1:00 - 5:30pm", the first time is in the afternoon too.
+  [
+    '(1[0-2]|[1-9])(?::(\\d\\d)|(?<=\\t\\d+))(?= ?- ?(\\d\\d?)(?::\\d\\d)? ?([AP])M(?![A-Z]))',
+    ([text, hour, minute, endHour, half]) =>
+      clock([text, hour, minute, Number(hour) % 12 <= Number(endHour) % 12 === (half === 'P') ? 'P' : 'A']),
+  ],
   // The offset of an ISO time is not the end of a range.
   ['(?<=\\dT)(\\d\\d):(\\d\\d)(?::00)?[+-]\\d\\d:?\\d\\d', clock],
   [`(\\d\\d?)[:H](\\d\\d)(?::00)?(?: ?([AP])(?:\\.?M\\.?|(?<! .)))?${SUFFIX}${DAY_MARK}`, clock],
@@ -203,7 +209,7 @@ const FROM_SIGN = compile([
     () => means('aside'),
   ],
   ['\\((?:LOCAL|UTC|GMT|BASE|HORA|HEURE|ORTSZEIT)[A-Z ]{0,20}\\)', () => means('aside')],
-  [`${MONEY} ?\\d[\\d,.]*|\\+\\d\\d?:\\d\\d`, () => means('aside')],
+  [`${MONEY} ?\\d[\\d,.]*|(?<=\\d ?\\(?)\\+\\d\\d?:\\d\\d`, () => means('aside')],
   [`!(\\d\\d):?(\\d\\d)()${SUFFIX}${DAY_MARK}`, clock],
   ['[→↓←~»…]|>+|\\.\\.\\.', () => means('arrow')],
   // Words of other scripts are kept, so that a day which holds only such a word is asked about.
@@ -218,7 +224,8 @@ const RULES_BY_CHARACTER = Array.from({ length: 128 }, (_, code) => {
 const digitAt = (text: string, position: number) => text.charCodeAt(position) - '0'.charCodeAt(0);
 
 /** No suffix or day mark follows it. */
-const PLAIN_CLOCK = /(?<!T)\d\d:\d\d(?=$|\t(?![JD][+-])[\dA-Z]| ?- ?\d\d| (?![AP]M|UTC|GMT|LCL|HRS)[A-Z]{3})/y;
+const PLAIN_CLOCK =
+  /(?<!T)\d\d:\d\d(?=$|\t(?![JD][+-])[\dA-Z]| ?- ?\d\d:\d\d(?! ?[AP]M)| (?![AP]M|UTC|GMT|LCL|HRS)[A-Z]{3})/y;
 
 /** Most times are a bare "06:45", which needs none of the rules. */
 function plainClockAt(text: string, position: number): Meaning | undefined {

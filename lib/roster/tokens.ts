@@ -15,7 +15,7 @@ export interface Token extends Omit<Meaning, 'end'>, Extent {
   day: number;
 }
 
-const SPACE = 32;
+const [SPACE, A, Z] = [32, 65, 90];
 const ROUTE_ARROW = /([A-Z]{3} ?-?)[→>»](?= ?[A-Z]{3})/g;
 
 /** Folds without changing the length, so that positions in the result are positions in the original. */
@@ -91,9 +91,11 @@ export function printedText(tokens: readonly Token[]): string {
 export const opensCell = ({ before }: Token): boolean =>
   before !== ' ' && (before.includes('\t') || before.includes('|'));
 
+const isLetterAt = (text: string, at: number) => text.charCodeAt(at) >= A && text.charCodeAt(at) <= Z;
+
 /** Could be an airport code. */
 export const isThreeLetters = ({ kind, text }: Token): boolean =>
-  kind === 'word' && text.length === 3 && !/[^A-Z]/.test(text);
+  kind === 'word' && text.length === 3 && isLetterAt(text, 0) && isLetterAt(text, 1) && isLetterAt(text, 2);
 
 export const isFlightNumber = ({ kind, text, role }: Token): boolean =>
   (kind === 'flight' || (kind === 'number' && role !== 'date')) && !AIRCRAFT_TYPE.test(text);

@@ -144,7 +144,7 @@ export const AIRCRAFT_TYPE = oneOf(
 /** Codes that mean the same at most airlines. A roster's legend overrides them. */
 export const DUTY_CODES: [GroundType, RegExp][] = [
   ['off', oneOf('[DLR]?OFF|D/O|R?DO|LVE?|A/?L|VAC|XX')],
-  ['standby', oneOf('[AH]?(?:SBY|STBY)\\w{0,4}|[AH]SB\\d*')],
+  ['standby', oneOf('[AH]?(?:SBY|STBY)\\w{0,4}|S/BY?|[AH]SB\\d*')],
   ['reserve', oneOf('RSV\\w?\\d*|RES\\d*')],
   ['training', oneOf('TRG|TRNG?|SIM|CRM|SEP|CBT')],
 ];
@@ -169,7 +169,7 @@ export const DUTY_WORDS: [GroundType, RegExp][] = [
 
 /** Rows that start like this tell where the crew member sleeps, or annotate a duty, and are not duties. */
 export const NOT_A_DUTY = startingWith(
-  `${LODGING}|${OTHER_TIMES}|STBYPOINT|FDP_EXT|EXT_DTY|H\\d\\d?(?: [A-Z]{3})?$|AWAY|DOWN ?ROUTE|(?:MIN\\w* |CREW )?REST (?!DAY)(?:(?:[A-Z]{3} ){0,2}\\d|IN|AT|PERIOD)`,
+  `${LODGING}|${OTHER_TIMES}|STBYPOINT|FDP_EXT|EXT_DTY|H\\d\\d?(?: [A-Z]{3})?$|AWAY|CONT(?:INUED|D)?$|DOWN ?ROUTE|(?:MIN\\w* |CREW )?REST (?!DAY)(?:(?:[A-Z]{3} ){0,2}\\d|IN|AT|PERIOD)`,
 );
 export const HOTEL_WORDS = containing(`${LODGING}|INN|SUITES|RESORT`);
 
@@ -184,7 +184,7 @@ export const TOTALS_HEADING = startingWith('TOTAL HOURS AND|SUMMARY|STATISTICS|B
 
 /** Headings that end the days. What follows them repeats dates, flights and times. */
 export const APPENDIX_HEADING = startingWith(
-  'OTHER CREW|CREW (?:LIST|ON BOARD)|(?:HOTEL|TRANSFER|CREW) (?:INFORMATION|DETAILS)|(?:LAYOVER )?HOTELS|EXPIRY DATES|QUALIFICATIONS|TRAINING DETAILS|MEMOS|MESSAGES',
+  'OTHER CREW|CREW (?:LIST|ON BOARD)|(?:HOTEL|TRANSFER|CREW) (?:INFORMATION|DETAILS)|(?:LAYOVER )?HOTELS|EXPIRY DATES|EXPIRIES|QUALIFICATIONS|RECENC(?:Y|IES)$|LICEN[CS]ES|CHANGES SINCE|CHANGE (?:LOG|HISTORY)|TRAINING DETAILS|MEMOS|MESSAGES',
 );
 
 export const PAGE_FURNITURE =

@@ -1,7 +1,8 @@
 import { gapBetween, textOf } from '../../pdf';
-import { daysBetween } from '../../time';
+import { DAY } from '../../time';
 import type { CodeBook } from '../codes';
 import type { SettledDate } from '../dates';
+import { midnightOf } from '../flightTime';
 import type { Row } from '../shapes/shape';
 import { countOf, isTime, type Token } from '../tokens';
 import {
@@ -137,7 +138,7 @@ function daysApartOf(first: Parts, second: Parts, dates: SettledDate[]): number 
   const from = dates[first.row.tokens[0]?.day ?? -1]?.date;
   const to = dates[second.row.tokens[0]?.day ?? -1]?.date;
   if (!from || !to || to < from || second.times.length + second.places.length === 0) return undefined;
-  const days = from === to ? 0 : daysBetween(from, to);
+  const days = from === to ? 0 : (midnightOf(to) - midnightOf(from)) / DAY;
   return days <= 2 ? days : undefined;
 }
 

@@ -6,7 +6,8 @@ import { carrierOf, findTick, type Habits, type Reading } from './habits';
 import type { Parts } from './parts';
 import { isRemark, sectorTimes } from './rowTimes';
 
-export function isDeadhead({ row: { tokens }, places, number }: Parts, codes: CodeBook): boolean {
+export function isDeadhead({ row: { tokens }, places, number, flightNo = '' }: Parts, codes: CodeBook): boolean {
+  if (flightNo.slice(-1) >= 'A' && codes(flightNo.slice(-1)).deadhead) return true;
   return tokens.some((token, index) => {
     const { kind, role, text } = token;
     const next = tokens[index + 1];

@@ -49,7 +49,8 @@ function maySpan({ type, flightNo, error, text, report, dep, arr, release }: Ent
 
 /** A trip's own row, above its sectors or in a table of its own, becomes their report and release. */
 export function withSpansFirst(entries: Entry[], habits: Habits): Entry[] {
-  if (entries.some(({ dep, report }) => dep && report)) return entries;
+  if (entries.some(({ type, dep, report, release }) => report && (dep ?? (type === 'marker' && !release))))
+    return entries;
   const spans = new Set(entries.filter((entry) => maySpan(entry, habits)));
   if (spans.size === 0) return withSummariesFirst(entries);
   const sectors = groupBy(

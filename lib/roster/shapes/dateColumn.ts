@@ -157,7 +157,8 @@ export function takeDates(
     (token.role === 'date' || line.tokens.some(({ text }) => codes(text).type));
   const dated = (findDateColumn(all)?.items ?? []).filter(isFirst);
   for (const other of all) if (!marks.has(other.line) && datesItsRow(other) && isFirst(other)) dated.push(other);
-  const freed = trimDates([...marks.values()], weekdays);
+  const compactTimes = source.some(({ tokens }) => tokens.some(({ kind, time }) => kind === 'number' && time));
+  const freed = trimDates([...marks.values()], weekdays, compactTimes);
   const weekdayTokens = findWeekdays(dated, weekdays);
   const spoilt = findSpoilt(source, marks, codes);
 

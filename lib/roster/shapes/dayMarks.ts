@@ -35,9 +35,9 @@ export function dayMarksIn(tokens: Token[], weekdays: Weekdays): DayMark[] {
  * A file spells its dates alike, so a rare month or year is something else: "MAR 2" a Tuesday, "12 SEP" a course,
  * "04DEC 2035" a time. This cuts such dates back, and gives the tokens that each had swallowed.
  */
-export function trimDates(marks: DayMark[], weekdays: Weekdays): Map<DayMark, Token[]> {
+export function trimDates(marks: DayMark[], weekdays: Weekdays, compactTimes = true): Map<DayMark, Token[]> {
   const rareMonths = countOf(marks, ({ date }) => date.month) < marks.length / 2;
-  const rareYears = countOf(marks, ({ date }) => date.year) < marks.length / 2;
+  const rareYears = compactTimes && countOf(marks, ({ date }) => date.year) < marks.length / 2;
   const withWeekdays = countOf(marks, ({ sure }) => sure) > marks.length / 2;
   const freed = new Map<DayMark, Token[]>();
   for (const mark of marks) {

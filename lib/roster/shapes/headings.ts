@@ -17,7 +17,8 @@ import {
 
 export interface Column extends Extent {
   role: Role | undefined;
-  basis: TimeBasis | undefined;
+  /** The clock of its times, or those of a cell's first and second time. */
+  bases: TimeBasis[];
   /** What two times or airports in one of its cells are. */
   pair: [Role, Role] | undefined;
   /** The second of the pair is named under the first, as a record of two lines has them. */
@@ -128,6 +129,12 @@ const PAIRS: [Role, Role][] = [
 const pairNamedBy = (text: string) =>
   PAIRS.find((pair) => pair.every((end) => HEADINGS.some(([role, words]) => role === end && words.test(text))));
 
+/** "STD LT/UTC" names two clocks, in that order. */
+function basesNamedBy(text: string, basis: TimeBasis): TimeBasis[] {
+  const [utc = -1, , local = -1] = HEADING_BASES.map(([, words]) => text.search(words));
+  return utc < 0 || local < 0 ? [basis] : utc < local ? ['utc', 'station'] : ['station', 'utc'];
+}
+
 /** `body` is a sample of what stands under the headings. */
 export function readColumns(lines: TextLine[], body: Token[]): Column[] {
   const cells = lines.map((line, index) => splitHeadings(line, index > 0, body)).reduceRight(stack);
@@ -146,7 +153,7 @@ export function readColumns(lines: TextLine[], body: Token[]): Column[] {
       left,
       right,
       role: named ? undefined : role,
-      basis,
+      bases: basis ? basesNamedBy(text, basis) : [],
       pair: named ?? lookUp(SPAN_HEADINGS, text),
       stacked,
     });
@@ -196,7 +203,10 @@ export function applyColumns(tokens: Token[], columns: Column[], codes: CodeBook
     if (opensCell(token))
       column = isUnder || time ? nearest : (headingOverCell(tokens, at, [nearest, columns[index + 1]]) ?? nearest);
     else if (isUnder && !(time && tokens[at - 1]?.time && token.before.includes('-'))) column = nearest;
-    const basis = column?.role === 'date' ? undefined : column?.basis;
+    const basis =
+      !time || column?.role === 'date'
+        ? undefined
+        : column?.bases.at(time && tokens[at - 1]?.time && !opensCell(token) ? -1 : 0);
     return tagged(
       token,
       column?.pair ? roleIn(column, tokens, at, isSecondLine) : column?.role,
