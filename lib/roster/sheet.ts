@@ -46,7 +46,8 @@ export function toSheet(words: Word[]): Sheet {
       above.words.length < MOST_WORDS_ON_A_LINE &&
       WRAPPED_PROSE.test(above.text) &&
       line.y - above.y < 2 * line.size &&
-      line.words.some(({ text }) => text.endsWith('.'));
+      line.words.some(({ text }) => text.endsWith('.')) &&
+      !tokenize(line.words.slice(0, 3)).some(({ date, kind }) => date && kind !== 'flight');
     if (above && wraps) sheet[sheet.length - 1] = toTextLine(line, [...above.words, ...line.words]);
     else sheet.push(toTextLine(line, line.words));
   }
