@@ -5,7 +5,7 @@ import { twoDigits } from '../time';
 import { alignColumns, centreWeeks } from './alignment';
 import { abbreviates, findDates, isCalendarWord, monthNamed, readingsOf } from './dates';
 import { piecesOf, splitEach } from './pieces';
-import { LINE_HEADING } from './vocabulary';
+import { LINE_HEADING, remembered } from './vocabulary';
 
 export interface DayColumn {
   word: Word;
@@ -44,7 +44,7 @@ const WEEK = 7;
 /** Fewer day numbers than this, only a space apart, are a list of dates. */
 const LONGEST_LIST = 20;
 
-const HEADS_LINES = new RegExp(LINE_HEADING, 'i');
+const headsLines = remembered((text) => LINE_HEADING.test(text.toUpperCase()));
 const DAY_NUMBERS = new Map(
   Array.from({ length: 31 }, (_, index) => index + 1).flatMap((day) => [
     [String(day), day],
@@ -61,26 +61,29 @@ export const carriesOn = (before: DayHeader, next: DayHeader): boolean =>
 export const isWeek = ({ columns }: DayHeader): boolean => columns.length <= WEEK;
 
 /** "14:15" is two days in a header, and "78:30" is not. */
-function divide(word: Word): Word | Word[] {
-  if (!word.text.includes(':') && !word.text.includes('|')) return word;
-  const isTime =
-    /^\d+:\d+$/.test(word.text) && !follows(parseInt(word.text), Number(word.text.slice(word.text.indexOf(':') + 1)));
-  return isTime ? word : piecesOf(word, /[^:|]+/g);
+function isDivided({ text }: Word): boolean {
+  const colon = text.indexOf(':');
+  if (colon < 0) return text.includes('|');
+  return !/^\d+:\d+$/.test(text) || follows(parseInt(text), Number(text.slice(colon + 1)));
 }
 
-const isDigit = (character = '') => character >= '0' && character <= '9';
+const divide = (words: Word[]) =>
+  words.some(isDivided) ? splitEach(words, (word) => (isDivided(word) ? piecesOf(word, /[^:|]+/g) : word)) : words;
 
-function asDays(word: Word): DayColumn | DayColumn[] | undefined {
-  if (!isDigit(word.text[0]) && !isDigit(word.text[word.text.length - 1])) return undefined;
-  const [bare, centre] = [DAY_NUMBERS.get(word.text), centreOf(word)];
-  if (bare) return { word, label: word, centre, day: bare };
-  if (!/^(\d\d?-?[A-Za-z]{2,3}|[A-Za-z]{2,3}-?\d\d?|\d+([-/]\d+){1,2})$/.test(word.text)) {
-    const day = word.text.length < 4 && DAY_NUMBERS.get(word.text.replace(/^[MTWFS]|[MTWFS]$/g, ''));
-    return day ? { word, label: word, centre, day } : undefined;
-  }
-  return findDates(fold(word.text))
-    .flatMap(readingsOf)
-    .map(({ day, month }) => ({ word, label: word, centre, day, month }));
+/** The days that a word could name: "5", "M5", "05MAR", or "3/5" in either order. */
+const daysNamed = remembered((text): Pick<DayColumn, 'day' | 'month'>[] => {
+  const day = DAY_NUMBERS.get(text.replace(/^[MTWFS]|[MTWFS]$/g, ''));
+  if (day) return [{ day }];
+  const isDate = /^(\d\d?-?[A-Za-z]{2,3}|[A-Za-z]{2,3}-?\d\d?|\d+([-/]\d+){1,2})$/.test(text);
+  return isDate ? findDates(fold(text)).flatMap(readingsOf) : [];
+});
+
+function daysIn(words: Word[]): DayColumn[] {
+  const days: DayColumn[] = [];
+  for (const word of words)
+    for (const { day, month } of daysNamed(word.text))
+      days.push({ word, label: word, centre: centreOf(word), day, month });
+  return days;
 }
 
 /** Consecutive days at a steady pace. A calendar may print other numbers between them. */
@@ -134,9 +137,9 @@ function toHeader(line: Line, words: Word[], run: DayColumn[], pitch: number): D
 
 function fullHeader(line: Line, words: Word[]): DayHeader | undefined {
   // A wide table's last few days may spill onto a page of their own.
-  const fewest = HEADS_LINES.test(words[0]?.text ?? '') ? 2 : WEEK;
+  const fewest = headsLines(words[0]?.text ?? '') ? 2 : WEEK;
   if (words.length < fewest) return undefined;
-  const days = splitEach(words, asDays);
+  const days = daysIn(words);
   let run: DayColumn[] = [];
   for (let start = 0; start + Math.max(run.length, fewest) <= days.length; start++) {
     const found = runFrom(days, start);
@@ -155,8 +158,8 @@ function fullHeader(line: Line, words: Word[]): DayHeader | undefined {
 
 /** The short row of days that comes before (-1) or after (1) a full one. */
 function shortHeader(line: Line, full: DayHeader, step: number): DayHeader | undefined {
-  const words = splitEach(line.words, divide);
-  const days = splitEach(words, asDays);
+  const words = divide(line.words);
+  const days = daysIn(words);
   const named = toCells(words.filter((word) => isCalendarWord(nameOf(word)) || DAY_NUMBERS.has(word.text))).filter(
     ({ text }) => /[a-z]/i.test(text),
   );
@@ -198,7 +201,7 @@ function weekdaysIn(words: Word[]): Weekday[] {
 
 /** For each line of a page: the day header that it is, or what is left of it if it names the weekdays or months. */
 export function findDayHeaders(lines: Line[]): HeaderRow[] {
-  const divided = lines.map(({ words }) => (words.length < 4 ? words : splitEach(words, divide)));
+  const divided = lines.map(({ words }) => (words.length < 4 ? words : divide(words)));
   const headers = lines.map((line, index) => fullHeader(line, divided[index] ?? []));
   const firstDay = headers.find(Boolean)?.columns[0]?.day;
   const remainders = new Map<number, number>();

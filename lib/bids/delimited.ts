@@ -2,6 +2,7 @@ import { textOf, type Line } from '../pdf';
 import { partCells } from '../roster/delimited';
 import { LINE_HEADING, totalNamed } from './vocabulary';
 
+const FIRST_PAGES = 10;
 const TOP_ROWS = 8;
 
 function heads({ words }: Line, delimiter: string): boolean {
@@ -12,7 +13,7 @@ function heads({ words }: Line, delimiter: string): boolean {
 
 /** Sets a printed CSV file out as a table. */
 export function spreadDelimited(pages: Line[][]): Line[][] {
-  const tops = pages.flatMap((lines) => lines.slice(0, TOP_ROWS));
+  const tops = pages.slice(0, FIRST_PAGES).flatMap((lines) => lines.slice(0, TOP_ROWS));
   const delimiter = [',', ';'].find((one) => tops.some((line) => heads(line, one)));
   if (!delimiter) return pages;
   const inLists = delimiter === ',' ? /"[^"]*"|[;|]/g : /"[^"]*"|\|/g;

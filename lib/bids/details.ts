@@ -39,7 +39,11 @@ function resumesLines(text: string, above: Detail): boolean {
 
 /** The details that a row opens or carries on. */
 export function detailOf(words: Word[], above: Detail | undefined): Detail | undefined {
-  if (words.length > LONGEST_ROW.words || !(above || words.some(({ text }) => MAY_OPEN.test(text)))) return undefined;
+  if (
+    words.length > LONGEST_ROW.words ||
+    !(above || words.some(({ text }) => text.length > 2 && text >= 'A' && MAY_OPEN.test(text)))
+  )
+    return undefined;
   const text = rowText(words).slice(0, LONGEST_ROW.characters);
   if (OPENINGS.some((opening) => opening.test(text)))
     return startsPairing(text) && MAY_OPEN.test(text) ? 'pairings' : (above ?? 'list');

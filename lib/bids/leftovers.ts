@@ -42,6 +42,7 @@ function unknownValues({ draft }: Reading): { text: string; value: string }[] {
 
 /** What was left over in a line and could be one of the things that it lacks. */
 function suspects(reading: Reading, line: BidLine): [string, string[]][] {
+  if (line.creditMinutes !== null && line.daysOff !== null && reading.days.length > 0) return [];
   const text = reading.draft.leftovers.join('\t');
   const orUnknown = (found: string[], fits: (value: string) => boolean) =>
     found.length > 0 ? found : unknownValues(reading).flatMap((one) => (fits(one.value) ? one.text : []));

@@ -74,7 +74,8 @@ function turnTable(lines: Line[], cells: Word[][]): Line[][] | undefined {
 
 /** A page as one or more panels, in each of which the lines run down one below another. */
 export function toPanels(lines: Line[]): Line[][] {
-  const mayLabel = ({ words }: Line) => words.some(({ text }) => text.length > 1 && LABEL_START.test(text));
+  const mayLabel = ({ words }: Line) =>
+    words.some(({ text }) => text.length > 1 && text >= 'A' && LABEL_START.test(text));
   if (!lines.some(mayLabel)) return [lines];
   const labelled = lines.filter(mayLabel).map(({ words }) => toCells(words));
   const numbered = labelled.flat().filter(({ text }) => NUMBERED.test(fold(text)));

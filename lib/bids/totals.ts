@@ -27,7 +27,7 @@ const LABEL_REPEATED = /\b([A-Z]+)( \(?H[A-Z]*\W+\d+\W+)\1 (?=\(?M)/g;
 
 /** Rewrites a total that is given in minutes, or as hours and minutes apart. */
 export function inHours(label: string, value: string): string {
-  if (!/credit|pay|block|away/.test(totalNamed(label) ?? '')) return value;
+  if (value.includes(':') || !/credit|pay|block|away/.test(totalNamed(label) ?? '')) return value;
   const [, hours, minutes] = /^(\d+)\s(\d\d?)$/.exec(value) ?? [];
   if (minutes) return `${hours}:${minutes.padStart(2, '0')}`;
   return /(?<!HRS?.)\b(MINUTES|MINS)\b|\(MIN\)/.test(label) && /^\d+$/.test(value) ? clockText(Number(value)) : value;

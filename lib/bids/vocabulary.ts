@@ -73,7 +73,7 @@ const MOST_REMEMBERED = 5000;
 const firstMatch = <T>(table: [T, RegExp][], text: string) => table.find(([, pattern]) => pattern.test(text))?.[0];
 
 /** A package repeats the same few words many thousands of times. */
-function remembered<T>(lookUp: (text: string) => T): (text: string) => T {
+export function remembered<T>(lookUp: (text: string) => T): (text: string) => T {
   const known = new Map<string, { answer: T }>();
   return (text) => {
     let entry = known.get(text);
