@@ -17,9 +17,8 @@ import {
 import { useToday } from '@/hooks/useClock';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useServices } from '@/hooks/useServices';
-import { failureText } from '@/stores/feedback';
+import { failureText, showToast } from '@/stores/feedback';
 import { counted } from '@/lib/text';
-import { showToast } from '@/stores/feedback';
 import type { Deck, Sides } from '../rules';
 import { addCards } from '../store';
 import { WithDeck } from '../WithDeck';
