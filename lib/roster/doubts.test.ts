@@ -17,9 +17,42 @@ test.each([
   ['1 Mar|TRG|||10:00|||16:00', 'It overlaps the duty before it.'],
   ['2 Mar|ZQ3|LHR|MAN|06:00|07:00|08:00|08:30|Cancelled', 'The roster marks it as cancelled.'],
   ['2 Mar|SBY|||||||06:00-14:00', 'Its times were taken from a remark.'],
-  ['|ZQ3|LHR|MAN|05:00|06:00|07:00|07:30', 'The roster does not print which day this duty is on.'],
 ])('%s is warned of', async (row, warning) => {
   expect(await warningsIn([HEADING, OUT, BACK, row])).toEqual([warning]);
+});
+
+test('a duty without a date is flagged where the other rows have one', async () => {
+  const rows = [
+    'Date|Duty|Flight|From|To|Report|Dep|Arr',
+    '2027-03-06|OFF',
+    '|FLT|BA1|LHR|CDG|07:00|08:00|10:15',
+    '2027-03-08|OFF',
+  ];
+  expect(summaryOf(await readRows(rows))).toEqual([
+    '03-06 off',
+    '03-08 off',
+    'flagged: FLT BA1 LHR CDG 07:00 08:00 10:15',
+  ]);
+  expect(await afterReturn('|ZQ3|LHR|MAN|21:00|22:00|23:00|23:30', '3 Mar|OFF')).toEqual([
+    '03-03 off',
+    'flagged: ZQ3 LHR MAN 21:00 22:00 23:00 23:30',
+  ]);
+  expect(await afterReturn('|SBY|||14:00|||20:00', '3 Mar|OFF')).toEqual(['03-03 off', 'flagged: SBY 14:00 20:00']);
+  expect(await afterReturn('2 Mar|OFF', '|ZQ3|LHR|MAN|16:00|17:00|18:00', '|ZQ4|MAN|LHR||19:00|20:00|20:30')).toEqual([
+    '03-02 off',
+    'flagged: ZQ3 LHR MAN 16:00 17:00 18:00',
+    'flagged: ZQ4 MAN LHR 19:00 20:00 20:30',
+  ]);
+});
+
+test('a table may give the date once for a day or a trip', async () => {
+  const back = BACK.replace('1 Mar', '');
+  expect(await readRows([HEADING, '1 Mar|SBY|||04:00|||06:00', OUT.replace('1 Mar', ''), back])).toMatchObject({
+    duties: Array(3).fill({ date: '2027-03-01', warnings: [] }),
+  });
+  expect(await warningsIn([HEADING, OUT, back, '|ZQ3|LHR|MAN|05:00|06:00|07:00|07:30'])).toEqual([
+    'The roster does not print which day this duty is on.',
+  ]);
 });
 
 test('a printed block time or UTC time checks its row', async () => {

@@ -49,6 +49,8 @@ export interface Entry {
   error?: string;
 }
 
+export const UNPRINTED_DAY = 'The roster does not print which day this duty is on.';
+
 export interface ReadDuty extends DutyFacts {
   /** Reasons to check it against the roster. */
   warnings: string[];

@@ -2,7 +2,7 @@ import { isSector, type DutyType } from '../duty';
 import { distinct } from '../lists';
 import { addDays, DAY, HOUR, MINUTE, type DateKey } from '../time';
 import { Clocks, type Moment, type TimeSettings } from './clocks';
-import type { Clock, Entry, FlaggedRow, ReadDuty, TimeBasis } from './entry';
+import { UNPRINTED_DAY, type Clock, type Entry, type FlaggedRow, type ReadDuty, type TimeBasis } from './entry';
 
 /** The duty period that later sectors may still join. */
 interface OpenPeriod {
@@ -132,7 +132,7 @@ class Timeline {
           ? 0
           : Math.floor((this.clocks.place(dep, entry.from).at - at) / DAY);
       const late = !early && rested?.date === clock.date ? rested.at - at : -Infinity;
-      if (late > -REST_GAP / 2) warnings.push('The roster does not print which day this duty is on.');
+      if (late > -REST_GAP / 2) warnings.push(UNPRINTED_DAY);
       const days = early || (late > 0 ? Math.ceil((late + REST_GAP) / DAY) : 0);
       if (days > 0) clock = { ...clock, date: addDays(clock.date, days) };
     }

@@ -61,12 +61,15 @@ function monthOn({ text }: TextLine, today: DateKey): MonthKey | undefined {
   return digits ? (digits[3] ?? `${digits[2]}-${digits[1]}`) : undefined;
 }
 
-const CODE = '([A-Z*#†][A-Z\\d_/]{0,9}|\\([A-Z]\\))';
+const CODE = '[A-Z*#†][A-Z\\d_/]{0,9}|\\([A-Z]\\)';
 const UNDER_HEADING = new RegExp(
-  `(?:^|\\t|[,;:|·•] )${CODE}(?:\\s?[-=:]\\s|\\t| \\(?(?=[A-ZÀ-Þ]?[a-zß-ÿ]))((?:[^\\t,;|·•()]|\\([^\\t()]*\\))+)`,
+  `(?:^|\\t|[,;:|·•] )(${CODE})(?:\\s?[-=:]\\s|\\t| \\(?(?=[A-ZÀ-Þ]?[a-zß-ÿ]))((?:[^\\t,;|·•()]|\\([^\\t()]*\\))+)`,
   'g',
 );
-const ANYWHERE = new RegExp(`(?:^|\\s)${CODE}\\s?=\\s?(.{1,60}?)(?=[\\t,;|·•]| \\S+ ?=|$)`, 'g');
+const ANYWHERE = new RegExp(
+  `(?:^|\\s)(${CODE}|[A-Z][a-z]{1,9})\\s?=\\s?(.{1,60}?(?=[\\t,;|·•]| \\S+ ?=|$)|[^.]{1,60}(?=\\. ))`,
+  'g',
+);
 
 const holdsSector = (line: TextLine | undefined) =>
   line && /\d\d[:.H]?\d\d\D.*\d[:.H]?\d\d/.test(line.text) && looksLikeSector(line.tokens);
@@ -98,11 +101,13 @@ function readLegend(lines: TextLine[]): RosterNotes['legend'] {
     const cells = toCells(line.words).map(({ text }) => text);
     for (const [, code = '', description = ''] of cells.join('\t').matchAll(pattern))
       if (
-        !legend.has(code) &&
-        /^(?![A-Z]{3}$)\D{3}|^OFF$/.test(description) &&
+        !legend.has(code.toUpperCase()) &&
+        /^(?![A-Z]{3}(?: ?[-/] ?[A-Z]{3})?$)\D{3}|^OFF$/.test(description) &&
+        // An ordinary word, such as "Extra", counts only as a deadhead's mark.
+        (code === code.toUpperCase() || DEADHEAD_WORDS.test(fold(description))) &&
         (!untitled || namesDuty(code, description))
       )
-        legend.set(code, description.trim());
+        legend.set(code.toUpperCase(), description.trim());
   }
   return legend;
 }

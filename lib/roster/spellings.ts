@@ -35,7 +35,7 @@ type Match = readonly (string | undefined)[];
 type Rule = [pattern: string, read: (match: Match) => Meaning | undefined];
 
 const END = '(?![A-Z0-9]|:\\d)';
-const NAME = '([A-Z]{3,10})(?![A-Z])\\.?';
+const NAME = '([A-Z]{3,12})(?![A-Z])\\.?';
 const DAY_NUMBER = '(\\d\\d?)(?: ?(?:ST|ND|RD|TH|ER|º)(?![A-Z]))?';
 const OFFSET = '[+-]\\d\\d?(?::?\\d\\d)?';
 const SUFFIX = `(?: ?HRS|(?<=:\\d\\d)H)?(?: ?\\(?(Z|(?:UTC|GMT)(?!${OFFSET})|LT|LCL|L)\\)?(?![A-Z0-9]))?(?![A-Z0-9])`;

@@ -7,10 +7,12 @@ import type { Layout, Row } from '../shapes/shape';
 import { countOf, printedText, type Token } from '../tokens';
 import { DUTY_SPAN } from '../vocabulary';
 import { nameColumns } from './contents';
+import { withGluedReports } from './gluedReports';
 import { readGround } from './ground';
 import { habitsOf, type Habits, type Reading } from './habits';
 import { followsArrow, joinHalves } from './halves';
 import { readMarkers } from './markers';
+import { flagMissingDates, NO_DATE_ERROR } from './missingDates';
 import type { Parts } from './parts';
 import { isRemark, isTimeRole } from './rowTimes';
 import { flies, isDeadhead, readSector } from './sector';
@@ -56,7 +58,7 @@ function daysCovered({ type, report, release }: Reading, date: DateKey, until: D
 }
 
 function errorIn({ row, number, times }: Parts, { type, error }: Reading, settled: SettledDate | undefined) {
-  if (!settled?.date) return settled?.text ? 'That date does not exist.' : 'The row has no date that can be read.';
+  if (!settled?.date) return settled?.text ? 'That date does not exist.' : NO_DATE_ERROR;
   // Stray digits beside a sound time do no harm.
   const standsAlone = (token: Token) =>
     (token.kind === 'badTime' && (token.role || !token.text.includes('.'))) ||
@@ -134,7 +136,7 @@ const withoutHeadings = (row: Row): Row => ({
 
 /** The one grammar: whatever shape the rows came from, it says what each one means. */
 export function toEntries({ rows, columns }: Layout, dates: SettledDate[], codes: CodeBook): Entry[] {
-  const joined = joinHalves(columns === 'contents' ? rows.map(withoutHeadings) : rows, dates, codes);
+  const joined = joinHalves(withGluedReports(columns === 'contents' ? rows.map(withoutHeadings) : rows), dates, codes);
   const named = columns ? nameColumns(joined, dates, codes) : joined;
   const habits = habitsOf(named, codes);
   const entries: Entry[] = [];
@@ -149,5 +151,5 @@ export function toEntries({ rows, columns }: Layout, dates: SettledDate[], codes
       }
     }
   }
-  return withSpansFirst(entries, habits);
+  return flagMissingDates(withSpansFirst(entries, habits), dates);
 }

@@ -15,9 +15,13 @@ export interface Habits {
   carriers: Set<string>;
   /** A mark that nearly every sector has, and which so marks no deadhead. */
   bullet: string | undefined;
+  /** Most flight numbers have a lone letter after them, which is so a column and not a suffix. */
+  hasLetterColumn: boolean;
 }
 
 export const carrierOf = (flightNo: string) => (/^\d+[A-Z]?$/.test(flightNo) ? '' : flightNo.slice(0, 2));
+
+export const endsInLoneLetter = ({ number }: Parts): boolean => number.at(-1)?.kind === 'word';
 
 /** A mark that nothing explains, standing where a deadhead's would. */
 export function findTick({ row: { tokens }, number, places }: Parts, bullet?: string): Token | undefined {
@@ -34,6 +38,7 @@ export function findTick({ row: { tokens }, number, places }: Parts, bullet?: st
 export function habitsOf(rows: Parts[], codes: CodeBook): Habits {
   const [stations, carriers] = [new Set<string>(), new Set<string>()];
   const ticks: (string | undefined)[] = [];
+  let lettered = 0;
   for (const parts of rows) {
     const [from, to] = parts.places;
     if (!parts.flightNo || !from || !to || from.text === to.text || codes(from.text).known || to.text === 'OFF')
@@ -41,8 +46,10 @@ export function habitsOf(rows: Parts[], codes: CodeBook): Habits {
     stations.add(from.text).add(to.text);
     carriers.add(carrierOf(parts.flightNo));
     ticks.push(findTick(parts)?.text);
+    if (endsInLoneLetter(parts)) lettered++;
   }
   const usual = commonest(ticks);
-  const isBullet = countOf(ticks, (tick) => tick === usual) > Math.max(1, ticks.length * 0.7);
-  return { codes, stations, carriers, bullet: isBullet ? usual : undefined };
+  const most = Math.max(1, ticks.length * 0.7);
+  const isBullet = countOf(ticks, (tick) => tick === usual) > most;
+  return { codes, stations, carriers, bullet: isBullet ? usual : undefined, hasLetterColumn: lettered > most };
 }

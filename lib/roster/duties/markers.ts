@@ -1,10 +1,8 @@
 import { isThreeLetters } from '../tokens';
-import { DUTY_SPAN, FLIGHT_WORDS, type Role } from '../vocabulary';
+import { DUTY_EDGES, DUTY_SPAN, FLIGHT_WORDS } from '../vocabulary';
 import type { Habits, Reading } from './habits';
 import type { Parts } from './parts';
 import { groundTimes, isEnding, isRemark, pairTwins } from './rowTimes';
-
-const EDGES: Partial<Record<Role, Role>> = { start: 'report', end: 'release' };
 
 /** Reports and releases on a row of their own. A range runs from the report, or to the release. */
 export function readMarkers(
@@ -43,7 +41,7 @@ export function readMarkers(
     tokens.find(({ kind }) => kind !== 'mark')?.kind === 'label' &&
     !words.some(({ text }) => codes(text).known);
   const edges = times
-    .map((time) => (isBare && time.labelled ? { ...time, role: EDGES[time.role ?? 'words'] ?? time.role } : time))
+    .map((time) => (isBare && time.labelled ? { ...time, role: DUTY_EDGES[time.role ?? 'words'] ?? time.role } : time))
     .filter(({ role }) => role === 'report' || role === 'release');
   const labelled = edges.filter((time) => time.labelled);
   if (

@@ -3,7 +3,8 @@ import type { SettledDate } from '../dates';
 import { airportZone } from '../flightTime';
 import type { Row } from '../shapes/shape';
 import { countOf, isThreeLetters, opensCell, type Token } from '../tokens';
-import { AIRCRAFT_TYPE, DUTY_WORDS, FLIGHT_WORDS, lookUp, NO_TICK, type Role } from '../vocabulary';
+import { AIRCRAFT_TYPE, CABIN_CLASS, DUTY_WORDS, FLIGHT_WORDS, lookUp, NO_TICK, type Role } from '../vocabulary';
+import { mayBeGluedReport } from './gluedReports';
 import { isEnding, isRemark, isTimeRole, readTimes, type RowTime } from './rowTimes';
 
 /** What a row is made of, before it is known what it means. */
@@ -64,7 +65,7 @@ function findFlightNumber(tokens: Token[], codes: CodeBook): Token[] {
     const column = carrier && role !== 'flight' && (role !== 'duty' || !isRemark(carrier)) ? carrier.role : role;
     if (column === 'ignored' || column === 'block' || (time && tokens[index - 1]?.kind === 'label')) return;
     if (kind === 'number' && !carrier && column !== 'flight' && (isTimeRole(column) || (time && !spareDigits))) return;
-    const cost = oddness(token, column, carrier !== undefined, index === 0);
+    const cost = oddness(token, column, carrier !== undefined, index === 0) + (mayBeGluedReport(token) ? 0.2 : 0);
     if (cost >= least) return;
     least = cost;
     number = carrier ? [carrier, token] : [token];
@@ -72,7 +73,8 @@ function findFlightNumber(tokens: Token[], codes: CodeBook): Token[] {
     if (
       suffix?.before === ' ' &&
       /^[A-Z]$/.test(suffix.printed) &&
-      suffix.role !== 'deadhead' &&
+      !CABIN_CLASS.test(suffix.text) &&
+      suffix.role === role &&
       !codes(suffix.text).deadhead
     )
       number.push(suffix);

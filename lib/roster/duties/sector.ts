@@ -2,7 +2,7 @@ import type { CodeBook } from '../codes';
 import { airportZone } from '../flightTime';
 import { isThreeLetters, opensCell } from '../tokens';
 import { AIRCRAFT_TYPE, CANCELLED, FLIGHT_WORDS, GROUND_TRANSFER, TICK } from '../vocabulary';
-import { carrierOf, findTick, type Habits, type Reading } from './habits';
+import { carrierOf, endsInLoneLetter, findTick, type Habits, type Reading } from './habits';
 import type { Parts } from './parts';
 import { isRemark, sectorTimes } from './rowTimes';
 
@@ -45,6 +45,8 @@ export function flies(
   );
   if (from && to) {
     if (flightNo && from !== to && (number.length > 1 || number[0]?.kind === 'flight')) return usualCarrier || !hasCode;
+    // A return to the stand may carry the legend's code for flying, which names no ground duty.
+    if (from === to && usualCarrier && carrierOf(flightNo) && !tokens.some(({ text }) => codes(text).type)) return true;
     if (hasCode) return deadhead && from !== to && !codes(from).known;
     if (from === to) return usualCarrier || (flightNo !== undefined && carriers.size === 0);
     if (flightNo || deadhead) return true;
@@ -75,8 +77,13 @@ function goesOn({ row: { tokens }, places: [, to] }: Parts): boolean {
   );
 }
 
-export function readSector(parts: Parts, deadhead: boolean, { carriers, bullet }: Habits): Reading | undefined {
-  const { row, flightNo, places, times } = parts;
+export function readSector(
+  parts: Parts,
+  deadhead: boolean,
+  { carriers, bullet, hasLetterColumn }: Habits,
+): Reading | undefined {
+  const { row, places, times } = parts;
+  const flightNo = hasLetterColumn && endsInLoneLetter(parts) ? parts.flightNo?.slice(0, -1) : parts.flightNo;
   const [from, to] = places.map(({ text }) => text);
   if (row.loose && Number(flightNo !== undefined) + Math.min(places.length, 2) + Math.min(times.length, 2) < 3)
     return undefined;

@@ -4,10 +4,11 @@ import { daysAfter } from '../dates';
 import { airportZone } from '../flightTime';
 import type { Weekdays } from '../languages';
 import { toSheet, type Sheet, type TextLine } from '../sheet';
-import { countOf, looksLikeSector } from '../tokens';
+import { countOf, looksLikeSector, opensCell } from '../tokens';
 import { DUTY_CODES, lookUp } from '../vocabulary';
 import { dayMarksIn } from './dayMarks';
 import { isHeading } from './headings';
+import { holdsFlying, LONGEST_BREAK } from './sections';
 import { toStacks } from './stacks';
 
 const LINES_TO_SEARCH = 20;
@@ -43,6 +44,33 @@ function laterDateColumns(lines: TextLine[], weekdays: Weekdays): number[] {
     });
   });
   return toStacks(later, (mark) => mark).flatMap(({ left, items }) => (items.length >= lines.length / 3 ? left : []));
+}
+
+/** Where days of several lines run down the page and go on at its top, so that their dates are seldom level. */
+function laterDayLists(page: Sheet, weekdays: Weekdays): number[] {
+  const hasLaterDate = ({ tokens }: TextLine) =>
+    countOf(tokens, ({ date }) => date) > 1 || tokens.some(({ date }, at) => date && at > 1);
+  if (countOf(page, hasLaterDate) < 2) return [];
+  const openings = page.flatMap(({ tokens }) =>
+    dayMarksIn(tokens, weekdays).filter(
+      ({ sure, left }) => sure && tokens.some((token) => token.left === left && opensCell(token)),
+    ),
+  );
+  const lists = toStacks(
+    openings.map((mark, order) => ({ mark, order })),
+    ({ mark }) => mark,
+  )
+    .filter(({ items }) => items.length > 1)
+    .map(({ left, items }) => ({ left, items: items.sort((a, b) => a.order - b.order) }));
+  const days = lists.flatMap(({ items }) => items.map(({ mark }) => mark.date));
+  const steps = days.map((date, index) => daysAfter(days[index - 1] ?? date, date));
+  // The columns of a calendar step by weeks, and a table's second column of dates repeats the first.
+  const isOneRun =
+    steps.every((step) => step <= LONGEST_BREAK) &&
+    countOf(steps, (step) => step < FEWEST_DAYS_APART) > days.length * 0.7 &&
+    new Set(days.map(({ day }) => day)).size > days.length * 0.8 &&
+    lists.every(({ items }) => (items[0]?.order ?? 0) < 2 * lists.length);
+  return isOneRun ? lists.slice(1).map(({ left }) => left) : [];
 }
 
 /**
@@ -97,10 +125,16 @@ export function unfoldBlocks(pages: Sheet[], weekdays: Weekdays): Sheet[] {
   return pages.flatMap((page) => {
     const top = page.slice(0, LINES_TO_SEARCH);
     const heading = top.find(isHeading);
-    starts ??= heading ? repeatsOf(heading) : top.length > 6 ? laterDateColumns(top, weekdays) : [];
+    if (!starts && !heading && top.length > 6) {
+      starts = laterDateColumns(top, weekdays);
+      if (starts.length === 0) starts = laterDayLists(page, weekdays);
+    }
+    starts ??= heading ? repeatsOf(heading) : [];
     if (starts.length === 0 || (heading && repeatsOf(heading).length === 0)) return [page];
 
-    const first = heading ? page.indexOf(heading) : top.findIndex(({ tokens }) => tokens[0]?.date ?? tokens[1]?.date);
+    const first = heading
+      ? page.indexOf(heading)
+      : top.findIndex((line) => line.tokens[0]?.date ?? line.tokens[1]?.date ?? holdsFlying(line));
     const body = page.slice(Math.max(first, 0));
     const words: Word[] = [];
     for (const line of body) words.push(...line.words);

@@ -10,7 +10,7 @@ import { DUTY_SPAN } from '../vocabulary';
 import { dayMarksIn, trimDates, type DayMark } from './dayMarks';
 import type { ShapeContext } from './shape';
 import { toStacks, type Stack } from './stacks';
-import type { TableLine } from './table';
+import { SAMPLE_LINES, type TableLine } from './table';
 
 interface Dated {
   line: TableLine;
@@ -125,6 +125,32 @@ function findSpoilt(lines: TableLine[], marks: Map<TableLine, DayMark>, codes: C
   );
 }
 
+/** A month or weekday that no language here lists. */
+const isDateWord = ({ kind, role, text, printed }: Token, codes: CodeBook) =>
+  kind === 'word' &&
+  role === 'date' &&
+  printed === printed.toLowerCase() &&
+  /^[A-Z]+$/.test(text) &&
+  !codes(text).known;
+
+/** Where times have dates of their own, "14Nov 2019" among "14Nov 0755" ends in a time and not in a year. */
+function freeTimes(others: Dated[], lines: TableLine[], weekdays: Weekdays): Map<Token, Token[]> {
+  const marks = others.map(({ mark }) => mark).filter(({ token }) => token.kind === 'date' && !isRemark(token));
+  const parted = new Map<Token, Token[]>();
+  if (!marks.some(({ date }) => date.year)) return parted;
+  const times = lines.slice(0, SAMPLE_LINES).flatMap(({ tokens }) => tokens.filter(({ time }) => time));
+  for (const [{ token, date }, [tail]] of trimDates(marks, weekdays)) {
+    const peer = tail && times.find((other) => gapBetween(other, tail) < 0);
+    if (!peer || !tail.time) continue;
+    const time = { ...tail.time, basis: peer.time?.basis };
+    parted.set(token, [
+      { ...token, date },
+      { ...tail, time, role: peer.role, before: ' ' },
+    ]);
+  }
+  return parted;
+}
+
 const isDayCount = ({ role, kind, date }: Token) => role === 'date' && kind === 'number' && date !== undefined;
 
 function withoutIds(tokens: Token[]): Token[] {
@@ -159,6 +185,11 @@ export function takeDates(
   for (const other of all) if (!marks.has(other.line) && datesItsRow(other) && isFirst(other)) dated.push(other);
   const compactTimes = source.some(({ tokens }) => tokens.some(({ kind, time }) => kind === 'number' && time));
   const freed = trimDates([...marks.values()], weekdays, compactTimes);
+  const parted = freeTimes(
+    compactTimes ? all.filter(({ line, mark }) => marks.get(line) !== mark) : [],
+    source,
+    weekdays,
+  );
   const weekdayTokens = findWeekdays(dated, weekdays);
   const spoilt = findSpoilt(source, marks, codes);
 
@@ -180,7 +211,10 @@ export function takeDates(
       const weekday = tokens.find((token) => weekdayTokens.has(token));
       tripStart = weekday ? withWeekday(range.date, weekdays.get(weekday.text), range.date.text) : range.date;
       tokens = (freed.get(mark) ?? []).concat(
-        tokens.filter((token) => token !== weekday && !range.spelling.includes(token)),
+        tokens.filter(
+          (token) =>
+            token !== weekday && !range.spelling.includes(token) && (range.date.month || !isDateWord(token, codes)),
+        ),
       );
     }
     // A weekday or a month under its date.
@@ -189,7 +223,7 @@ export function takeDates(
     const date = range ? tripStart : impliedDate(line);
     const day = date && dates.push(date) - 1;
     const until = range?.until && dates.push(range.until) - 1;
-    tokens = withoutIds(tokens);
+    tokens = withoutIds(parted.size > 0 ? tokens.flatMap((token) => parted.get(token) ?? token) : tokens);
     if (tokens.some(({ kind }) => kind === 'date')) tokens = takeOwnDates(tokens, dates, weekdays);
     return {
       sheet: line.sheet,

@@ -1,11 +1,12 @@
-import { lowest } from '../../lists';
+import { groupBy, lowest } from '../../lists';
 import { centreOf, gapBetween, startsCell, textOf, toCells, type Extent, type Word } from '../../pdf';
 import { fold } from '../../text';
 import type { CodeBook } from '../codes';
 import type { TimeBasis } from '../entry';
 import type { Sheet, TextLine } from '../sheet';
-import { countOf, isFlightNumber, isThreeLetters, opensCell, tagged, type Token } from '../tokens';
+import { countOf, isFlightNumber, isThreeLetters, isTime, opensCell, tagged, type Token } from '../tokens';
 import {
+  DUTY_EDGES,
   HEADING_BASES,
   HEADING_TAIL,
   HEADINGS,
@@ -135,6 +136,31 @@ function basesNamedBy(text: string, basis: TimeBasis): TimeBasis[] {
   return utc < 0 || local < 0 ? [basis] : utc < local ? ['utc', 'station'] : ['station', 'utc'];
 }
 
+/** Where one column of text lists the sectors with their times, the other columns' times are the whole duty's. */
+function aroundListedSectors(columns: Column[], body: Token[]): Column[] | undefined {
+  if (!columns.some(({ role }) => role === 'words') || columns.some(({ role }) => role === 'dep')) return undefined;
+  let column: Column | undefined;
+  const held = groupBy(body, (token) =>
+    opensCell(token) ? (column = lowest(columns, (one) => gapBetween(one, token))) : column,
+  );
+  const count = (one: Column, matches: (token: Token) => unknown) => countOf(held.get(one) ?? [], matches);
+  const isClock = ({ time }: Token) => time;
+  const places = countOf(body, isThreeLetters);
+  const list = columns.find(
+    (one) => one.role === 'words' && Math.min(count(one, isThreeLetters), count(one, isClock)) > places * 0.6,
+  );
+  return (
+    list &&
+    columns.map((one) => {
+      const isLength = one.role === 'duty' && held.get(one)?.every(isTime);
+      return {
+        ...one,
+        role: one === list ? 'duty' : isLength ? 'ignored' : one.role && (DUTY_EDGES[one.role] ?? one.role),
+      };
+    })
+  );
+}
+
 /** `body` is a sample of what stands under the headings. */
 export function readColumns(lines: TextLine[], body: Token[]): Column[] {
   const cells = lines.map((line, index) => splitHeadings(line, index > 0, body)).reduceRight(stack);
@@ -162,7 +188,10 @@ export function readColumns(lines: TextLine[], body: Token[]): Column[] {
   const hasTimes =
     columns.some(({ role, pair }) => role === 'dep' || role === 'start' || (pair && !role)) ||
     cells.some(({ text }) => /times/i.test(text));
-  return columns.map((column) => (column.role === 'words' && !hasTimes ? { ...column, role: undefined } : column));
+  return (
+    aroundListedSectors(columns, body) ??
+    columns.map((column) => (column.role === 'words' && !hasTimes ? { ...column, role: undefined } : column))
+  );
 }
 
 /** The heading over the first of a cell's tokens that has one. Right-aligned text can start far from its heading. */

@@ -7,6 +7,7 @@ import {
   APPENDIX_HEADING,
   basisNoted,
   BLOCK_TOTAL,
+  EXPIRY_NOTE,
   LEGEND_HEADING,
   PAGE_FURNITURE,
   TOTALS_HEADING,
@@ -22,7 +23,7 @@ interface Section {
 }
 
 const TITLE_LINES = 14;
-const LONGEST_BREAK = 9;
+export const LONGEST_BREAK = 9;
 const LONGEST_GROUND_ROW = 8;
 /** A strip of days across the top of a page only sums up the table under it. */
 const DAY_STRIP = /^(?:[A-Z]{0,3} ?\d\d? ){6}/;
@@ -40,7 +41,7 @@ function dateOn({ tokens }: TextLine, weekdays: Weekdays): PrintedDate | undefin
 
 const hasTimes = ({ tokens }: TextLine) => tokens.some(({ time }) => time);
 
-const holdsFlying = ({ tokens }: TextLine) =>
+export const holdsFlying = ({ tokens }: TextLine) =>
   looksLikeSector(tokens) ||
   tokens.some(({ names }, index) => (names === 'release' || names === 'report') && tokens[index + 1]?.time);
 
@@ -51,6 +52,7 @@ function isFurniture(line: TextLine, { codes, weekdays }: ShapeContext): boolean
   if (tokens[0]?.names === 'block' && BLOCK_TOTAL.test(text)) return !holdsFlying(line);
   // Dates in cells of their own belong to the times under them.
   if (hasTimes(line) || tokens.every(({ kind, before }) => kind === 'date' && before === '\t')) return false;
+  if (EXPIRY_NOTE.test(text)) return true;
   const isNote = tokens.length > 1 && basisNoted(text) !== undefined;
   return periodOn(line)
     ? isNote || !tokens.some((token) => codes(token.text).type)
@@ -94,7 +96,7 @@ function allSections(sheets: Sheet[], context: ShapeContext): Section[] {
       lastDate !== undefined &&
       (looksLikeSector(tokens) ||
         (tokens.length <= (date ? LONGEST_GROUND_ROW : 2) && tokens.some((token) => context.codes(token.text).type)));
-    if (!dutiesSeen && !date && sheet === sheets[0]) frontMatter.set(text, line.y);
+    if (!dutiesSeen && sheet === sheets[0]) frontMatter.set(text, line.y);
     section.lines.push({ sheet, line });
   }
 

@@ -16,7 +16,7 @@ export interface TableLine {
   until?: number;
 }
 
-const SAMPLE_LINES = 40;
+export const SAMPLE_LINES = 40;
 const RAISED_ORDINAL = /^(?:ST|ND|RD|TH)$/;
 /** In font sizes, and as a share of the distance between rows: lines closer than both are one row. */
 const SAME_ROW = 0.9;
