@@ -85,6 +85,13 @@ test('what looks like a duty but cannot be read is flagged', async () => {
   ]);
 });
 
+test('a sector with a spoilt airport after an arrow puts its duty in doubt', async () => {
+  const rows = ['1 Mar|P4108|ZQ1|LHR > MAN|06:00|07:00|08:00', '|P4108|217|MAN > LH||09:00|10:00|10:30'];
+  expect(await warningsIn(['Date|Trip|Flight|Route|Report|STD|STA|Release', ...rows])).toEqual([
+    'A row that may belong to this duty could not be read.',
+  ]);
+});
+
 test('hotels, remarks, figures and an untitled key are not duties', async () => {
   const rows = [
     '2 Mar|Holiday Inn',

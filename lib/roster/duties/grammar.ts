@@ -32,9 +32,11 @@ function readRow(parts: Parts, habits: Habits, lastStop: string | undefined): (R
   if (markers) return markers;
   const reading = isSector ? readSector(parts, deadhead, habits) : readGround(parts, habits, lastStop);
   if (!followsArrow(parts)) return [reading];
+  // Beside a flight number, an unknown word is a spoilt airport, and the row still belongs to its duty.
+  const legible = parts.flightNo && reading?.unknownCode ? undefined : reading;
   return reading?.type === 'off'
     ? []
-    : [{ type: 'flight', ...reading, unknownCode: false, error: 'Only the end of this duty is printed.' }];
+    : [{ type: 'flight', ...legible, unknownCode: false, error: 'Only the end of this duty is printed.' }];
 }
 
 const isBadTime = ({ kind, role, time, before }: Token) =>
