@@ -92,6 +92,12 @@ test('a sector with a spoilt airport after an arrow puts its duty in doubt', asy
   ]);
 });
 
+test('a spoilt airport and the aircraft beside it are not a flight number', async () => {
+  const rows = ['1 Mar|ZQ1|06:00|07:00|08:00|LHR|MAN|320', '|ZQ2||09:00|10:00|MAN|HR|320'];
+  const { flagged } = await readRows(['Date|Duty|Report|STD|STA|From|To|Aircraft', ...rows]);
+  expect(flagged).toMatchObject([{ entry: { flightNo: 'ZQ2' } }]);
+});
+
 test('hotels, remarks, figures and an untitled key are not duties', async () => {
   const rows = [
     '2 Mar|Holiday Inn',

@@ -27,6 +27,7 @@ function carrierBefore(tokens: Token[], index: number, codes: CodeBook): Token |
   const before = tokens[index - 1];
   const number = tokens[index];
   if (!before || number?.kind !== 'number' || before.kind !== 'word') return undefined;
+  if (opensCell(number) && number.role === 'ignored' && isTimeRole(before.role)) return undefined;
   const { known, deadhead } = codes(before.text);
   if (known || deadhead || (opensCell(number) && NO_TICK.test(before.text)) || FLIGHT_WORDS.test(before.text))
     return undefined;
