@@ -1,7 +1,7 @@
 import { factsOf, sameFacts } from '@/services/duties';
 import { isSector, toPeriods, type Duty, type DutyFacts, type DutyPeriod } from '@/lib/duty';
 import { groupBy } from '@/lib/lists';
-import type { Roster } from '@/lib/roster';
+import type { FlaggedRow, Roster } from '@/lib/roster';
 import { inSpan, type DateSpan } from '@/lib/time';
 
 export type ImportMode = 'replace' | 'merge';
@@ -76,6 +76,13 @@ function restorePrintedEnds(period: DutyPeriod<DutyFacts>, matches: Match[], spa
   if (closing) last.arrAt ??= closing.arrAt;
 }
 
+/** A row with no readable date could be on any day from the duty above it to the duty below. */
+function possibleDates({ entry, entryIndex }: FlaggedRow, { duties, span }: Pick<Roster, 'duties' | 'span'>): DateSpan {
+  const above = entry.date ?? duties.findLast((duty) => duty.entryIndex < entryIndex)?.date ?? span.from;
+  const below = entry.date ?? duties.find((duty) => duty.entryIndex > entryIndex)?.date ?? span.to;
+  return above <= below ? { from: above, to: below } : { from: below, to: above };
+}
+
 export function planImport(
   stored: Duty[],
   roster: Pick<Roster, 'duties' | 'flagged' | 'span'>,
@@ -85,10 +92,10 @@ export function planImport(
   const { matches, absent, added } = matchDuties(stored, incoming);
   const imported = matches.filter((match) => match.stored.source === 'pdf');
   for (const period of toPeriods(incoming)) restorePrintedEnds(period, imported, roster.span);
-  const flaggedDates = roster.flagged.map(({ entry }) => entry.date);
+  const flaggedSpans = roster.flagged.map((row) => possibleDates(row, roster));
   const dropped = absent.filter(({ source, date }) => source === 'pdf' && inSpan(date, roster.span));
   const replaces = mode === 'replace' && roster.duties.length > 0;
-  const removed = dropped.filter(({ date }) => replaces && !flaggedDates.includes(date));
+  const removed = dropped.filter(({ date }) => replaces && !flaggedSpans.some((span) => inSpan(date, span)));
   return {
     added,
     changed: imported.filter((match) => !sameFacts(match.stored, match.incoming)),

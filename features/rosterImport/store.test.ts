@@ -103,3 +103,9 @@ test('a sector that only the new month prints joins the duty that the old month 
     { reportAt: Date.parse('2027-02-28T23:30Z'), duties: { length: 2 } },
   ]);
 });
+
+test('a row with no readable date protects the days on which it could be, and no others', async () => {
+  await apply(readRows(['1 Mar|OFF', '2 Mar|SBY|06:00|14:00', '3 Mar|OFF', '9 Mar|SBY|06:00|14:00']));
+  const { kept, removed } = await apply(readRows(['1 Mar|OFF', '32 Mar|SBY|06:00|14:00', '3 Mar|OFF']));
+  expect({ kept, removed }).toMatchObject({ kept: [{ date: '2027-03-02' }], removed: [{ date: '2027-03-09' }] });
+});
