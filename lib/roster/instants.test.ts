@@ -26,6 +26,11 @@ test('with no report times, eight hours on the ground starts a duty period', asy
   expect(duties.every(({ reportEstimated, warnings }) => reportEstimated && warnings.length === 0)).toBe(true);
 });
 
+test('a Polish block total is compared', async () => {
+  const { blockTotal } = await readRows(['1 Mar|ZQ1|LHR-MAN|05:00|06:00|07:10|07:40', 'Nalot razem: 1:10']);
+  expect(blockTotal).toMatchObject({ printed: 70, read: 70 });
+});
+
 test('a time that the clock change skips gets a warning', async () => {
   const { duties } = await readRows(['28 Mar|SBY|01:30|09:30']);
   expect(duties[0].warnings).toEqual(['The clocks change at LHR, so 01:30 does not exist that night.']);
@@ -53,3 +58,20 @@ test('three unnamed times are told apart by their gaps, or else get a warning', 
   expect(await read('LHR-MAD|09:00|12:20|12:50')).toEqual([['10T09:00', 0]]);
   expect(await read('DXB-AKL|08:05|10:05|11:05')).toEqual([['10T06:05', 1]]);
 });
+
+test.each([
+  ['0:10 (+1)|1:10 (+1)', '2027-03-10', '10T23:10', 0],
+  ['1:20 (+1)|2:20 (+1)', '2027-03-10', '11T00:20', 1],
+  ['9:00 (+1)|10:00 (+1)', '2027-03-11', '11T08:00', 1],
+])('with no report time, %s on the 10th is a duty of %s', async (times, ...expected) => {
+  const { duties } = await readRows(['Date|Flight|Route|Dep|Arr', `10 Mar|ZQ100|LHR-MAN|${times}`]);
+  expect(duties.map(({ date, reportAt, warnings }) => [date, utc(reportAt), warnings.length])).toEqual([expected]);
+});
+
+test.each(['Wszystkie czasy w UTC', 'Tutti gli orari sono UTC', 'Alle tijden zijn in UTC', 'Alla tider är UTC'])(
+  '“%s” names the clock',
+  async (note) => {
+    const roster = await readRows(['1 Mar|ZQ1|DUS-MUC|05:00|06:00|07:10|07:40'], { titles: ['March 2027', note] });
+    expect(roster).toMatchObject({ timesAre: 'utc', basisSource: 'stated' });
+  },
+);

@@ -2,6 +2,7 @@ import { isSector, type DutyType } from '../duty';
 import { distinct } from '../lists';
 import { addDays, DAY, HOUR, MINUTE, type DateKey } from '../time';
 import { Clocks, type Moment, type TimeSettings } from './clocks';
+import { LONGEST_BRIEFING } from './duties/rowTimes';
 import { UNPRINTED_DAY, type Clock, type Entry, type FlaggedRow, type ReadDuty, type TimeBasis } from './entry';
 
 /** The duty period that later sectors may still join. */
@@ -137,7 +138,14 @@ class Timeline {
       if (days > 0) clock = { ...clock, date: addDays(clock.date, days) };
     }
     const start = this.clocks.place(clock, entry.from, undefined, warnings);
-    return { at: start.at, date: clock.dayMark ? addDays(clock.date, clock.dayMark) : clock.date };
+    let { dayMark = 0 } = clock;
+    // A row is dated before its departure because the duty starts on that date.
+    if (printed === dep && dayMark > 0 && !source.undated) {
+      if (dayMark > 1 || clock.minutes >= this.settings.reportOffsetMin)
+        warnings.push('Its estimated report time is not on the date printed for it.');
+      if (dayMark === 1 && clock.minutes < Math.max(LONGEST_BRIEFING, this.settings.reportOffsetMin)) dayMark = 0;
+    }
+    return { at: start.at, date: dayMark ? addDays(clock.date, dayMark) : clock.date };
   }
 
   /** A report that a standby or a flagged sector has used still serves the flights that follow on from it. */

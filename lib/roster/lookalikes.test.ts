@@ -117,6 +117,33 @@ test('the dates of a running title and of an expiry are not days', async () => {
   ).toEqual(RETURN);
 });
 
+const TYPED = [
+  '01.03.2027 C/I 06:00',
+  '           ZQ101 LHR 07:00 MAN 08:00',
+  '           ZQ102 MAN 09:00 LHR 10:00',
+  '           C/O 10:30',
+];
+
+async function readFramed(head, foot, pages) {
+  const printer = await createPrinter({ font: 'Courier' });
+  pages.forEach((lines, page) =>
+    [...head, TITLE, ...lines, foot.replace('#', page + 1)].forEach((line, y) => printer.put(line, 0, y, { page })),
+  );
+  return summaryOf(await readPdf(await printer.save()));
+}
+
+test.each([
+  [[], 'Stand 18.02.2027 11:05      #', [TYPED.slice(0, 2), TYPED.slice(2)]],
+  [[], 'Ohne Gewähr. Stand 18.02.2027 11:05      1/1', [TYPED]],
+  [['18.02.2027, 20:14      Crew Portal'], 'https://crew.example/schedule', [TYPED]],
+])('the time of printing in %j or “%s” is not a duty', async (head, foot, pages) => {
+  expect(await readFramed(head, foot, pages)).toEqual(RETURN);
+});
+
+test('an unknown duty on a page’s last line is not a time of printing', async () => {
+  expect(await readFramed([], '02.03.2027 09:00 QQZX 1/1', [TYPED])).toEqual([...RETURN, '03-02 training 02 09:00 ?']);
+});
+
 test('a short Polish month is not an airport', async () => {
   const rows = [HEADING, 'pon 1 lis|ZQ101|LHR|22:30|23:30', 'wt 2 lis|ZQ101|MAN|||00:30', 'czw 4 lis|OFF'];
   expect(await read(rows, { titles: ['Plan listopad 2027', 'All times local'] })).toEqual([

@@ -2,7 +2,7 @@ import { daysAfter, type PrintedDate } from '../dates';
 import type { Weekdays } from '../languages';
 import { periodOn } from '../notes';
 import type { Sheet, TextLine } from '../sheet';
-import { looksLikeSector } from '../tokens';
+import { countOf, isTime, looksLikeSector } from '../tokens';
 import {
   APPENDIX_HEADING,
   basisNoted,
@@ -59,6 +59,26 @@ function isFurniture(line: TextLine, { codes, weekdays }: ShapeContext): boolean
     : isNote && !tokens.find((token) => !weekdays.has(token.text))?.date;
 }
 
+const unnumbered = ({ text }: TextLine) => text.replace(/ \d\d?(?: ?\/ ?\d\d?)?$/, '');
+
+/** The time of printing, in any wording: at a page's edge, and repeated, beside the page number or put there by a browser. */
+function isStamp(line: TextLine, sheet: Sheet, sheets: Sheet[], { codes }: ShapeContext): boolean {
+  const foot = sheet[sheet.length - 1];
+  if (line !== sheet[0] && line !== foot) return false;
+  const { tokens, text } = line;
+  const at = tokens.findIndex(({ date }, index) => date?.year && (tokens[index + 1]?.time ?? tokens[index + 2]?.time));
+  if (at < 0 || countOf(tokens, isTime) > 1 || holdsFlying(line) || tokens.some((token) => codes(token.text).type))
+    return false;
+  return (
+    (at > 1 && text.endsWith(` ${sheets.indexOf(sheet) + 1}/${sheets.length}`)) ||
+    (/^\S+, \d/.test(text) && /^(?:HTTPS?|FILE):/.test(foot?.text ?? '')) ||
+    sheets.some((other) => {
+      const twin = other.at(line === foot ? -1 : 0);
+      return other !== sheet && twin?.y === line.y && unnumbered(twin) === unnumbered(line);
+    })
+  );
+}
+
 /** A page's lines without what stands above its heading row, except for days and times. */
 function belowTitle(sheet: Sheet): TextLine[] {
   const heading = sheet.slice(0, TITLE_LINES).findIndex(isHeading);
@@ -113,7 +133,12 @@ function allSections(sheets: Sheet[], context: ShapeContext): Section[] {
         const heading = headingLines(sheet, line);
         if (heading[0] === section.lines.at(-1)?.line) section.lines.pop();
         sections.push((section = { heading, lines: [] }));
-      } else if (frontMatter.get(line.text) !== line.y && !isFurniture(line, context)) takeLine(sheet, line);
+      } else if (
+        frontMatter.get(line.text) !== line.y &&
+        !isFurniture(line, context) &&
+        !isStamp(line, sheet, sheets, context)
+      )
+        takeLine(sheet, line);
     }
   }
   return sections;
