@@ -4,15 +4,9 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import type { Airport } from '../lib/airports';
 
-interface Place {
-  name: string;
-  city: string;
-  country: string;
-  zone: string;
-  latitude: number;
-  longitude: number;
-}
+type Place = Omit<Airport, 'iata'>;
 
 const place = (name: string, city: string, country: string, zone: string, latitude: number, longitude: number) => ({
   name,
