@@ -1,5 +1,5 @@
 import { findAirport } from '@/lib/airports';
-import type { DutyFacts, GroundType } from '@/lib/duty';
+import { bareDuty, type DutyFacts, type GroundType } from '@/lib/duty';
 import { addDays, HOUR, MINUTE, placeTime, type DateKey } from '@/lib/time';
 
 type Leg = [flightNo: string, from: string, to: string, blockMinutes: number];
@@ -35,23 +35,15 @@ const PATTERN: Day[] = [
 
 function dutiesOn(date: DateKey, day: Day | undefined): DutyFacts[] {
   if (!day) return [];
-  const blank = {
-    date,
-    code: null,
-    label: null,
-    flightNo: null,
-    depIata: null,
-    arrIata: null,
-    reportAt: null,
-    depAt: null,
-    arrAt: null,
-    releaseAt: null,
-    reportEstimated: false,
-  };
   const startAt = (hour: number, iata = BASE) => placeTime(date, hour * 60, findAirport(iata)?.zone ?? '').at;
   if ('type' in day) {
     const { type, hour } = day;
-    return [{ ...blank, type, ...(hour && { depIata: BASE, reportAt: startAt(hour), releaseAt: startAt(hour + 8) }) }];
+    return [
+      {
+        ...bareDuty(date, type),
+        ...(hour && { depIata: BASE, reportAt: startAt(hour), releaseAt: startAt(hour + 8) }),
+      },
+    ];
   }
   const reportAt = startAt(day.hour, day.legs[0]?.[1]);
   let arrAt = reportAt;
@@ -60,7 +52,12 @@ function dutiesOn(date: DateKey, day: Day | undefined): DutyFacts[] {
     arrAt = depAt + minutes * MINUTE;
     return { flightNo, depIata, arrIata, depAt, arrAt };
   });
-  return sectors.map((sector) => ({ ...blank, ...sector, type: 'flight', reportAt, releaseAt: arrAt + 30 * MINUTE }));
+  return sectors.map((sector) => ({
+    ...bareDuty(date, 'flight'),
+    ...sector,
+    reportAt,
+    releaseAt: arrAt + 30 * MINUTE,
+  }));
 }
 
 /** Invented duties for a crew member based at Heathrow. */

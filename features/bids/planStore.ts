@@ -1,3 +1,4 @@
+import { distinct } from '@/lib/lists';
 import { IN_LIST, upsertRows, type Database, type Reader } from '@/services/db';
 import { selectLines, type StoredLine, type StoredPackage } from './packageStore';
 import { measuresOf, type Measures } from './view';
@@ -89,7 +90,8 @@ export type BidChange = (ids: string[]) => string[];
 
 export const adding =
   (added: string[]): BidChange =>
-  (ids) => [...new Set([...ids, ...added])];
+  (ids) =>
+    distinct([...ids, ...added]);
 
 export const removing =
   (id: string): BidChange =>

@@ -44,6 +44,24 @@ export interface Duty extends DutyFacts {
   notes: string;
 }
 
+/** An all-day duty about which nothing more is known. */
+export function bareDuty(date: DateKey, type: DutyType): DutyFacts {
+  return {
+    date,
+    type,
+    code: null,
+    label: null,
+    flightNo: null,
+    depIata: null,
+    arrIata: null,
+    reportAt: null,
+    depAt: null,
+    arrAt: null,
+    releaseAt: null,
+    reportEstimated: false,
+  };
+}
+
 export const isSector = ({ type }: { type: DutyType }): boolean => type === 'flight' || type === 'deadhead';
 
 /** Deadheads do not count. */

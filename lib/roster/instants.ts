@@ -1,4 +1,4 @@
-import { isSector, type DutyType } from '../duty';
+import { bareDuty, isSector, type DutyType } from '../duty';
 import { distinct } from '../lists';
 import { addDays, DAY, HOUR, MINUTE, type DateKey } from '../time';
 import { Clocks, type Moment, type TimeSettings } from './clocks';
@@ -236,18 +236,10 @@ class Timeline {
 
 function blankDuty(entry: Entry, entryIndex: number, type: DutyType, date: DateKey): ReadDuty {
   return {
-    date,
-    type,
+    ...bareDuty(date, type),
     code: entry.code ?? null,
     label: entry.label ?? (entry.unknownCode ? entry.code : null) ?? null,
     flightNo: entry.flightNo ?? null,
-    depIata: null,
-    arrIata: null,
-    reportAt: null,
-    depAt: null,
-    arrAt: null,
-    releaseAt: null,
-    reportEstimated: false,
     warnings: [...entry.warnings],
     entryIndex,
   };
