@@ -143,6 +143,14 @@ test.describe('@manuals', () => {
 
   test('reading a PDF shows its pages and can be cancelled', async ({ app }) => {
     const pdf = await manualPdf(Array.from({ length: 2500 }, () => ['Stow the carts.']));
+    // Once the file is opened, each page seems slow, so the reader pauses after every one on any machine.
+    await app.page.addInitScript(() => {
+      File.prototype.arrayBuffer = function () {
+        let now = performance.now();
+        performance.now = () => (now += 50);
+        return Blob.prototype.arrayBuffer.call(this);
+      };
+    });
     await chooseFiles(app, manualFile('long.pdf', pdf));
     await expect(app.text(/^Page \d+ of 2500$/)).toBeVisible();
     await app.press('Cancel');

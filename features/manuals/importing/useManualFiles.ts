@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { createPause } from '@/features/pdfImport';
 import type { IncomingFile } from '@/services/files';
 import { needsPassword, readManual, refusalText, type ReadManual } from './readManual';
 
@@ -29,11 +30,10 @@ export function useManualFiles(onRead: (fileName: string, manual: ReadManual) =>
   );
 
   async function readOne(file: IncomingFile, signal: AbortSignal, password?: string) {
+    const pause = createPause(signal);
     async function onProgress(share: number, label: string) {
       if (!signal.aborted) setProgress({ name: file.name, share, label });
-      // Reading never waits for anything, so without this nothing would render and no touch would arrive.
-      await new Promise((resolve) => setTimeout(resolve));
-      if (signal.aborted) throw new Error('Cancelled');
+      await pause();
     }
     try {
       await onProgress(0, 'Opening the file');
