@@ -1,5 +1,5 @@
 import { expect, test } from '../support/app';
-import { DOOR_MANUAL, longManual, manualFile, manualPdf } from '../support/manuals';
+import { DOOR_MANUAL, longManual, makePagesSlow, manualFile, manualPdf } from '../support/manuals';
 import { buyPro } from '../support/pro';
 
 const search = (app, query) => app.role('searchbox', 'Search manuals').fill(query);
@@ -143,14 +143,7 @@ test.describe('@manuals', () => {
 
   test('reading a PDF shows its pages and can be cancelled', async ({ app }) => {
     const pdf = await manualPdf(Array.from({ length: 2500 }, () => ['Stow the carts.']));
-    // Once the file is opened, each page seems slow, so the reader pauses after every one on any machine.
-    await app.page.addInitScript(() => {
-      File.prototype.arrayBuffer = function () {
-        let now = performance.now();
-        performance.now = () => (now += 50);
-        return Blob.prototype.arrayBuffer.call(this);
-      };
-    });
+    await app.page.addInitScript(makePagesSlow);
     await chooseFiles(app, manualFile('long.pdf', pdf));
     await expect(app.text(/^Page \d+ of 2500$/)).toBeVisible();
     await app.press('Cancel');

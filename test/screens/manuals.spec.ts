@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect } from '../support/app';
-import { DOOR_MANUAL, manualFile, manualPdf } from '../support/manuals';
+import { DOOR_MANUAL, makePagesSlow, manualFile, manualPdf } from '../support/manuals';
 import { tour } from '../support/tour';
 
 tour('the safety library @manuals', async (app, shoot) => {
@@ -44,6 +44,7 @@ tour('the user’s manuals @manuals', async (app, shoot) => {
   await expect(app.button('Save 2 manuals')).toBeVisible();
   await shoot('manuals-review');
   const long = await manualPdf(Array.from({ length: 3000 }, () => ['Stow the carts.']));
+  await app.page.evaluate(makePagesSlow);
   await app.pickFiles('Add more files', manualFile('Service.pdf', long));
   await expect(app.text(/^Page \d+ of/)).toBeVisible();
   await shoot('manuals-reading');

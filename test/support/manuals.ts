@@ -81,3 +81,12 @@ Use the *opposite* door’s indicator for the **cross-check**, and log it as \`D
 
 ![Lever diagram](/lever.png)
 `;
+
+/** Runs in the page. Once a file is opened, each of its pages seems slow, so the reader pauses after every one. */
+export function makePagesSlow() {
+  File.prototype.arrayBuffer = function () {
+    let now = performance.now();
+    performance.now = () => (now += 50);
+    return Blob.prototype.arrayBuffer.call(this);
+  };
+}
